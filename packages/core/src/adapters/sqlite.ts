@@ -1,0 +1,98 @@
+import { diskFull, MortiseError } from '../lib/errors'
+import type { Database, SqlValue } from '../ports/database'
+
+export type SqliteStatement = {
+  run(params: readonly SqlValue[]): void
+  all(params: readonly SqlValue[]): unknown[]
+  /** For bindings that make the caller free statements before closing. */
+  free?(): void
+}
+
+/** The little that differs between expo-sqlite, better-sqlite3 and sql.js. */
+export type SqliteDriver = {
+  exec(sql: string): void
+  prepare(sql: string): SqliteStatement
+  close(): void
+}
+
+/** `FULL`, since a save that the user saw succeed must survive a power cut. */
+export const DURABLE_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL'
+
+export function createSqliteDatabase(driver: SqliteDriver): Database {
+  const statements = new Map<string, SqliteStatement>()
+  let inTransaction = false
+
+  function withStatement<Result>(
+    sql: string,
+    work: (statement: SqliteStatement) => Result,
+  ): Result {
+    try {
+      let statement = statements.get(sql)
+      if (!statement) statements.set(sql, (statement = driver.prepare(sql)))
+      return work(statement)
+    } catch (error) {
+      throw explain(error)
+    }
+  }
+
+  const run: Database['run'] = (sql, params = []) =>
+    withStatement(sql, (statement) => statement.run(params))
+
+  function rollBack(): void {
+    try {
+      driver.exec('ROLLBACK')
+    } catch (error) {
+      // SQLite has rolled back by itself after some failures, a full disk among them.
+      if (!String(error).includes('no transaction is active')) throw explain(error)
+    }
+  }
+
+  return {
+    run,
+    exec(sql) {
+      try {
+        driver.exec(sql)
+      } catch (error) {
+        throw explain(error)
+      }
+    },
+    runEach(sql, rows) {
+      if (rows.length === 0) return
+      withStatement(sql, (statement) => {
+        for (const row of rows) statement.run(row)
+      })
+    },
+    all: <Row>(sql: string, params: readonly SqlValue[] = []) =>
+      withStatement(sql, (statement) => statement.all(params) as Row[]),
+    transaction(work) {
+      if (inTransaction) return work()
+      run('BEGIN IMMEDIATE')
+      inTransaction = true
+      try {
+        const result = work()
+        run('COMMIT')
+        return result
+      } catch (error) {
+        rollBack()
+        throw error
+      } finally {
+        inTransaction = false
+      }
+    },
+    close() {
+      for (const statement of statements.values()) statement.free?.()
+      statements.clear()
+      driver.close()
+    },
+  }
+}
+
+/** SQLite's own wording is the one thing that all three bindings pass on. */
+function explain(error: unknown): unknown {
+  const text = String(error)
+  if (text.includes('database or disk is full')) return diskFull()
+  if (/disk image is malformed|file is not a database|malformed database schema/.test(text)) {
+    return new MortiseError('databaseDamaged', 'The vault’s database on this device is damaged.')
+  }
+  return error
+}

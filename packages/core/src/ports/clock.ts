@@ -1,0 +1,8 @@
+export interface Clock {
+  /** Wall time in milliseconds. The user can set it to anything. */
+  now(): number
+  /** Returns the function that cancels it. */
+  after(delayMs: number, run: () => void): () => void
+  /** Lets input and drawing run between slices of long work. */
+  breathe(): Promise<void>
+}
