@@ -1,0 +1,34 @@
+import { createAttention, type Attention } from '../history/attention'
+import { createConflicts, type Conflicts } from '../history/conflicts'
+import { createHistory, type History } from '../history/history'
+import { createTrash, type Trash } from '../history/trash'
+import type { LogChange } from '../log/log'
+import { createProjects, type Projects } from '../projects/projects'
+import { createSecrets, type Secrets } from '../secrets/secrets'
+import type { VaultContext } from '../vault/context'
+import { createDrafts, type Drafts } from '../vault/drafts'
+
+/** The facade of an unlocked vault, by subject. Reads answer at once; writes resolve when they are on disk. */
+export type Vault = {
+  projects: Projects
+  secrets: Secrets
+  history: History
+  conflicts: Conflicts
+  attention: Attention
+  trash: Trash
+  drafts: Drafts
+  subscribe(listener: (change: LogChange) => void): () => void
+}
+
+export function createVault(context: VaultContext): Vault {
+  return {
+    projects: createProjects(context),
+    secrets: createSecrets(context),
+    history: createHistory(context),
+    conflicts: createConflicts(context),
+    attention: createAttention(context),
+    trash: createTrash(context),
+    drafts: createDrafts(context),
+    subscribe: context.log.subscribe,
+  }
+}

@@ -1,0 +1,114 @@
+import type { Database } from '../ports/database'
+
+export type ItemRow = {
+  id: string
+  entity: string
+  project: string
+  /** Sorts items as they were created, and those of one import as the file had them. */
+  place: string
+  /** The newest commit that touched it, and that writer's wall time. A project counts all it holds. */
+  latest: string
+  at: number
+  edits: number
+  /** The tombstone's stamp. */
+  deleted: string | null
+  /** JSON: the fields that need the user's attention. */
+  flags: string | null
+  /** A keyed hash of what should be unique in the project. */
+  identity: string | null
+  /** JSON: versions that were replaced before they arrived. */
+  awaited: string | null
+  /** JSON: each field's heads, in order, sealed. */
+  heads: string
+}
+
+export type ShownRow = ItemRow & { damagedAt: string | null; twin: 0 | 1 }
+
+export type Tally = { project: string; entity: string; live: number; twins: number }
+
+const SHOWN = `SELECT i.*,
+  (SELECT max(stamp) FROM damage WHERE item = i.id) AS damagedAt,
+  EXISTS (SELECT 1 FROM items other WHERE other.identity = i.identity AND other.rowid <> i.rowid) AS twin`
+
+const BY_ID = 'FROM json_each(?) wanted CROSS JOIN items i ON i.id = wanted.value'
+
+export function itemRows(db: Database, ids: readonly string[]): (ItemRow & { rowid: number })[] {
+  return db.all(`SELECT i.rowid, i.* ${BY_ID}`, [JSON.stringify(ids)])
+}
+
+export function shownRows(db: Database, ids: readonly string[]): ShownRow[] {
+  return db.all(`${SHOWN} ${BY_ID}`, [JSON.stringify(ids)])
+}
+
+export function liveRows(db: Database, entity: string, project: string | null): ShownRow[] {
+  const live = `${SHOWN} FROM items i WHERE deleted IS NULL AND entity = ?`
+  return project === null
+    ? db.all(live, [entity])
+    : db.all(`${live} AND project = ? ORDER BY place`, [entity, project])
+}
+
+export function liveIds(db: Database, entity: string): string[] {
+  return db
+    .all<{ id: string }>('SELECT id FROM items WHERE deleted IS NULL AND entity = ?', [entity])
+    .map((row) => row.id)
+}
+
+export function deletedRows(
+  db: Database,
+  below: readonly [stamp: string, id: string],
+  limit: number,
+): ShownRow[] {
+  return db.all(
+    `${SHOWN} FROM items i WHERE deleted IS NOT NULL AND (deleted, id) < (?, ?) ORDER BY deleted DESC, id DESC LIMIT ?`,
+    [...below, limit],
+  )
+}
+
+export function troubledRows(db: Database): ShownRow[] {
+  return db.all(
+    `${SHOWN} FROM items i WHERE id IN (
+       SELECT id FROM items INDEXED BY items_flagged WHERE flags IS NOT NULL UNION SELECT item FROM damage
+     )`,
+  )
+}
+
+export function tallies(db: Database): Tally[] {
+  return db.all('SELECT * FROM tallies')
+}
+
+export function saveItems(db: Database, rows: readonly ItemRow[]): void {
+  db.runEach(
+    `INSERT INTO items VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO UPDATE SET
+       place = excluded.place, latest = excluded.latest, at = excluded.at, edits = excluded.edits,
+       deleted = excluded.deleted, flags = excluded.flags, identity = excluded.identity,
+       awaited = excluded.awaited, heads = excluded.heads`,
+    rows.map((row) => [
+      row.id,
+      row.entity,
+      row.project,
+      row.place,
+      row.latest,
+      row.at,
+      row.edits,
+      row.deleted,
+      row.flags,
+      row.identity,
+      row.awaited,
+      row.heads,
+    ]),
+  )
+}
+
+/** For the usual edit, which changes no indexed column and so need not rewrite any index. */
+export function saveHeads(db: Database, rows: readonly (ItemRow & { rowid: number })[]): void {
+  db.runEach(
+    'UPDATE items SET latest = ?, at = ?, edits = ?, awaited = ?, heads = ? WHERE rowid = ?',
+    rows.map((row) => [row.latest, row.at, row.edits, row.awaited, row.heads, row.rowid]),
+  )
+}
+
+export function idsWithIdentity(db: Database, identity: string): string[] {
+  return db
+    .all<{ id: string }>('SELECT id FROM items WHERE identity = ?', [identity])
+    .map((row) => row.id)
+}

@@ -1,0 +1,81 @@
+import type { Database } from '../ports/database'
+
+/** What one commit did to one item. `fields` is JSON, with the values still sealed. */
+export type VersionRow = { stamp: string; item: string; entity: string; fields: string }
+
+export function insertVersions(
+  db: Database,
+  rows: readonly [project: string, stamp: string, item: string, entity: string, fields: string][],
+): void {
+  db.runEach('INSERT INTO versions VALUES (?, ?, ?, ?, ?)', rows)
+}
+
+export function versionFields(
+  db: Database,
+  project: string,
+  stamp: string,
+  item: string,
+): string | null {
+  return (
+    db.all<{ fields: string }>(
+      'SELECT fields FROM versions WHERE project = ? AND stamp = ? AND item = ?',
+      [project, stamp, item],
+    )[0]?.fields ?? null
+  )
+}
+
+export function versionsThrough(db: Database, project: string, stamp: string): VersionRow[] {
+  return db.all(
+    'SELECT stamp, item, entity, fields FROM versions WHERE project = ? AND stamp <= ? ORDER BY stamp',
+    [project, stamp],
+  )
+}
+
+export function projectStamps(
+  db: Database,
+  project: string,
+  below: string,
+  limit: number,
+): string[] {
+  return db
+    .all<{ stamp: string }>(
+      'SELECT DISTINCT stamp FROM versions WHERE project = ? AND stamp < ? ORDER BY stamp DESC LIMIT ?',
+      [project, below, limit],
+    )
+    .map((row) => row.stamp)
+}
+
+/**
+ * An item's versions, newest first. Each is a head or is replaced by a later one, so following
+ * `replaces` finds them all, and saves an index that every incoming edit would have to write.
+ * `fields` is null for a version that hasn't arrived.
+ */
+export function walkVersions(
+  db: Database,
+  target: { projectId: string; id: string },
+  from: readonly string[],
+  limit: number,
+): { stamp: string; fields: string | null }[] {
+  return db.all(
+    `WITH RECURSIVE walk (stamp) AS (
+       SELECT value FROM json_each(?)
+       UNION
+       SELECT substr(replaced.value, 1, length(walk.stamp)) FROM walk
+         CROSS JOIN versions v ON v.project = ? AND v.stamp = walk.stamp AND v.item = ?
+         CROSS JOIN json_each(v.fields) change CROSS JOIN json_each(change.value, '$[2]') replaced
+       ORDER BY 1 DESC LIMIT ?
+     )
+     SELECT walk.stamp, v.fields FROM walk
+     LEFT JOIN versions v ON v.project = ? AND v.stamp = walk.stamp AND v.item = ?`,
+    [JSON.stringify(from), target.projectId, target.id, limit, target.projectId, target.id],
+  )
+}
+
+export function itemsChangedAfter(db: Database, project: string, stamp: string): string[] {
+  return db
+    .all<{ item: string }>('SELECT DISTINCT item FROM versions WHERE project = ? AND stamp > ?', [
+      project,
+      stamp,
+    ])
+    .map((row) => row.item)
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod'
+import { field, type EntityRule } from './declaration'
+
+export const note = {
+  label: 'Note',
+  title: 'title',
+  substance: 'text',
+  fields: {
+    title: field({
+      label: 'Title',
+      schema: z
+        .string()
+        .trim()
+        .min(1, 'Give the note a title.')
+        .max(200, 'A title can have at most 200 characters.'),
+      initial: '',
+      required: true,
+    }),
+    text: field(
+      {
+        label: 'Text',
+        schema: z.string().max(1_000_000, 'A note can have at most 1,000,000 characters.'),
+        initial: '',
+        required: true,
+        lines: true,
+      },
+      { lazy: true },
+    ),
+  },
+} satisfies EntityRule

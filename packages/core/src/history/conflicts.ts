@@ -1,0 +1,79 @@
+import { fieldRule, type ItemRef } from '../entities/entities'
+import { stampsOf, type Heads } from '../log/heads'
+import { refOf, titleOf } from '../log/item'
+import { requireRow } from '../log/items'
+import { commitIdOf, type Stamp } from '../log/stamp'
+import { isChosen, sameValue, unreadable, UNREADABLE } from '../log/values'
+import type { Receipt } from '../log/writer'
+import type { VaultContext } from '../vault/context'
+import { readCommits } from './commits'
+import { valueText } from './describe'
+
+export type Rival = { stamp: Stamp; deviceName: string; at: number; shown: boolean }
+
+export type Conflict = {
+  item: ItemRef
+  field: string
+  label: string
+  masked: boolean
+  /** The differing values, the shown one first. */
+  rivals: Rival[]
+  /** What a pick replaces. A version that arrives meanwhile is not among them, and is offered next. */
+  heads: Stamp[]
+}
+
+/** "Changed on two devices". Merged text isn't here: its conflicts are settled in the text. */
+export type Conflicts = {
+  of(item: ItemRef): Conflict[]
+  /** Null when it is unreadable. */
+  text(conflict: Conflict, rival: Rival): string | null
+  pick(conflict: Conflict, rival: Rival): Promise<Receipt | null>
+}
+
+export function createConflicts(context: VaultContext): Conflicts {
+  const { db, log } = context
+  const valueOf = ({ item, field }: Conflict, rival: Rival): unknown =>
+    log.values.shownAt(item, field, [rival.stamp])
+
+  function conflictIn(item: ItemRef, field: string, heads: Heads): Conflict {
+    const newestFirst = heads[field]!.map((head) => ({
+      stamp: head[0],
+      value: log.values.open(item, field, head),
+    })).reverse()
+    const rivals = newestFirst
+      .filter(
+        ({ value }, index) =>
+          !newestFirst.slice(0, index).some((later) => sameValue(later.value, value)),
+      )
+      .map(({ stamp }, index): Rival => {
+        const body = readCommits(context, [commitIdOf(stamp)])[0]?.body
+        return {
+          stamp,
+          deviceName: body?.deviceName ?? 'Unknown device',
+          at: body?.at ?? 0,
+          shown: index === 0,
+        }
+      })
+    const { label, masked = false } = fieldRule(item.entity, field)!
+    return { item, field, label, masked, rivals, heads: stampsOf(heads[field]) }
+  }
+
+  return {
+    of({ entity, id }) {
+      const row = requireRow(db, id)
+      const fields = log.items.get(entity, id).conflicts.filter((field) => isChosen(entity, field))
+      return fields.map((field) => conflictIn(refOf(row), field, JSON.parse(row.heads) as Heads))
+    },
+    text: (conflict, rival) =>
+      valueText(conflict.item.entity, conflict.field, valueOf(conflict, rival)),
+    async pick(conflict, rival) {
+      const { item, field, label, heads } = conflict
+      const value = valueOf(conflict, rival)
+      if (value === UNREADABLE) throw unreadable()
+      const title = titleOf(log.items.get(item.entity, item.id))
+      return log.commit(`Kept the ${label.toLowerCase()} of ${title} from ${rival.deviceName}`, [
+        { target: item, fields: [{ field, value, replaces: heads }] },
+      ])
+    },
+  }
+}

@@ -1,0 +1,111 @@
+import { shownRows, type ShownRow } from '../db/items'
+import { itemsChangedAfter } from '../db/versions'
+import {
+  entityRule,
+  fieldRule,
+  memberText,
+  setOf,
+  TOMBSTONE,
+  type ItemRef,
+  type Member,
+} from '../entities/entities'
+import type { JobOptions } from '../lib/job'
+import type { Edit, FieldWrite } from '../log/edits'
+import { sameStamps, stampsOf, type Heads } from '../log/heads'
+import { isSpoiled, refOf, titleOf, toItem } from '../log/item'
+import { requireRow } from '../log/items'
+import { sameValue, unreadable, UNREADABLE, type Values } from '../log/values'
+import type { Receipt } from '../log/writer'
+import type { VaultContext } from '../vault/context'
+import { requireCommit } from './commits'
+import { fieldLabel } from './describe'
+import type { FieldDiff } from './diff'
+import { headsAt, type PastHeads } from './past'
+
+export type RestoreStep = ItemRef & {
+  title: string
+  action: 'change' | 'delete' | 'bringBack'
+  /** Labels of the fields that go back. */
+  fields: string[]
+}
+
+/** Sets the field to what that commit made it, and brings its item back if it is deleted. */
+export async function restoreField(
+  { db, log }: VaultContext,
+  { item, field, after, label }: FieldDiff,
+): Promise<Receipt | null> {
+  const value = log.values.shownAt(item, field, [after])
+  if (value === UNREADABLE) throw unreadable()
+  const row = requireRow(db, item.id)
+  const heads = JSON.parse(row.heads) as Heads
+  const already =
+    sameValue(value, log.values.shown(item, field, heads[field])) && !isSpoiled(row, heads)
+  const edit = {
+    target: item,
+    fields: already ? [] : [{ field, value }],
+    deleted: row.deleted === null ? undefined : false,
+  }
+  return log.commit(
+    `Restored the ${label.toLowerCase()} of ${titleOf(toItem(log.values, row, false))}`,
+    [edit],
+  )
+}
+
+export function previewRestore(
+  context: VaultContext,
+  projectId: string,
+  commitId: string,
+): RestoreStep[] {
+  return planRestore(context, projectId, requireCommit(context, commitId).stamp).map(
+    ({ row, edit }) => ({
+      ...refOf(row),
+      title: titleOf(toItem(context.log.values, row, false)),
+      action: edit.deleted === undefined ? 'change' : edit.deleted ? 'delete' : 'bringBack',
+      fields: Array.from(new Set(edit.fields.map(({ field }) => fieldLabel(row.entity, field)))),
+    }),
+  )
+}
+
+export async function restoreProject(
+  context: VaultContext,
+  projectId: string,
+  commitId: string,
+  job?: JobOptions,
+): Promise<Receipt | null> {
+  const { stamp, body } = requireCommit(context, commitId)
+  const edits = planRestore(context, projectId, stamp).map(({ edit }) => edit)
+  return context.log.commit(`Restored the project to “${body.summary}”`, edits, job)
+}
+
+function planRestore(
+  context: VaultContext,
+  projectId: string,
+  stamp: string,
+): { row: ShownRow; edit: Edit }[] {
+  const past = headsAt(context, projectId, stamp)
+  return shownRows(context.db, itemsChangedAfter(context.db, projectId, stamp))
+    .filter((row) => entityRule(row.entity)?.title !== undefined)
+    .sort((a, b) => (a.place < b.place ? -1 : 1))
+    .map((row) => ({ row, edit: wayBack(context.log.values, row, past.get(row.id)) }))
+    .filter(({ edit }) => edit.fields.length > 0 || edit.deleted !== undefined)
+}
+
+function wayBack(values: Values, row: ShownRow, past: PastHeads | undefined): Edit {
+  const target = refOf(row)
+  const isDeleted = row.deleted !== null
+  if (!past || past.deleted) return { target, fields: [], deleted: isDeleted ? undefined : true }
+  const heads = JSON.parse(row.heads) as Heads
+  const fields = Object.keys(heads).flatMap((field): FieldWrite | [] => {
+    const rule = fieldRule(row.entity, field)
+    if (!rule || rule.permanent || field === TOMBSTONE) return []
+    if (sameStamps(stampsOf(heads[field]), stampsOf(past.heads[field]))) return []
+    const now = values.shown(target, field, heads[field])
+    const then = values.shown(target, field, past.heads[field])
+    if (then === UNREADABLE) return []
+    if (setOf(field) === null) return sameValue(now, then) ? [] : { field, value: then }
+    return memberText(now) === memberText(then)
+      ? []
+      : { field, value: then ?? { ...(now as Member), present: false } }
+  })
+  return { target, fields, deleted: isDeleted ? false : undefined }
+}

@@ -1,0 +1,100 @@
+import type { VaultKey } from '../crypto/vaultKey'
+import { settledCommits } from '../db/commits'
+import {
+  holdCommits,
+  holdsAny,
+  recordDamage,
+  wakeDescendants,
+  wantRefetch,
+  type Hold,
+} from '../db/held'
+import { itemRows } from '../db/items'
+import type { Database } from '../ports/database'
+import type { SealedCommit } from '../ports/syncStore'
+import { applyCommits } from './apply'
+import { openCommit, type Commit } from './commit'
+import { readFrontier, writeFrontier } from './frontier'
+import { clockOf, type Stamp } from './stamp'
+import type { Target, Values } from './values'
+
+type Parts = { db: Database; key: VaultKey; values: Values }
+
+/**
+ * Applies the commits that can be applied and holds the rest, inside the caller's transaction.
+ * With `force`, a commit no longer waits for its parents.
+ */
+export function indexBatch(parts: Parts, batch: readonly SealedCommit[], force: boolean): Target[] {
+  const { db } = parts
+  const { commits, holds, damaged, newest } = openAll(parts, batch)
+  const frontier = readFrontier(db)
+  const tips = new Set(frontier.tips)
+  const gaps = new Set(frontier.gaps)
+
+  // A commit that can't be read is here all the same, so its children don't wait for it.
+  const arrived = holds.map((hold) => hold.id)
+  const settled = new Set([...arrived, ...settledCommits(db, outsideParents(commits))])
+  for (const id of arrived) gaps.delete(id)
+
+  const applied: Commit[] = []
+  for (const commit of commits) {
+    const { id, parents } = commit.header
+    const missing = parents.filter((parent) => !settled.has(parent))
+    if (missing.length > 0 && !force) {
+      holds.push({ id, reason: 'waiting', stamp: commit.stamp, needs: missing[0] })
+      continue
+    }
+    for (const parent of missing) gaps.add(parent)
+    for (const parent of parents) tips.delete(parent)
+    if (!gaps.delete(id)) tips.add(id)
+    settled.add(id)
+    arrived.push(id)
+    applied.push(commit)
+  }
+
+  if (holdsAny(db, 'waiting')) wakeDescendants(db, arrived)
+  holdCommits(db, holds)
+  const clock = clockOf(newest) > frontier.clock ? clockOf(newest) : frontier.clock
+  writeFrontier(db, { clock, tips: Array.from(tips), gaps: Array.from(gaps) })
+  const spoiled = itemRows(db, damaged).map((row) => ({
+    entity: row.entity,
+    id: row.id,
+    projectId: row.project,
+  }))
+  return applyCommits(parts, applied).concat(spoiled)
+}
+
+function openAll(
+  { db, key }: Parts,
+  batch: readonly SealedCommit[],
+): { commits: Commit[]; holds: Hold[]; damaged: string[]; newest: Stamp } {
+  const commits: Commit[] = []
+  const holds: Hold[] = []
+  let damaged: string[] = []
+  let newest = ''
+  for (const sealed of batch) {
+    const opened = openCommit(key, sealed)
+    if (opened.state === 'open') {
+      commits.push(opened.commit)
+      continue
+    }
+    holds.push({
+      id: sealed.id,
+      reason: opened.state,
+      format: opened.state === 'newer' ? opened.format : undefined,
+    })
+    if (opened.state !== 'newer') wantRefetch(db, sealed.id)
+    if (opened.state !== 'damaged' || !opened.claims) continue
+    recordDamage(db, opened.claims.stamp, opened.claims.touches)
+    damaged = damaged.concat(opened.claims.touches)
+    if (opened.claims.stamp > newest) newest = opened.claims.stamp
+  }
+  // Parents sort before their children.
+  commits.sort((a, b) => (a.stamp < b.stamp ? -1 : 1))
+  const last = commits.at(-1)?.stamp ?? ''
+  return { commits, holds, damaged, newest: last > newest ? last : newest }
+}
+
+function outsideParents(commits: readonly Commit[]): string[] {
+  const inside = new Set(commits.map((commit) => commit.header.id))
+  return commits.flatMap((commit) => commit.header.parents.filter((parent) => !inside.has(parent)))
+}

@@ -1,0 +1,127 @@
+import type { VaultKey } from '../crypto/vaultKey'
+import { wantRefetch } from '../db/held'
+import { versionFields } from '../db/versions'
+import { fieldRule, memberText, setOf, TOMBSTONE } from '../entities/entities'
+import { MortiseError } from '../lib/errors'
+import type { MergedText } from '../notes/merge'
+import type { Database } from '../ports/database'
+import { valuePlace, type FieldChange } from './commit'
+import { stampsOf, versionsIn, type Head, type Version } from './heads'
+import { mergeHeads } from './mergeHeads'
+import { commitIdOf, commitStamp, type Stamp } from './stamp'
+
+export type Target = { entity: string; id: string; projectId: string }
+
+/** Stands for a value that failed its tag. */
+export const UNREADABLE = Symbol('unreadable')
+
+export function unreadable(): MortiseError {
+  return new MortiseError(
+    'unreadable',
+    'This is unreadable: its stored bytes fail their check. Earlier versions are in History.',
+  )
+}
+
+export function sameValue(a: unknown, b: unknown): boolean {
+  if (a === UNREADABLE || b === UNREADABLE) return false
+  return a === b || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b))
+}
+
+/** The merge rules: what a field's heads mean. */
+export type Values = {
+  open(target: Target, field: string, head: Head): unknown
+  shown(target: Target, field: string, heads: readonly Head[] | undefined): unknown
+  /** What was shown when these versions were the heads. */
+  shownAt(target: Target, field: string, stamps: readonly Stamp[]): unknown
+  needsChoice(target: Target, field: string, heads: readonly Head[]): boolean
+  /** The heads that an ordinary edit replaces. A differing losing head waits for the user's pick. */
+  lookedAt(target: Target, field: string, heads: readonly Head[] | undefined): Stamp[]
+  version(target: Target, field: string, stamp: Stamp): Version | undefined
+}
+
+export function createValues(db: Database, key: VaultKey): Values {
+  const open: Values['open'] = (target, field, [stamp, sealed]) => {
+    const json = key.openText(valuePlace(target, field), sealed)
+    if (json !== null) return JSON.parse(json)
+    wantRefetch(db, commitIdOf(stamp))
+    return UNREADABLE
+  }
+
+  const version: Values['version'] = (target, field, stamp) => {
+    const commit = commitStamp(stamp)
+    const fields = JSON.parse(
+      versionFields(db, target.projectId, commit, target.id) ?? '[]',
+    ) as FieldChange[]
+    return versionsIn(commit, fields).find((each) => each.field === field && each.stamp === stamp)
+  }
+
+  function merged(target: Target, field: string, heads: readonly Head[]): MergedText | null {
+    const readable = heads.filter((head) => open(target, field, head) !== UNREADABLE)
+    if (readable.at(-1) !== heads.at(-1)) return null
+    return mergeHeads(
+      {
+        replaces: (stamp) => version(target, field, stamp)?.replaces ?? [],
+        text(stamp) {
+          const text = shownAt(target, field, [stamp])
+          return text === UNREADABLE ? '' : (text as string)
+        },
+      },
+      stampsOf(readable),
+    )
+  }
+
+  const shown: Values['shown'] = (target, field, heads) => {
+    if (heads?.length === 1) return open(target, field, heads[0]!)
+    const rule = fieldRule(target.entity, field)
+    if (!heads?.length) return rule?.required ? UNREADABLE : rule?.initial
+    if (rule?.lines) return merged(target, field, heads)?.text ?? UNREADABLE
+    if (setOf(field) !== null) {
+      // An addition outlives a removal that didn't know of it.
+      const added = heads
+        .map((head) => open(target, field, head))
+        .findLast((member) => memberText(member) !== null)
+      if (added) return added
+    }
+    return open(target, field, heads.at(-1)!)
+  }
+
+  const shownAt: Values['shownAt'] = (target, field, stamps) => {
+    const heads: Head[] = []
+    for (const stamp of stamps) {
+      const found = version(target, field, stamp)
+      if (!found) return UNREADABLE
+      heads.push([stamp, found.sealed])
+    }
+    return shown(target, field, heads)
+  }
+
+  const lookedAt: Values['lookedAt'] = (target, field, heads) => {
+    if (!heads || heads.length < 2 || !isChosen(target.entity, field)) return stampsOf(heads)
+    const last = heads.at(-1)!
+    const value = open(target, field, last)
+    return stampsOf(
+      heads.filter((head) => head === last || sameValue(open(target, field, head), value)),
+    )
+  }
+
+  const needsChoice: Values['needsChoice'] = (target, field, heads) => {
+    if (heads.length < 2) return false
+    if (fieldRule(target.entity, field)?.lines)
+      return merged(target, field, heads)?.conflicted ?? false
+    return lookedAt(target, field, heads).length < heads.length
+  }
+
+  return { open, shown, shownAt, needsChoice, lookedAt, version }
+}
+
+/** Whether differing versions of the field are the user's to choose between. */
+export function isChosen(entity: string, field: string): boolean {
+  const rule = fieldRule(entity, field)
+  return (
+    rule !== undefined &&
+    !rule.lines &&
+    !rule.hidden &&
+    field !== TOMBSTONE &&
+    setOf(field) === null
+  )
+}

@@ -1,0 +1,53 @@
+import { createVault, type Vault } from '@mortise/core/app/vault'
+import { randomDeviceId } from '@mortise/core/crypto/ids'
+import { createVaultKey } from '@mortise/core/crypto/vaultKey'
+import { commitsAfter, receiveCommits } from '@mortise/core/db/commits'
+import { openVaultDatabase } from '@mortise/core/db/vaultDatabase'
+import { openLog } from '@mortise/core/log/log'
+import type { Platform } from '@mortise/core/ports/platform'
+import type { SealedCommit } from '@mortise/core/ports/syncStore'
+import type { VaultContext } from '@mortise/core/vault/context'
+import { nodeCrypto } from '@mortise/node/crypto'
+import { createMemoryDatabases } from '@mortise/node/databases'
+
+/** An unlocked vault without sync, so that a test decides exactly which commits reach it and when. */
+export type Replica = Vault &
+  VaultContext & {
+    commits(): SealedCommit[]
+    receive(commits: readonly SealedCommit[], options?: { pullFinished: boolean }): Promise<void>
+  }
+
+let time = Date.UTC(2030, 0, 1)
+
+export function createReplica(name: string, keyByte: number = 1): Replica {
+  const clock = { now: () => (time += 1000), after: () => () => {}, breathe: async () => {} }
+  const platform = {
+    crypto: nodeCrypto,
+    clock,
+    presence: { subscribe: () => () => {} },
+  } as unknown as Platform
+  const db = openVaultDatabase(createMemoryDatabases(), 'vault')
+  const key = createVaultKey(nodeCrypto, `key-${keyByte}`, new Uint8Array(32).fill(keyByte))
+  const log = openLog({
+    db,
+    key,
+    clock,
+    crypto: nodeCrypto,
+    device: { id: randomDeviceId(nodeCrypto), name },
+  })
+  const context = { platform, vaultId: 'vault', db, key, log, onLock: () => {} }
+  return {
+    ...context,
+    ...createVault(context),
+    commits: () => commitsAfter(db, 0, -1),
+    async receive(commits, options = { pullFinished: true }) {
+      receiveCommits(db, commits)
+      await log.index.catchUp(options)
+    },
+  }
+}
+
+export async function exchange(...replicas: Replica[]): Promise<void> {
+  const all = replicas.flatMap((replica) => replica.commits())
+  for (const replica of replicas) await replica.receive(all)
+}
