@@ -1,0 +1,148 @@
+import { openCommit, sealCommit, valuePlace } from '@mortise/core/log/commit'
+import { setMember } from '@mortise/core/log/edits'
+import { resealCommit } from '@mortise/core/log/reseal'
+import { projectRef } from '@mortise/core/projects/projects'
+import { createReplica } from '../support/replica'
+import { createPair, edit, valueOf } from './pair'
+
+function flipBit({ id, data }) {
+  const [header, body] = data.split('\n')
+  const bytes = Buffer.from(body, 'base64')
+  bytes[40] ^= 1
+  return { id, data: `${header}\n${bytes.toString('base64')}` }
+}
+
+function rewritten(device, sealed, change) {
+  const { header, body } = openCommit(device.key, sealed).commit
+  change(header, body)
+  return sealCommit(device.key, header, body)
+}
+
+async function withDamagedEdit() {
+  const pair = await createPair()
+  await edit(pair.phone, pair.ref, { value: 'second' })
+  const whole = pair.phone.commits().at(-1)
+  await pair.tablet.receive([flipBit(whole)])
+  return { ...pair, whole }
+}
+
+test('a flipped bit makes the item Unreadable, and its earlier versions stay in History', async () => {
+  const { tablet, ref } = await withDamagedEdit()
+  expect(tablet.attention.list()).toMatchObject([{ title: 'API_KEY', concern: 'unreadable' }])
+  expect(() => valueOf(tablet, ref)).toThrow(expect.objectContaining({ code: 'unreadable' }))
+  const [first] = tablet.history.ofItem(ref.id).entries
+  await tablet.history.restoreField(
+    tablet.history.diff(first.commitId).items[0].fields.find(({ masked }) => masked),
+  )
+  expect([valueOf(tablet, ref), tablet.attention.list()]).toEqual(['first', []])
+})
+
+test('a second fetch that is whole repairs the item', async () => {
+  const { tablet, ref, whole } = await withDamagedEdit()
+  await tablet.log.index.refetch(async () => whole)
+  expect([valueOf(tablet, ref), tablet.log.index.health().unreadable]).toEqual(['second', 0])
+})
+
+test('damaged bytes are fetched once more, kept, and outlive a delete', async () => {
+  const { tablet, ref, whole } = await withDamagedEdit()
+  const fetch = jest.fn(async () => ({ id: whole.id, data: 'worse' }))
+  await tablet.log.index.refetch(fetch)
+  await tablet.log.index.refetch(fetch)
+  await tablet.trash.delete([ref])
+  expect(fetch).toHaveBeenCalledTimes(1)
+  expect(tablet.commits()).toContainEqual({ ...flipBit(whole), seq: 3 })
+  expect(tablet.attention.list()).toEqual([])
+})
+
+test('a later readable version makes the item work again', async () => {
+  const { phone, tablet, ref } = await withDamagedEdit()
+  await edit(phone, ref, { value: 'third' })
+  await tablet.receive(phone.commits())
+  expect(valueOf(tablet, ref)).toBe('third')
+})
+
+test('a store can’t move an old value to a new clock', async () => {
+  const { phone, tablet, ref } = await createPair()
+  await edit(phone, ref, { value: 'old' })
+  const { id, data } = phone.commits().at(-1)
+  await edit(phone, ref, { value: 'new' })
+  await tablet.receive([{ id, data: data.replace(/"clock":"./, '"clock":"a') }, ...phone.commits()])
+  expect([valueOf(tablet, ref), tablet.log.index.health().unreadable]).toEqual(['new', 1])
+})
+
+test('a value moved to another field fails its tag', async () => {
+  const { phone, tablet, projectId, ref } = await createPair()
+  await edit(phone, ref, { value: 'second' })
+  await tablet.receive([
+    rewritten(phone, phone.commits().at(-1), (_, body) => (body.items[0].fields[0][0] = 'note')),
+  ])
+  expect(tablet.secrets.list(projectId)).toMatchObject([{ unreadable: true, values: { note: '' } }])
+})
+
+test('a project whose first commit is damaged still leads to its secrets', async () => {
+  const { phone, projectId } = await createPair()
+  const [created, added] = phone.commits()
+  const late = createReplica('Late')
+  await late.receive([flipBit(created), added])
+  expect(late.projects.list()).toMatchObject([
+    { id: projectId, unreadable: true, counts: { secret: 1 } },
+  ])
+})
+
+test('a commit of a newer format is kept and counted, and makes nothing Unreadable', async () => {
+  const { phone, tablet, ref } = await createPair()
+  await edit(phone, ref, { value: 'second' })
+  const newer = rewritten(phone, phone.commits().at(-1), (header) => (header.format = 2))
+  await tablet.receive([newer])
+  expect(tablet.log.index.health()).toMatchObject({ newer: 1, unreadable: 0 })
+  expect(tablet.commits()).toContainEqual({ ...newer, seq: 3 })
+  expect(valueOf(tablet, ref)).toBe('first')
+})
+
+test('a commit held by an older app is applied after the update', async () => {
+  const { phone, tablet, ref } = await createPair()
+  await edit(phone, ref, { value: 'second' })
+  const { id, data } = phone.commits().at(-1)
+  tablet.db.run('INSERT INTO commits (id, data) VALUES (?, ?)', [id, data])
+  tablet.db.run(`INSERT INTO held (id, reason, format) VALUES (?, 'newer', 1)`, [id])
+  await tablet.receive([])
+  expect([valueOf(tablet, ref), tablet.log.index.health().newer]).toEqual(['second', 0])
+})
+
+test('unknown entities and fields are kept through an undo and a re-seal', async () => {
+  const { phone, tablet, projectId, ref } = await createPair()
+  const { commitId } = await edit(phone, ref, { value: 'second' })
+  const passkey = { entity: 'passkey', id: 'passkey-1', projectId }
+  const future = (item) => ['colour', phone.key.sealText(valuePlace(item, 'colour'), '"teal"'), []]
+  await tablet.receive([
+    rewritten(phone, phone.commits().at(-1), (_, body) => {
+      body.items[0].fields.push(future(ref))
+      body.items.push({ ...passkey, created: true, fields: [future(passkey)] })
+    }),
+  ])
+  expect(tablet.history.ofProject(projectId).entries[0].paths).toEqual(['API_KEY › Value'])
+  await tablet.history.undo(commitId)
+  const other = createReplica('Other', 2)
+  await other.receive(
+    tablet.commits().map((commit) => resealCommit(tablet.key, other.key, commit).sealed),
+  )
+  expect(valueOf(other, ref)).toBe('first')
+  for (const item of [ref, passkey]) {
+    const [{ heads }] = other.db.all('SELECT heads FROM items WHERE id = ?', [item.id])
+    expect(other.log.values.shown(item, 'colour', JSON.parse(heads).colour)).toBe('teal')
+  }
+})
+
+test('a tag that was re-sealed under another key can be removed there', async () => {
+  const { phone, projectId } = await createPair()
+  const tag = (device, present) =>
+    device.log.commit('Tag', [setMember(projectRef(projectId), 'tags', { text: 'ios', present })])
+  await tag(phone, true)
+  const other = createReplica('Other', 2)
+  await other.receive(
+    phone.commits().map((commit) => resealCommit(phone.key, other.key, commit).sealed),
+  )
+  expect(other.projects.get(projectId).values.tags).toEqual(['ios'])
+  await tag(other, false)
+  expect(other.projects.get(projectId).values.tags).toEqual([])
+})
