@@ -4,11 +4,12 @@ import { createVaultKey } from '@mortise/core/crypto/vaultKey'
 import { commitsAfter, receiveCommits } from '@mortise/core/db/commits'
 import { openVaultDatabase } from '@mortise/core/db/vaultDatabase'
 import { openLog } from '@mortise/core/log/log'
-import type { Platform } from '@mortise/core/ports/platform'
 import type { SealedCommit } from '@mortise/core/ports/syncStore'
 import type { VaultContext } from '@mortise/core/vault/context'
+import { createManualClock } from '@mortise/dev/standIns/clock'
+import { createAccount, newAccountState, newDeviceState } from '@mortise/dev/standIns/device'
 import { nodeCrypto } from '@mortise/node/crypto'
-import { createMemoryDatabases } from '@mortise/node/databases'
+import { createTestPlatform } from './platform'
 
 /** An unlocked vault without sync, so that a test decides exactly which commits reach it and when. */
 export type Replica = Vault &
@@ -20,13 +21,10 @@ export type Replica = Vault &
 let time = Date.UTC(2030, 0, 1)
 
 export function createReplica(name: string, keyByte: number = 1): Replica {
-  const clock = { now: () => (time += 1000), after: () => () => {}, breathe: async () => {} }
-  const platform = {
-    crypto: nodeCrypto,
-    clock,
-    presence: { subscribe: () => () => {} },
-  } as unknown as Platform
-  const db = openVaultDatabase(createMemoryDatabases(), 'vault')
+  const clock = { ...createManualClock(), now: () => (time += 1000) }
+  const standIns = createAccount(newAccountState()).standIns(newDeviceState(), clock)
+  const platform = createTestPlatform(name, standIns, clock)
+  const db = openVaultDatabase(platform.databases, 'vault')
   const key = createVaultKey(nodeCrypto, `key-${keyByte}`, new Uint8Array(32).fill(keyByte))
   const log = openLog({
     db,
@@ -35,7 +33,17 @@ export function createReplica(name: string, keyByte: number = 1): Replica {
     crypto: nodeCrypto,
     device: { id: randomDeviceId(nodeCrypto), name },
   })
-  const context = { platform, vaultId: 'vault', db, key, log, onLock: () => {} }
+  const context: VaultContext = {
+    platform,
+    vaultId: 'vault',
+    db,
+    key,
+    log,
+    sync: { store: () => null, request() {}, addLane() {} },
+    confirm: async () => true,
+    keepFile: () => () => {},
+    onLock() {},
+  }
   return {
     ...context,
     ...createVault(context),

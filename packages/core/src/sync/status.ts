@@ -1,0 +1,38 @@
+import type { LogHealth } from '../log/indexer'
+
+/** Why sync has stopped to ask. Answer with `sync.examine`, `sync.turnOff` or `erase.run`. */
+export type StopCause = 'erased' | 'otherVault' | 'accountChanged'
+
+export type SyncCause =
+  | StopCause
+  | 'offline'
+  | 'busy'
+  | 'quota'
+  | 'signedOut'
+  | 'accountUnavailable'
+  | 'revoked'
+  | 'rejected'
+  | 'newerFormat'
+  | 'diskFull'
+  | 'unexpected'
+
+export type SyncStatus = {
+  /** `off` is a local-only vault. `error` keeps trying by itself; `stopped` waits for the user. */
+  state: 'off' | 'idle' | 'syncing' | 'offline' | 'error' | 'stopped'
+  /** "iCloud". Null when sync is off. */
+  storeName: string | null
+  /** One short line: "Up to date", "Offline – 3 changes pending". */
+  label: string
+  /** `explanation` gives the cause and what to do, for Settings. */
+  problem: { cause: SyncCause; explanation: string } | null
+  /** Commits still to be sent. */
+  pending: number
+  /** Files whose contents are still on their way. */
+  pendingFiles: number
+  lastSyncAt: number | null
+  /** Until this device has had the whole vault once. Stores give no total, so `received` grows. */
+  firstSync: { received: number; indexed: number } | null
+  health: LogHealth
+  /** `health` in words: "Update Mortise to see 2 changes". */
+  notices: string[]
+}
