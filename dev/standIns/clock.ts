@@ -1,7 +1,6 @@
 import type { Clock } from '@mortise/core/ports/clock'
 
 export type StandInClock = Clock & {
-  uptime(): number
   /** Lets time pass, firing the timers that fall due, in order. */
   advance(ms: number): void
   /** Lets time pass as for a suspended app: timers wait for the next `advance`. */
@@ -18,8 +17,7 @@ export function newClockState(): ClockState {
   return { skippedMs: 0, dateShiftMs: 0 }
 }
 
-type Source = Pick<Clock, 'now' | 'breathe'> & {
-  uptime(): number
+type Source = Pick<Clock, 'now' | 'uptime' | 'breathe'> & {
   /** Replaces the previous alarm. Null sets none. */
   setAlarm(delayMs: number | null, ring: () => void): void
 }

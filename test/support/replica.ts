@@ -41,7 +41,7 @@ export function createReplica(name: string, keyByte: number = 1): Replica {
     log,
     sync: { store: () => null, request() {}, addLane() {} },
     confirm: async () => true,
-    keepFile: () => () => {},
+    logFor: () => log,
     onLock() {},
   }
   return {

@@ -14,8 +14,8 @@ export type VaultContext = {
   sync: VaultSync
   /** Asks for biometrics or the passcode again. False when refused. */
   confirm(reason: string): Promise<boolean>
-  /** Spares a picked or scratch file from the sweep at a lock, until the function returned is called. */
-  keepFile(file: { readonly uri: string }): () => void
+  /** For work that outlives a lock: the log of the present unlock, or else one on the work's own key handle. */
+  logFor(key: VaultKey): Log
   /** Runs just before the key is dropped. */
   onLock(cleanUp: () => void): void
 }
