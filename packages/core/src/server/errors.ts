@@ -1,0 +1,30 @@
+import { MortiseError } from '../lib/errors'
+import { refusalMessages } from '../wire/protocol'
+
+const messages = {
+  ...refusalMessages,
+  badAddress: 'Enter the server’s address, such as https://vault.example.com.',
+  insecureAddress: 'The address must start with https://. Plain HTTP would expose your access.',
+  mistypedCode: 'This pairing code has a typo. Compare it with the one on your other device.',
+  notMortise: 'That address answered, but not as a Mortise server.',
+  notPairingQr: 'That isn’t a Mortise pairing code.',
+  otherProtocol: 'The server and this app are too far apart in version. Update the older one.',
+  pairingAltered:
+    'The key that the server passed on was altered, so it wasn’t used. Show a new code on your other device.',
+  redirected: 'That address redirects elsewhere. Enter the address that it leads to.',
+  unreachable:
+    'Can’t reach the server. Check your connection, the address and the server’s certificate.',
+  upstreamDown: 'The server’s proxy answered, but the server behind it didn’t.',
+  wrongCodeLength: 'A pairing code has 32 letters and digits.',
+}
+
+export type ServerCode = keyof typeof messages
+
+export class ServerError extends MortiseError<ServerCode> {
+  constructor(
+    code: ServerCode,
+    readonly retryAfterMs: number | null = null,
+  ) {
+    super(code, messages[code])
+  }
+}
