@@ -6,6 +6,12 @@ import { temporaryFolders } from './folders'
 
 const newFolder = temporaryFolders()
 
-describe('crypto', () => cryptoContract(nodeCrypto))
-describe('databases in files', () => databasesContract(() => createFileDatabases(newFolder())))
-describe('databases in memory', () => databasesContract(createMemoryDatabases))
+describe('crypto', () => {
+  cryptoContract(nodeCrypto)
+})
+describe('databases in files', () => {
+  databasesContract(() => createFileDatabases(newFolder()))
+})
+describe('databases in memory', () => {
+  databasesContract(createMemoryDatabases)
+})
