@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsWide } from '../styles/layout'
+import { color, size, space } from '../styles/tokens'
+import { Text } from './Text'
+
+type Props = {
+  picture: ReactNode
+  title: string
+  message: string
+  /** Buttons, the main one first. */
+  actions?: ReactNode
+  children?: ReactNode
+}
+
+/** A whole screen with one message and the ways on from it. On a phone on its side, those sit beside it. */
+export function Interstitial({ picture, title, message, actions, children }: Props): ReactNode {
+  const { top, bottom, left, right } = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
+  const wide = useIsWide()
+  const sideways = width > height && height < size.tallFrom
+  return (
+    <ScrollView
+      style={[styles.screen, { marginTop: top, marginLeft: left, marginRight: right }]}
+      contentContainerStyle={[
+        styles.content,
+        sideways && styles.sideways,
+        { paddingBottom: bottom + space.lg },
+      ]}
+    >
+      <View style={[styles.part, sideways ? styles.half : !wide && styles.grow]}>
+        <View style={styles.picture}>{picture}</View>
+        <Text role="heading" variant="title" centered>
+          {title}
+        </Text>
+        <Text variant="body" tone="secondary" centered>
+          {message}
+        </Text>
+      </View>
+      <View style={[styles.part, sideways && styles.half]}>
+        {children && <View style={styles.children}>{children}</View>}
+        {actions}
+      </View>
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: color.canvas },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xxl,
+    padding: space.xl,
+  },
+  sideways: { flexDirection: 'row' },
+  part: { width: '100%', maxWidth: 420, justifyContent: 'center', gap: space.sm },
+  half: { flex: 1 },
+  grow: { flexGrow: 1 },
+  picture: { alignItems: 'center', marginBottom: space.xl },
+  children: { gap: space.md, marginBottom: space.md },
+})

@@ -1,0 +1,56 @@
+import type { Entity } from '@mortise/core/entities/entities'
+import type { LogChange } from '@mortise/core/log/log'
+import type { Clock } from '@mortise/core/ports/clock'
+
+/** Which changes a read depends on. Each part narrows it, so `{}` is every change. */
+export type Scope = { projectId?: string; itemId?: string; entities?: readonly Entity[] }
+
+type Source = { subscribe(listener: (change: LogChange) => void): () => void }
+
+export const QUIET_MS = 400
+
+/**
+ * Calls `refresh` for changes within the scope. The user's own edit shows at once. So does the
+ * first change of a sync, but the rest of a burst is gathered, so that lists aren't read per slice.
+ */
+export function watchChanges(
+  source: Source,
+  clock: Clock,
+  scope: Scope,
+  refresh: () => void,
+): () => void {
+  let endQuiet: (() => void) | null = null
+  let missed = false
+
+  function refreshThenRest(): void {
+    missed = false
+    refresh()
+    endQuiet = clock.after(QUIET_MS, () => {
+      endQuiet = null
+      if (missed) refreshThenRest()
+    })
+  }
+
+  const unsubscribe = source.subscribe(({ items, local }) => {
+    if (!items.some((item) => isWithin(scope, item))) return
+    if (local) refresh()
+    else if (endQuiet) missed = true
+    else refreshThenRest()
+  })
+
+  return () => {
+    unsubscribe()
+    endQuiet?.()
+  }
+}
+
+function isWithin(
+  { projectId, itemId, entities }: Scope,
+  item: LogChange['items'][number],
+): boolean {
+  return (
+    (projectId === undefined || item.projectId === projectId) &&
+    (itemId === undefined || item.id === itemId) &&
+    (entities === undefined || entities.some((entity) => entity === item.entity))
+  )
+}

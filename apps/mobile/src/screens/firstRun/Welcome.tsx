@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react'
+import { Interstitial } from '../../components/Interstitial'
+import { Shield } from '../../components/Mark'
+import { Notice } from '../../components/Notice'
+import { LOCAL_ONLY_RISK } from '../sync/wording'
+import { SetupButton } from './SetupButton'
+
+/** A first run with nothing to sync through. */
+export function Welcome({ canRetry, reason }: { canRetry: boolean; reason: string }): ReactNode {
+  return (
+    <Interstitial
+      picture={<Shield />}
+      title="Welcome to Mortise"
+      message={reason}
+      actions={
+        <>
+          <SetupButton step="startLocalOnly" label="Use a local-only vault" />
+          {canRetry && <SetupButton step="retry" label="Try iCloud again" kind="plain" />}
+        </>
+      }
+    >
+      <Notice
+        tone="warning"
+        title="Only on this device"
+        message={`${LOCAL_ONLY_RISK} You can turn sync on later.`}
+      />
+    </Interstitial>
+  )
+}

@@ -1,0 +1,20 @@
+import type { Routes } from '../../stacks/routeTypes'
+import { NewProjectScreen, RenameProjectScreen } from './ProjectEditors'
+import { ProjectScreen } from './ProjectScreen'
+import type { TabName } from './tabs'
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Project: { projectId: string; screen?: TabName }
+      NewProject: undefined
+      RenameProject: { projectId: string }
+    }
+  }
+}
+
+export const projectRoutes: Routes = {
+  Project: { screen: ProjectScreen, as: 'page' },
+  NewProject: { screen: NewProjectScreen, as: 'modal' },
+  RenameProject: { screen: RenameProjectScreen, as: 'modal' },
+}

@@ -1,0 +1,11 @@
+import type { LucideIcon } from 'lucide-react-native'
+import KeyRound from 'lucide-react-native/icons/key-round'
+import type { ComponentType } from 'react'
+import { SecretsTab } from '../secrets/SecretsTab'
+
+export type TabName = 'Secrets' | 'Notes' | 'Files' | 'Links'
+
+/** A body says what its Add button does with `useTabBar`. */
+type Tab = { name: TabName; icon: LucideIcon; Body: ComponentType<{ projectId: string }> }
+
+export const TABS: readonly Tab[] = [{ name: 'Secrets', icon: KeyRound, Body: SecretsTab }]

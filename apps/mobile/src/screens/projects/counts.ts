@@ -1,0 +1,14 @@
+import { entityRule } from '@mortise/core/entities/entities'
+import { countOf } from '@mortise/core/lib/words'
+import type { ProjectSummary } from '@mortise/core/projects/projects'
+
+const COUNTED = ['secret', 'note', 'file', 'link'] as const
+
+/** "12 secrets · 1 note". */
+export function countsLine({ counts }: ProjectSummary): string {
+  const parts = COUNTED.flatMap((entity) => {
+    const count = counts[entity]
+    return count ? countOf(count, entityRule(entity).label.toLowerCase()) : []
+  })
+  return parts.join(' · ') || 'Empty'
+}

@@ -1,0 +1,16 @@
+import { countOf } from '@mortise/core/lib/words'
+import type { SyncStatus } from '@mortise/core/sync/status'
+import type { ReactNode } from 'react'
+import { Progress } from '../../components/Progress'
+
+/** Stores give no total, so this counts up and draws no bar. */
+export function FirstSyncProgress({ status }: { status: SyncStatus }): ReactNode {
+  if (!status.firstSync || status.problem) return null
+  const { received, indexed } = status.firstSync
+  return (
+    <Progress
+      label="Fetching your vault"
+      detail={`${countOf(received, 'change')} received, ${indexed.toLocaleString('en-US')} ready`}
+    />
+  )
+}

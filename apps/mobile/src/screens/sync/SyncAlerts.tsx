@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react'
+import { Notice } from '../../components/Notice'
+import { useApp, useObserved } from '../../hooks/useApp'
+import { FirstSyncProgress } from './FirstSyncProgress'
+
+/** For Projects: whatever means that the list may not be the whole vault. */
+export function SyncAlerts({ onDetails }: { onDetails: () => void }): ReactNode {
+  const status = useObserved(useApp().sync.status)
+  return (
+    <>
+      <FirstSyncProgress status={status} />
+      {status.state === 'stopped' && (
+        <Notice
+          tone="warning"
+          title="Sync needs your decision"
+          message="Everything on this device is safe meanwhile."
+          actions={[{ label: 'Review', onPress: onDetails }]}
+        />
+      )}
+      {status.notices.map((notice) => (
+        <Notice key={notice} tone="warning" title={notice} />
+      ))}
+    </>
+  )
+}

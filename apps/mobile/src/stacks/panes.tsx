@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+  type EdgeInsets,
+} from 'react-native-safe-area-context'
+import { color, floatingShadow, radius, size, space } from '../styles/tokens'
+import { ScreenBoundary } from './boundaries'
+
+type Parent = { children: ReactNode }
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 }
+
+export function SidePane({ covered, children }: Parent & { covered: boolean }): ReactNode {
+  const insets = useSafeAreaInsets()
+  return (
+    <View
+      role="navigation"
+      aria-hidden={covered}
+      style={[styles.side, { width: size.sidebar + insets.left, zIndex: covered ? 0 : 1 }]}
+    >
+      <Inside insets={{ ...insets, right: 0 }}>{children}</Inside>
+    </View>
+  )
+}
+
+export function PagePane({ split, children }: Parent & { split: boolean }): ReactNode {
+  const insets = useSafeAreaInsets()
+  return (
+    <View role="main" style={[styles.page, split && { marginLeft: size.sidebar + insets.left }]}>
+      <Inside insets={split ? { ...insets, left: 0 } : insets}>{children}</Inside>
+    </View>
+  )
+}
+
+export function ModalPane({ full, children }: Parent & { full: boolean }): ReactNode {
+  const insets = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
+  const centred = !full && width >= size.wideFrom && height >= size.tallFrom
+  return (
+    <View
+      style={[styles.page, centred && [styles.scrim, { paddingVertical: insets.top + space.xl }]]}
+    >
+      <View style={[styles.page, centred && styles.sheet]}>
+        <Inside insets={centred ? NO_INSETS : insets}>{children}</Inside>
+      </View>
+    </View>
+  )
+}
+
+/** A screen sees only the insets of the edges that its pane touches. */
+function Inside({ insets, children }: Parent & { insets: EdgeInsets }): ReactNode {
+  return (
+    <SafeAreaInsetsContext value={insets}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </SafeAreaInsetsContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  side: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderColor: color.hairline,
+    backgroundColor: color.canvas,
+  },
+  page: { flex: 1, backgroundColor: color.canvas },
+  scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: color.scrim },
+  sheet: {
+    width: 620,
+    maxHeight: 720,
+    overflow: 'hidden',
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: color.hairline,
+    boxShadow: floatingShadow,
+  },
+})

@@ -1,0 +1,20 @@
+import { firstRunRoutes } from '../screens/firstRun/routes'
+import { projectRoutes } from '../screens/project/routes'
+import { projectsRoutes } from '../screens/projects/routes'
+import { secretsRoutes } from '../screens/secrets/routes'
+import { settingsRoutes } from '../screens/settings/routes'
+import { syncRoutes } from '../screens/sync/routes'
+import type { Routes } from './routeTypes'
+
+/** Before there is a vault to unlock. */
+export const ROUTES_WITHOUT_VAULT: Routes = {
+  ...firstRunRoutes,
+}
+
+export const ROUTES_IN_VAULT: Routes = {
+  ...projectRoutes,
+  ...projectsRoutes,
+  ...secretsRoutes,
+  ...settingsRoutes,
+  ...syncRoutes,
+}
