@@ -1,0 +1,16 @@
+import type { DeviceViews } from '@mortise/mobile/src/deviceViews'
+import { Html } from './Html'
+import { Audio, Image, Video } from './media'
+import { Pdf } from './Pdf'
+import { Camera, CodeScanner } from './viewfinders'
+
+export const views: DeviceViews = {
+  Html,
+  Pdf,
+  Image,
+  Video,
+  Audio,
+  Camera,
+  CodeScanner,
+  Document: null,
+}
