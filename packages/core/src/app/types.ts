@@ -24,7 +24,7 @@ export type AppState =
   | { phase: 'erasing' }
   /** Stays, across launches, until `setup.retry` (set up with iCloud) or `setup.startLocalOnly`. */
   | { phase: 'erased' }
-  /** Offer `setup.retry`, and for `databaseDamaged` also `setup.rebuild`. */
+  /** Offer `setup.retry`; also `setup.rebuild` for `databaseDamaged`, else `setup.startLocalOnly`. */
   | { phase: 'failed'; cause: FailureCause; message: string }
   /** The app prompts by itself at launch and on return. A tap on the shield calls `unlock`. */
   | ({ phase: 'locked' } & LockScreen)
@@ -40,6 +40,8 @@ export type App = {
   covered: Observable<boolean>
   /** Prompts, and resolves once `state` shows the outcome. Does nothing unless locked. */
   unlock(): Promise<void>
+  /** The same, skipping biometrics. */
+  unlockWithPasscode(): Promise<void>
   /** Locks at once, with no prompt until the shield is tapped or the user returns to the app. */
   lock(): void
   /** Asks for biometrics or the passcode again, as before a backup. False when refused. */

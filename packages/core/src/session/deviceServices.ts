@@ -3,7 +3,10 @@ import type { Platform } from '../ports/platform'
 
 /** What screens need of the device. A picker, prompt or share sheet opened here doesn't lock the app. */
 export type DeviceServices = DeviceInfo &
-  Pick<Platform, 'pickers' | 'sharing' | 'camera' | 'images' | 'reminders' | 'clock'>
+  Pick<
+    Platform,
+    'pickers' | 'sharing' | 'camera' | 'images' | 'reminders' | 'clock' | 'reportError'
+  >
 
 /** Runs work that puts a system screen in front of the app. */
 export type Excuse = <Result>(work: () => Promise<Result>) => Promise<Result>
@@ -28,6 +31,6 @@ export function withLockGrace(platform: Platform, excuse: Excuse): Platform {
 }
 
 export function deviceServices(platform: Platform): DeviceServices {
-  const { device, pickers, sharing, camera, images, reminders, clock } = platform
-  return { ...device, pickers, sharing, camera, images, reminders, clock }
+  const { device, pickers, sharing, camera, images, reminders, clock, reportError } = platform
+  return { ...device, pickers, sharing, camera, images, reminders, clock, reportError }
 }

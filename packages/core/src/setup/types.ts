@@ -7,6 +7,8 @@ export type OnlyHere = {
   changes: number
   /** Files whose contents have not finished syncing. */
   files: number
+  /** Earlier vaults kept on this device because they are damaged or lack their key. */
+  earlierVaults: number
 }
 
 /** What a store holds, and the way to start syncing with it. */

@@ -1,0 +1,30 @@
+import type { AbsorbSource } from '../absorb/source'
+import { commitsAfter, type StoredCommit } from '../db/commits'
+import { hasCode } from '../lib/errors'
+import type { Database } from '../ports/database'
+
+const PAGE = 200
+/** This many unreadable rows in a row are taken for the end of the table. */
+const LONGEST_DAMAGE = 5000
+
+/** Reads round the damaged pages, since the newest commits are the ones that may exist nowhere else. */
+export function salvageCommits(db: Database): AbsorbSource['eachCommitPage'] {
+  function read(seq: number, limit: number): StoredCommit[] | null {
+    try {
+      return commitsAfter(db, seq, limit)
+    } catch (error) {
+      if (!hasCode(error, 'databaseDamaged')) throw error
+      return limit > 1 ? read(seq, Math.ceil(limit / 8)) : null
+    }
+  }
+
+  return async (visit) => {
+    for (let seq = 0, skipped = 0; skipped < LONGEST_DAMAGE;) {
+      const page = read(seq, skipped > 0 ? 1 : PAGE)
+      if (page?.length === 0) return
+      skipped = page ? 0 : skipped + 1
+      seq = Math.max(seq + 1, page?.at(-1)!.seq ?? 0)
+      if (page) await visit(page, 0)
+    }
+  }
+}
