@@ -8,6 +8,16 @@ export const SECRET_KIND_LABELS = {
   other: 'Other',
 }
 
+export const environmentName = z
+  .string()
+  .trim()
+  .min(1, 'Give the environment a name.')
+  .max(40, 'An environment’s name can have at most 40 characters.')
+  .refine(
+    (name) => name.toLowerCase() !== 'shared',
+    '“Shared” means every environment. Choose another name.',
+  )
+
 export const secret = {
   label: 'Secret',
   title: 'name',
@@ -55,7 +65,7 @@ export const secret = {
     /** By name, so that two devices that both add “production” mean the same one. Null is shared. */
     environment: field({
       label: 'Environment',
-      schema: z.string().nullable(),
+      schema: environmentName.nullable(),
       initial: null,
       describe: (name) => name ?? 'Shared',
     }),

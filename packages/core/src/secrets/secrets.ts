@@ -1,38 +1,151 @@
 import { randomUuid } from '../crypto/ids'
 import type { FieldValues, ItemRef } from '../entities/entities'
+import { secret } from '../entities/secret'
+import {
+  byName,
+  inEffect,
+  listEnvironment,
+  ownedBy,
+  resolveScope,
+  type Scope,
+} from '../environments/scope'
+import { MortiseError } from '../lib/errors'
+import type { JobOptions } from '../lib/job'
 import { changeFields, createItem, type Base, type Baseline } from '../log/edits'
-import type { FullItem, Item } from '../log/item'
+import { titleOf, type FullItem, type Item } from '../log/item'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
+import { nameHint, valueFacts, type NameHint, type ValueFacts } from './hints'
+import { saveSummary } from './summary'
+import { transferSecrets, type Transfer, type TransferResult } from './transfer'
 
 export type SecretValues = FieldValues<'secret'>
+
+type Opened = ItemRef<'secret'> & Baseline<'secret'>
+
+/** `overrides` is set on an environment's secret that stands in for a shared one. */
+export type SecretRow = Item<'secret'> & { overrides: boolean }
+
+/** Without `environment`, all secrets. With one, those in effect there; null gives the shared ones. */
+export type SecretFilter = { query?: string; environment?: string | null }
+
+/** `errors` are what would refuse the save, by field. The rest is advice. */
+export type SecretReview = ValueFacts & {
+  errors: Partial<Record<keyof SecretValues, string>>
+  nameHint: NameHint | null
+}
 
 export type Secrets = {
   /** Without their values, which stay sealed. */
   list(projectId: string): Item<'secret'>[]
+  /** Every word of the query must be in the name or the note. Values are never matched. */
+  filter(projectId: string, filter: SecretFilter): SecretRow[]
+  reveal(id: string): ValueFacts & { value: string }
   open(id: string): FullItem<'secret'> & { base: Base }
+  /** All that an editor shows beside its fields. `id` is that of the secret being edited. */
+  review(at: { projectId: string; id?: string }, values: Partial<SecretValues>): SecretReview
   create(
     projectId: string,
     values: Pick<SecretValues, 'name' | 'value'> & Partial<SecretValues>,
   ): Promise<Receipt & { id: string }>
-  save(
-    opened: ItemRef<'secret'> & Baseline<'secret'>,
-    values: Partial<SecretValues>,
-  ): Promise<Receipt | null>
+  save(opened: Opened, values: Partial<SecretValues>): Promise<Receipt | null>
+  rotate(opened: Opened, next: Pick<SecretValues, 'value' | 'expiresAt'>): Promise<Receipt | null>
+  transfer(transfer: Transfer, job?: JobOptions): Promise<TransferResult>
 }
 
-export function createSecrets({ log, platform }: VaultContext): Secrets {
+export function createSecrets(context: VaultContext): Secrets {
+  const { log, platform } = context
+
+  /** A secret that already shares its name, as two devices can make it, may still be edited. */
+  function clash({ projectId, environment }: Scope, name: string, id?: string): string | null {
+    const holders = log.items.named('secret', projectId, { environment, name })
+    if (holders.length === 0 || holders.some((holder) => holder === id)) return null
+    return `${name} already exists in ${environment ?? 'this project'}.`
+  }
+
+  function refuseClash(scope: Scope, name: string, id?: string): void {
+    const message = clash(scope, name, id)
+    if (message) throw new MortiseError<'nameTaken'>('nameTaken', message)
+  }
+
   return {
     list: (projectId) => log.items.list('secret', projectId),
+
+    filter(projectId, { query = '', environment }) {
+      const all = log.items.list('secret', projectId)
+      const shared = byName(ownedBy(all, null))
+      const words = query.toLowerCase().split(/\s+/).filter(Boolean)
+      return (environment === undefined ? all : inEffect(all, environment))
+        .filter(({ values }) =>
+          words.every((word) => `${values.name} ${values.note}`.toLowerCase().includes(word)),
+        )
+        .map((item) => ({
+          ...item,
+          overrides: item.values.environment !== null && shared.has(item.values.name),
+        }))
+    },
+
+    reveal(id) {
+      const { value } = log.items.open('secret', id).values
+      return { value, ...valueFacts(value) }
+    },
+
     open: (id) => log.items.open('secret', id),
+
+    review({ projectId, id }, values) {
+      const { name = '', value = '', environment = null } = values
+      const errors: SecretReview['errors'] = {}
+      for (const field of Object.keys(secret.fields) as (keyof SecretValues)[]) {
+        if (values[field] === undefined) continue
+        const { error } = secret.fields[field].schema.safeParse(values[field])
+        if (error) errors[field] = error.issues[0]!.message
+      }
+      if (!errors.name && !errors.environment) {
+        const taken = clash(resolveScope(log, { projectId, environment }), name.trim(), id)
+        if (taken) errors.name = taken
+      }
+      return { errors, nameHint: nameHint(name), ...valueFacts(value) }
+    },
+
     async create(projectId, values) {
       const id = randomUuid(platform.crypto)
-      const receipt = await log.commit(`Added ${values.name.trim()}`, [
-        createItem({ entity: 'secret', id, projectId }, values),
-      ])
+      const name = values.name.trim()
+      const scope = resolveScope(log, { projectId, environment: values.environment ?? null })
+      const edit = createItem(
+        { entity: 'secret', id, projectId },
+        { ...values, environment: scope.environment },
+      )
+      refuseClash(scope, name)
+      const receipt = await log.commit(`Added ${name}`, [edit, ...listEnvironment(log, scope)])
       return { ...receipt!, id }
     },
-    save: async (opened, values) =>
-      log.commit(`Changed ${opened.values.name}`, [changeFields(opened, opened, values)]),
+
+    async save(opened, values) {
+      const { id, projectId } = opened
+      const current = log.items.get('secret', id)
+      const edit = changeFields(opened, opened, values)
+      const renamed = edit.fields.find(({ field }) => field === 'name')
+      const moved = edit.fields.find(({ field }) => field === 'environment')
+      const scope = moved
+        ? resolveScope(log, { projectId, environment: moved.value as string | null })
+        : { projectId, environment: current.values.environment }
+      if (moved) moved.value = scope.environment
+      if (renamed || moved) refuseClash(scope, String(renamed?.value ?? current.values.name), id)
+      return log.commit(
+        saveSummary(titleOf(current), edit.fields),
+        moved ? [edit, ...listEnvironment(log, scope)] : [edit],
+      )
+    },
+
+    async rotate(opened, { value, expiresAt }) {
+      if (value === '') throw new MortiseError('invalid', 'Enter the new value.')
+      if (value === opened.values.value)
+        throw new MortiseError('invalid', 'This is the current value. Enter a new one.')
+      return log.commit(`Rotated ${titleOf(log.items.get('secret', opened.id))}`, [
+        changeFields(opened, opened, { value, expiresAt }),
+      ])
+    },
+
+    transfer: (transfer, job) => transferSecrets(context, transfer, job),
   }
 }
