@@ -1,0 +1,40 @@
+import type { DeviceInfo } from '@mortise/core/ports/device'
+import { lazy, Suspense, type ComponentType, type ReactNode } from 'react'
+import type { DeviceViews } from '../../deviceViews'
+import type { Receive } from '../files/scratch'
+import { ImageView } from './ImageView'
+
+/** Keeps a library off the launch path, and a view that one system lacks from loading there. */
+function onFirstUse<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+): ComponentType<Props> {
+  const View = lazy(async () => ({ default: await load() }))
+  return function Deferred(props: Props): ReactNode {
+    return (
+      <Suspense>
+        <View {...props} />
+      </Suspense>
+    )
+  }
+}
+
+export function createViews(system: DeviceInfo['system'], receive: Receive): DeviceViews {
+  const Viewfinder = onFirstUse(async () => (await import('./Viewfinder')).Viewfinder)
+  return {
+    Image: ImageView,
+    Html: onFirstUse(async () => (await import('./HtmlView')).HtmlView),
+    Pdf: onFirstUse(async () => (await import('./PdfView')).PdfView),
+    Video: onFirstUse(async () => (await import('./VideoPlayer')).VideoPlayer),
+    Audio: onFirstUse(async () => (await import('./AudioPlayer')).AudioPlayer),
+    Document:
+      system === 'ios'
+        ? onFirstUse(async () => (await import('./DocumentView')).DocumentView)
+        : null,
+    Camera: (props) => <Viewfinder {...props} receive={receive} />,
+    CodeScanner: onFirstUse(async () =>
+      system === 'ios'
+        ? (await import('./AppleCodeScanner')).AppleCodeScanner
+        : (await import('./AndroidCodeScanner')).AndroidCodeScanner,
+    ),
+  }
+}
