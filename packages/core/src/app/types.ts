@@ -24,7 +24,7 @@ export type AppState =
   | { phase: 'erasing' }
   /** Stays, across launches, until `setup.retry` (set up with iCloud) or `setup.startLocalOnly`. */
   | { phase: 'erased' }
-  /** Offer `setup.retry`; also `setup.rebuild` for `databaseDamaged`, else `setup.startLocalOnly`. */
+  /** Offer `setup.retry`, and for `databaseDamaged` also `setup.rebuild`. */
   | { phase: 'failed'; cause: FailureCause; message: string }
   /** The app prompts by itself at launch and on return. A tap on the shield calls `unlock`. */
   | ({ phase: 'locked' } & LockScreen)

@@ -41,6 +41,9 @@ export async function finishJoins(
       })
       if (!allVaults(registry.get()).some(({ header }) => header.keyId === key.id))
         await context.platform.keyStore.forget(key.id, 'device')
+    } catch (error) {
+      // It waits for the update, like one that waits for its key.
+      if (!hasCode(error, 'newerFormat')) throw error
     } finally {
       key.release()
       context.sync.request()

@@ -6,6 +6,7 @@ import { createExchange } from './exchange'
 import { doubtStore, readProgress } from './progress'
 import { openStore, requireVault, type StoreLink } from './stores'
 import type { Lane } from './types'
+import { checkLastRecord, notingLastRecord } from './witness'
 import { createWorker, type Worker } from './worker'
 
 /** One vault's traffic with one store. */
@@ -62,7 +63,9 @@ export function connect(parts: Parts): Connection {
     const recovering = commits.cause() !== null
     await verify()
     try {
-      if (await exchange()) void commits.wake()
+      const { moreQueued, returnedSeq } = await exchange()
+      if (moreQueued) void commits.wake()
+      await checkLastRecord(store, db, returnedSeq)
       await parts.digest(store)
     } finally {
       if (lanes.size > 0) void (recovering ? transfers.hurry() : transfers.wake())
@@ -70,9 +73,12 @@ export function connect(parts: Parts): Connection {
   }
 
   async function stepLanes(): Promise<void> {
-    if (transfers.cause()) await verify()
+    if (transfers.cause()) {
+      await verify()
+      await checkLastRecord(store, db, 0)
+    }
     for (const lane of lanes) {
-      if (verified && (await lane.step(store))) void transfers.wake()
+      if (verified && (await lane.step(notingLastRecord(store, db)))) void transfers.wake()
       await clock.breathe()
     }
   }

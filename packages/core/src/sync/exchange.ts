@@ -15,11 +15,14 @@ type Parts = {
   onPage(): void
 }
 
+/** `returnedSeq` is the last commit that was pushed and came back, or 0. */
+type Exchanged = { moreQueued: boolean; returnedSeq: number }
+
 const BATCH = { count: 1000, length: 2 * 1024 * 1024 }
 
 /**
  * Gives the function that pushes one batch and then pulls to the end, so a long queue never holds
- * up pulls. That function needs no key, and says whether more is queued.
+ * up pulls. It needs no key.
  */
 export function createExchange({
   db,
@@ -27,7 +30,7 @@ export function createExchange({
   clock,
   signal,
   onPage,
-}: Parts): () => Promise<boolean> {
+}: Parts): () => Promise<Exchanged> {
   /** Queued commits up to here were pushed, and wait for a finished pull to return them. */
   let pushedThrough = 0
   let pullsWithoutThem = 0
@@ -100,7 +103,8 @@ export function createExchange({
       throw error
     }
     await pullAndHeal()
-    if (pushedThrough > 0) checkReturned()
-    return outboxSize(db) > 0
+    const returnedSeq = pushedThrough
+    if (returnedSeq > 0) checkReturned()
+    return { moreQueued: outboxSize(db) > 0, returnedSeq }
   }
 }

@@ -4,10 +4,6 @@ import type { SyncStore } from '../ports/syncStore'
 export type Lane = {
   /** One bounded piece of work. True when there is more. A `StoreError` feeds the status and backoff. */
   step(store: SyncStore): Promise<boolean>
-  /** How many files exist only here so far. Read for every status, so it must be cheap. */
-  pending(): number
-  /** The token expired or the store is another one: check again what it holds. */
-  storeReset(): void
 }
 
 export type VaultSync = {

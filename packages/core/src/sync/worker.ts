@@ -16,6 +16,9 @@ export type Worker = {
   stop(): void
 }
 
+/** The vault was locked or is being closed, which is no failure of the work. */
+const ENDINGS = ['locked', 'cancelled', 'databaseDamaged'] as const
+
 export function createWorker(
   { clock, crypto, reportError }: Platform,
   work: () => Promise<void>,
@@ -43,7 +46,7 @@ export function createWorker(
       cause = null
     } catch (error) {
       cause = null
-      if (stopped || hasCode(error, 'locked') || hasCode(error, 'cancelled')) return
+      if (stopped || ENDINGS.some((code) => hasCode(error, code))) return
       cause = causeOf(error)
       const delay = retryDelay(crypto, ++failures, error)
       wanted = hurried

@@ -1,0 +1,68 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { createFileDatabases } from '@mortise/node/databases'
+import { addProjects, createWorld, projectNames } from '../support/world'
+
+const PAGE = 4096
+let folder
+beforeEach(() => (folder = mkdtempSync(join(tmpdir(), 'mortise-'))))
+afterEach(() => rmSync(folder, { recursive: true }))
+
+const vaultFiles = () => readdirSync(folder).filter((name) => /^vault.*\.db$/.test(name))
+const SYNCED = Array.from({ length: 30 }, (_, at) => `P${at + 10}`)
+
+async function phoneWithUnsentEdit() {
+  const world = createWorld()
+  const phone = await world.launch('Phone', { databases: createFileDatabases(folder) })
+  await addProjects(phone, ...SYNCED)
+  phone.faults.cloud.offline = true
+  await addProjects(phone, 'Unsent')
+  phone.kill()
+  return { world, phone, path: join(folder, vaultFiles()[0]) }
+}
+
+test('a database that won’t open is set aside, and the vault comes back from sync', async () => {
+  const { world, phone, path } = await phoneWithUnsentEdit()
+  const ruined = readFileSync(path).fill(7, 0, PAGE)
+  writeFileSync(path, ruined)
+  phone.faults.cloud.offline = false
+  await phone.launch()
+  expect(phone.state).toMatchObject({ phase: 'failed', cause: 'databaseDamaged' })
+  await phone.app.setup.rebuild()
+  await world.settle()
+  expect(projectNames(phone)).toEqual(SYNCED)
+  expect(readFileSync(path).equals(ruined)).toBe(true)
+  expect(phone.app.erase.onlyHere().earlierVaults).toBe(1)
+  await phone.app.erase.run('device')
+  expect(vaultFiles()).toEqual([])
+})
+
+test('damage that a screen meets leads to a rebuild, which saves the edits beyond it', async () => {
+  const { world, phone, path } = await phoneWithUnsentEdit()
+  const db = phone.platform.databases.open(vaultFiles()[0].replace('.db', ''))
+  const leaves = (table) =>
+    db.all(`SELECT pageno FROM dbstat WHERE name = ? AND pagetype = 'leaf'`, [table])
+  const pages = [leaves('items')[0], leaves('commits')[2]]
+  db.close()
+  const bytes = readFileSync(path)
+  for (const { pageno } of pages) bytes.fill(7, (pageno - 1) * PAGE, pageno * PAGE)
+  writeFileSync(path, bytes)
+
+  await phone.launch()
+  expect(() => projectNames(phone)).toThrow('damaged')
+  await world.settle()
+  expect(phone.state).toMatchObject({ phase: 'failed', cause: 'databaseDamaged' })
+  phone.faults.cloud.offline = false
+  await phone.app.setup.rebuild()
+  await world.settle()
+  expect(projectNames(phone)).toEqual([...SYNCED, 'Unsent'])
+  expect(projectNames(await world.launch('Tablet'))).toContain('Unsent')
+})
+
+test('damage to the device’s own database loses no vault', async () => {
+  const { phone } = await phoneWithUnsentEdit()
+  writeFileSync(join(folder, 'device.db'), Buffer.alloc(PAGE, 7))
+  await phone.launch()
+  expect(projectNames(phone)).toContain('Unsent')
+})
