@@ -17,8 +17,6 @@ export const LIMITS = {
   tarNameBytes: MB,
   /** A tar.gz has no directory, so listing it inflates all of it, a slice at a time. */
   inflatedBytes: 1024 * MB,
-  /** One part of a document, inflated into memory. */
-  partBytes: 64 * MB,
   /** For one key. The most that common tools write is 600,000. */
   derivationRounds: 2_000_000,
   derivationRoundsPerFile: 10_000_000,
@@ -32,7 +30,9 @@ export const SHOWN = {
   tableCells: 30_000,
   tableColumns: 500,
   cellCharacters: 2_000,
-  documentCharacters: 200_000,
+  /** The parts of a document that are inflated into memory. */
+  documentBytes: 16 * MB,
+  documentCharacters: 100_000,
 }
 
 export function megabytes(bytes: number): string {

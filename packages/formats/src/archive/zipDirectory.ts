@@ -8,6 +8,7 @@ type ZipDirectory = {
   end: number
   /** Bytes before the archive that its offsets don't count, such as a self-extractor. */
   prefix: number
+  count: number
 }
 
 const END = 'PK\x05\x06'
@@ -39,6 +40,7 @@ async function searchTail(source: ByteSource, length: number): Promise<ZipDirect
     const at64 = at - LOCATOR_BYTES - END64_BYTES
     const zip64 =
       at64 >= 0 && tail.startsWith(END64, at64) && tail.startsWith(LOCATOR, at - LOCATOR_BYTES)
+    const count = zip64 ? wide(at64 + 32) : view.getUint16(at + 10, true)
     const size = zip64 ? wide(at64 + 40) : view.getUint32(at + 12, true)
     const offset = zip64 ? wide(at64 + 48) : view.getUint32(at + 16, true)
     const start = base + (zip64 ? at64 : at) - size
@@ -46,7 +48,7 @@ async function searchTail(source: ByteSource, length: number): Promise<ZipDirect
     if (start < offset) continue
     const found =
       size === 0 ? start === 0 : latin1toString(await source.read(start, 4)) === 'PK\x01\x02'
-    if (found) return { start, end: base + at + END_BYTES, prefix: start - offset }
+    if (found) return { start, end: base + at + END_BYTES, prefix: start - offset, count }
   }
   return null
 }

@@ -35,7 +35,7 @@ const BINARY: [Format, RegExp][] = [
   // Version 1 starts at its serial number. Its pair of dates tells it from a request or a CRL.
   ['cert', new RegExp(`^${SEQUENCE}${SEQUENCE}02(..)+?30(1e17|2017|2218)0[df]3`)],
   // Signed data with no signer is a bundle of certificates (.p7b).
-  ['cert', new RegExp(`^${SEQUENCE}${PKCS7}02a0${LENGTH}0201013100`)],
+  ['cert', new RegExp(`^${SEQUENCE}${PKCS7}02a0${LENGTH}${SEQUENCE}0201013100`)],
   ['profile', new RegExp(`^${SEQUENCE}${PKCS7}02`)],
 ]
 

@@ -1,5 +1,5 @@
 import { corrupt } from '../errors'
-import { checkNesting } from './tree'
+import { checkNesting, lineAt } from './tree'
 
 const MARKUP =
   /<!--.*?(?:-->|$)|<!\[CDATA\[.*?(?:\]\]>|$)|<(\/?)([a-z]+)(?:\s+version=(?:"[\d.]*"|'[\d.]*'))?\s*(\/?)>|&(?:amp|lt|gt|quot|apos|#\d+|#x[\da-fA-F]+);|<[?!][^<>]*>|[<&]/gs
@@ -15,9 +15,7 @@ export function rootOfPlist(xml: string, whole: boolean): string {
   for (const { 0: token, 1: closes, 2: name, 3: empty, index } of xml.matchAll(MARKUP)) {
     if (token.length === 1 || (closes && open.at(-1) !== name)) {
       if (!whole && !xml.includes('>', index)) break
-      throw corrupt(
-        `Line ${xml.slice(0, index).split('\n').length} isn’t valid in a property list.`,
-      )
+      throw corrupt(`Line ${lineAt(xml, index)} isn’t valid in a property list.`)
     }
     if (!name) continue
     if (start < 0) start = index

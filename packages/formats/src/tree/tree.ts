@@ -19,3 +19,7 @@ export function checkNesting(depth: number): void {
     throw overLimit(`It is nested more than ${LIMITS.nesting} levels deep.`)
   }
 }
+
+export function lineAt(text: string, position: number): number {
+  return text.slice(0, position).split(/\r\n?|\n/).length
+}
