@@ -3,9 +3,10 @@ import { isChunkHere } from '../db/chunks'
 import { replaceCommit } from '../db/commits'
 import { readDraft, writeDraft } from '../db/drafts'
 import { chunkPlace, keepChunk, openLocalChunk } from '../files/chunks'
+import { pauseFor } from '../files/progress'
+import { indexAll } from '../files/retained'
 import { storedItems } from '../files/stored'
-import { hasCode } from '../lib/errors'
-import { checkpoint, type JobOptions } from '../lib/job'
+import type { JobOptions } from '../lib/job'
 import type { Log } from '../log/log'
 import type { Database } from '../ports/database'
 import type { Platform } from '../ports/platform'
@@ -36,10 +37,7 @@ export async function absorbVault(
   const { db, platform } = target
   const keys = { from: source.key.retain(), to: target.key.retain() }
   const report = emptyReport()
-  async function pause(fraction: number): Promise<void> {
-    await platform.clock.breathe()
-    checkpoint(job, fraction)
-  }
+  const pause = pauseFor(platform.clock, job)
 
   try {
     const cures: SealedCommit[] = []
@@ -64,16 +62,6 @@ export async function absorbVault(
   } finally {
     keys.from.release()
     keys.to.release()
-  }
-}
-
-async function indexAll(target: AbsorbTarget, key: VaultKey): Promise<void> {
-  const log = target.logFor(key)
-  try {
-    await log.index.catchUp({ pullFinished: true })
-  } catch (error) {
-    if (!hasCode(error, 'locked') || target.logFor(key) === log) throw error
-    await indexAll(target, key)
   }
 }
 

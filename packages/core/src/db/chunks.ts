@@ -67,19 +67,32 @@ export function setChunkState(db: Database, key: RecordKey, state: ChunkState): 
   return changed.length > 0
 }
 
+export function doomChunks(db: Database, itemId: string): void {
+  db.run(`UPDATE chunks SET state = 'doomed' WHERE item = ? AND state <> 'gone'`, [itemId])
+}
+
 export function chunksIn(db: Database, state: ChunkState, limit: number): RecordKey[] {
   return db.all(`${KEYS} WHERE state = ? ORDER BY item, n LIMIT ?`, [state, limit])
 }
 
-export function wantedAfter(db: Database, itemId: string, limit: number): RecordKey[] {
-  return db.all(`${KEYS} WHERE state = 'wanted' AND item > ? ORDER BY item, n LIMIT ?`, [
-    itemId,
-    limit,
-  ])
+export function wantedChunks(
+  db: Database,
+  exceptItems: readonly string[],
+  limit: number,
+): RecordKey[] {
+  return db.all(
+    `${KEYS} WHERE state = 'wanted' AND item NOT IN (SELECT value FROM json_each(?)) ORDER BY item, n LIMIT ?`,
+    [JSON.stringify(exceptItems), limit],
+  )
 }
 
 export function chunksHere(db: Database): RecordKey[] {
   return db.all(`${KEYS} WHERE state IN ${HERE} ORDER BY item, n`)
+}
+
+/** Every chunk of the vault's files and images, on this device or not. */
+export function chunksOfVault(db: Database): RecordKey[] {
+  return db.all(`${KEYS} WHERE state <> 'staged' AND state NOT IN ${REMOVED} ORDER BY item, n`)
 }
 
 export function isChunkHere(db: Database, { entityId, index }: RecordKey): boolean {

@@ -11,6 +11,10 @@ const contentSchema = z.object({
   type: z.string(),
 })
 
+export type Content = z.infer<typeof contentSchema>
+
+export const MAX_NAME_LENGTH = 255
+
 const storedBytes = {
   content: field({
     label: 'Contents',
@@ -40,7 +44,7 @@ export const file = {
         .string()
         .trim()
         .min(1, 'Give the file a name.')
-        .max(255, 'A file’s name can have at most 255 characters.'),
+        .max(MAX_NAME_LENGTH, `A file’s name can have at most ${MAX_NAME_LENGTH} characters.`),
       initial: '',
       required: true,
     }),

@@ -3,6 +3,7 @@ import { dropStaged, setChunkState, stagedItems } from '../db/chunks'
 import type { Database } from '../ports/database'
 import type { Disk } from '../ports/disk'
 import type { RecordKey, SealedRecord } from '../ports/syncStore'
+import { arrivals } from './arrivals'
 
 export const CHUNK_SIZE = 1024 * 1024
 
@@ -54,6 +55,7 @@ export async function keepChunk(
 ): Promise<void> {
   await writeChunk(home, record)
   if (!setChunkState(home.db, record, state)) await deleteItemChunks(home, record.entityId)
+  arrivals(home.db).emit(record.entityId)
 }
 
 export function deleteItemChunks(home: ChunkHome, itemId: string): Promise<void> {
