@@ -3,8 +3,11 @@ import type { Crypto } from '../ports/crypto'
 import type { SealedRecord } from '../ports/syncStore'
 import { backupError } from './errors'
 
+/** These go on to name a database and a keychain item. */
+const name = z.string().regex(/^[\w-]{1,64}$/)
+
 export const manifestSchema = z.object({
-  header: z.object({ format: z.int(), vaultId: z.guid(), keyId: z.guid(), check: z.string() }),
+  header: z.object({ format: z.int(), vaultId: name, keyId: name, check: z.string() }),
   madeAt: z.number(),
   deviceName: z.string(),
 })
