@@ -1,3 +1,6 @@
+import { createEnv, type Env } from '../env/env'
+import { createEnvironments, type Environments } from '../environments/environments'
+import { createGenerator, type Generator } from '../generator/generator'
 import { createAttention, type Attention } from '../history/attention'
 import { createConflicts, type Conflicts } from '../history/conflicts'
 import { createHistory, type History } from '../history/history'
@@ -12,6 +15,9 @@ import { createDrafts, type Drafts } from '../vault/drafts'
 export type Vault = {
   projects: Projects
   secrets: Secrets
+  env: Env
+  environments: Environments
+  generator: Generator
   history: History
   conflicts: Conflicts
   attention: Attention
@@ -24,6 +30,9 @@ export function createVault(context: VaultContext): Vault {
   return {
     projects: createProjects(context),
     secrets: createSecrets(context),
+    env: createEnv(context),
+    environments: createEnvironments(context),
+    generator: createGenerator(context),
     history: createHistory(context),
     conflicts: createConflicts(context),
     attention: createAttention(context),
