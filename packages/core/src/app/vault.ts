@@ -1,6 +1,9 @@
+import { createBackups, type Backups } from '../backup/backups'
 import { createEnv, type Env } from '../env/env'
 import { createEnvironments, type Environments } from '../environments/environments'
-import { createGenerator, type Generator } from '../generator/generator'
+import { createAttachments, type Attachments } from '../files/attachments'
+import { createFiles, type Files } from '../files/files'
+import { createGenerator, type SecretGenerator } from '../generator/generator'
 import { createAttention, type Attention } from '../history/attention'
 import { createConflicts, type Conflicts } from '../history/conflicts'
 import { createHistory, type History } from '../history/history'
@@ -8,6 +11,7 @@ import { createTrash, type Trash } from '../history/trash'
 import type { LogChange } from '../log/log'
 import { createProjects, type Projects } from '../projects/projects'
 import { createSecrets, type Secrets } from '../secrets/secrets'
+import { createSigningCheck, type SigningCheck } from '../signing/check'
 import type { VaultContext } from '../vault/context'
 import { createDrafts, type Drafts } from '../vault/drafts'
 
@@ -17,7 +21,11 @@ export type Vault = {
   secrets: Secrets
   env: Env
   environments: Environments
-  generator: Generator
+  generator: SecretGenerator
+  files: Files
+  attachments: Attachments
+  signing: SigningCheck
+  backups: Backups
   history: History
   conflicts: Conflicts
   attention: Attention
@@ -33,6 +41,10 @@ export function createVault(context: VaultContext): Vault {
     env: createEnv(context),
     environments: createEnvironments(context),
     generator: createGenerator(context),
+    files: createFiles(context),
+    attachments: createAttachments(context),
+    signing: createSigningCheck(context),
+    backups: createBackups(context),
     history: createHistory(context),
     conflicts: createConflicts(context),
     attention: createAttention(context),
