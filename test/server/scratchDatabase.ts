@@ -35,11 +35,13 @@ export async function createScratchDatabase(beside: string): Promise<ScratchData
       return dump
     },
     async restore(dump) {
+      await query('begin')
       for (const [table, rows] of Object.entries(dump)) {
         await query('delete from ??', [table])
         if (rows.length > 0)
           await query('insert into ?? values ?', [table, rows.map(Object.values)])
       }
+      await query('commit')
     },
     async drop() {
       await query('drop database ??', [name])
