@@ -1,7 +1,8 @@
 import type { VaultKey } from '../crypto/vaultKey'
-import { isChunkHere } from '../db/chunks'
+import { chunkState, isChunkHere } from '../db/chunks'
 import { replaceCommit } from '../db/commits'
 import { readDraft, writeDraft } from '../db/drafts'
+import { enqueueCommit } from '../db/outbox'
 import { chunkPlace, keepChunk, openLocalChunk } from '../files/chunks'
 import { pauseFor } from '../files/progress'
 import { indexAll } from '../files/retained'
@@ -68,7 +69,10 @@ export async function absorbVault(
 function heal(target: AbsorbTarget, key: VaultKey, cures: readonly SealedCommit[]): void {
   if (cures.length === 0) return
   target.db.transaction(() => {
-    for (const commit of cures) replaceCommit(target.db, commit)
+    for (const commit of cures) {
+      replaceCommit(target.db, commit)
+      enqueueCommit(target.db, commit.id)
+    }
     target.logFor(key).index.rebuild()
   })
 }
@@ -89,7 +93,8 @@ async function absorbChunk(
     return
   }
   const bytes = from.id === to.id ? record.bytes : to.sealBytes(place, plain)
-  await keepChunk(target, { ...record, bytes }, 'unchecked')
+  const state = chunkState(target.db, record) === 'damaged' ? 'mended' : 'unchecked'
+  await keepChunk(target, { ...record, bytes }, state)
   report.chunks++
 }
 

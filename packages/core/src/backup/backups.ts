@@ -7,8 +7,7 @@ import { reviewContents } from '../files/review'
 import type { JobOptions } from '../lib/job'
 import type { OutsideFile } from '../ports/disk'
 import type { VaultContext } from '../vault/context'
-import { readHead } from './head'
-import { openBackup } from './open'
+import { acceptBackup, openBackup } from './open'
 import { generatePassphrase } from './passphrase'
 import { LAST_BACKUP, prepareBackup, type LastBackup, type PreparedBackup } from './prepare'
 
@@ -18,8 +17,8 @@ export type Backups = {
   generatePassphrase(): string
   /** Asks `Lock` first, and gives null when refused. Then writes a backup and reads it back. */
   prepare(passphrase: string, job?: JobOptions): Promise<PreparedBackup | null>
-  /** Throws for a file that no passphrase would open, so call it before asking for one. */
-  check(file: OutsideFile): Promise<void>
+  /** Turns away a file that no passphrase would open. Restore, then release, the file it gives back. */
+  accept(picked: OutsideFile): Promise<OutsideFile>
   /** Adds a backup to this vault, and overwrites nothing. The file stays the caller's to release. */
   restore(file: OutsideFile, passphrase: string, job?: JobOptions): Promise<AbsorbReport>
 }
@@ -30,7 +29,7 @@ export function createBackups(context: VaultContext): Backups {
     last: () => readMeta<LastBackup>(context.db, LAST_BACKUP),
     generatePassphrase: () => generatePassphrase(platform.crypto),
     prepare: (passphrase, job = {}) => prepareBackup(context, passphrase, job),
-    check: async (file) => void (await readHead(platform.crypto, file)),
+    accept: (picked) => acceptBackup(platform, picked),
     restore: (file, passphrase, job = {}) =>
       outlastLock(context, async (vault) => {
         const backup = await openBackup(platform, file, passphrase, partOf(job, 0, 0.3))

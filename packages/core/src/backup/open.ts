@@ -32,6 +32,25 @@ type Parts = Pick<Platform, 'crypto' | 'clock' | 'scratch'>
 /** Where the frames of one kind start, and how many there are. */
 type Runs = Map<number, { start: Position; frames: number }>
 
+/**
+ * For a file that was just picked, before its passphrase is asked for. It is then kept until it is
+ * released, since the vault may lock while the user looks the passphrase up.
+ */
+export async function acceptBackup(platform: Parts, file: OutsideFile): Promise<OutsideFile> {
+  const stopSparing = spareFromSweep(platform.scratch, [file])
+  function release(): Promise<void> {
+    stopSparing()
+    return file.release()
+  }
+  try {
+    await readHead(platform.crypto, file)
+  } catch (error) {
+    await release()
+    throw error
+  }
+  return { ...file, release }
+}
+
 /** Checks every frame before it returns, so a bad backup is refused before anything is changed. */
 export async function openBackup(
   platform: Parts,

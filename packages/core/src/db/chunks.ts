@@ -2,14 +2,15 @@ import type { Database } from '../ports/database'
 import type { RecordKey } from '../ports/syncStore'
 
 /**
- * On this device: `staged` (its commit isn't written yet), `unsent`, `unchecked` (the store may
- * have it) and `synced`. Not on it: `wanted`, and `damaged` once the store's copy has failed too.
- * Removed permanently: `doomed` until the store has deleted it, then `gone`.
+ * On this device: `staged` (its commit isn't written yet), `unsent`, `unchecked` (the store may have
+ * it), `mended` (the store may have a damaged copy) and `synced`. Not on it: `wanted`, and `damaged`
+ * when no good copy is known. Removed permanently: `doomed` until the store has deleted it, then `gone`.
  */
 export type ChunkState =
   | 'staged'
   | 'unsent'
   | 'unchecked'
+  | 'mended'
   | 'synced'
   | 'wanted'
   | 'damaged'
@@ -28,7 +29,7 @@ export const CHUNK_TABLES = `
   END
 `
 
-const HERE = `('unsent', 'unchecked', 'synced')`
+const HERE = `('unsent', 'unchecked', 'mended', 'synced')`
 const REMOVED = `('doomed', 'gone')`
 const KEYS = 'SELECT item AS entityId, n AS "index" FROM chunks'
 
@@ -101,6 +102,11 @@ export function isChunkHere(db: Database, { entityId, index }: RecordKey): boole
   )
 }
 
+export function chunkState(db: Database, { entityId, index }: RecordKey): ChunkState | undefined {
+  const sql = 'SELECT state FROM chunks WHERE item = ? AND n = ?'
+  return db.all<{ state: ChunkState }>(sql, [entityId, index])[0]?.state
+}
+
 export function chunkCounts(db: Database, itemId: string): Partial<Record<ChunkState, number>> {
   const rows = db.all<{ state: ChunkState; count: number }>(
     'SELECT state, count(*) AS count FROM chunks WHERE item = ? GROUP BY +state',
@@ -122,7 +128,7 @@ export function dropStaged(db: Database, itemId: string): void {
 /** Files and images with a chunk that the store isn't known to hold. Needs no key. */
 export function countUnsentFiles(db: Database): number {
   return db.all<{ count: number }>(
-    `SELECT count(DISTINCT item) AS count FROM chunks WHERE state IN ('unsent', 'unchecked')`,
+    `SELECT count(DISTINCT item) AS count FROM chunks WHERE state IN ('unsent', 'unchecked', 'mended')`,
   )[0]!.count
 }
 

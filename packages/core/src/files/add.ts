@@ -23,6 +23,8 @@ export type AddOptions = JobOptions & {
   onFile?: (name: string, position: number) => void
 }
 
+const ONE_FILE_FAILURES = ['tooLarge', 'sourceUnreadable', 'diskFull']
+
 export function addFiles(
   context: VaultContext,
   projectId: string,
@@ -52,7 +54,7 @@ export function addFiles(
         edits.push(createItem({ entity: 'file', id, projectId }, { name, content, signing }))
         added.push({ id, name })
       } catch (error) {
-        if (!(error instanceof MortiseError) || error.code === 'cancelled') throw error
+        if (!(error instanceof MortiseError) || !ONE_FILE_FAILURES.includes(error.code)) throw error
         failed.push({ name, code: error.code, message: error.message })
         // At once, so that the space is free for the other files and for the commit.
         await discardStaged(vault, [id])

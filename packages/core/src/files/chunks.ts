@@ -1,5 +1,6 @@
 import type { VaultKey } from '../crypto/vaultKey'
 import { dropStaged, setChunkState, stagedItems } from '../db/chunks'
+import { hasCode } from '../lib/errors'
 import type { Database } from '../ports/database'
 import type { Disk } from '../ports/disk'
 import type { RecordKey, SealedRecord } from '../ports/syncStore'
@@ -51,7 +52,7 @@ export function writeChunk(home: ChunkHome, record: SealedRecord): Promise<void>
 export async function keepChunk(
   home: ChunkHome,
   record: SealedRecord,
-  state: 'unchecked' | 'synced',
+  state: 'mended' | 'unchecked' | 'synced',
 ): Promise<void> {
   await writeChunk(home, record)
   if (!setChunkState(home.db, record, state)) await deleteItemChunks(home, record.entityId)
@@ -71,7 +72,12 @@ export async function discardStaged(home: ChunkHome, itemIds: readonly string[])
   const staged = new Set(stagedItems(home.db))
   for (const id of itemIds.filter((each) => staged.has(each))) {
     await deleteItemChunks(home, id)
-    dropStaged(home.db, id)
+    try {
+      dropStaged(home.db, id)
+    } catch (error) {
+      // The rows are harmless, and the next launch drops them.
+      if (!hasCode(error, 'diskFull')) throw error
+    }
   }
 }
 

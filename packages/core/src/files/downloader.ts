@@ -1,10 +1,11 @@
 import { moveChunks, wantedChunks } from '../db/chunks'
 import type { RecordKey, SyncStore } from '../ports/syncStore'
 import type { VaultContext } from '../vault/context'
-import { openLocalChunk } from './chunks'
+import { openLocalChunk, readSealedChunk } from './chunks'
 import { downloadChunk } from './download'
 
 const AT_ONCE = 4
+const KEYS_PER_QUESTION = 200
 const FIRST_WAIT_MS = 2_000
 const LONGEST_WAIT_MS = 300_000
 
@@ -43,15 +44,26 @@ export function createDownloader(context: VaultContext): (store: SyncStore) => P
     return true
   }
 
+  /** Files are added in batches, so where one isn't uploaded yet, one question saves many fetches. */
+  async function skipMissing(store: SyncStore): Promise<void> {
+    const next = wantedChunks(context.db, Array.from(lacking), KEYS_PER_QUESTION)
+    const firsts = next.filter((key, position) => key.entityId !== next[position - 1]?.entityId)
+    if (firsts.length === 0) return
+    for (const key of await store.missingRecords(firsts))
+      if (!(await readSealedChunk(context, key))) lacking.add(key.entityId)
+  }
+
   return async (store) => {
     const keys = wantedChunks(context.db, Array.from(lacking), AT_ONCE)
     if (keys.length === 0) endPass()
     const results = await Promise.allSettled(keys.map((key) => bring(store, key)))
+    const lacked = lacking.size
     for (const [position, result] of results.entries()) {
       if (result.status === 'rejected') throw result.reason
       if (!result.value) lacking.add(keys[position]!.entityId)
       else wait = FIRST_WAIT_MS
     }
+    if (lacking.size > lacked) await skipMissing(store)
     return keys.length > 0
   }
 }

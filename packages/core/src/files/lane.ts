@@ -1,4 +1,4 @@
-import { chunksIn, moveChunks } from '../db/chunks'
+import { chunksIn, moveChunks, type ChunkState } from '../db/chunks'
 import { StoreError, type RecordKey, type SealedRecord, type SyncStore } from '../ports/syncStore'
 import type { Lane } from '../sync/types'
 import type { VaultContext } from '../vault/context'
@@ -20,11 +20,11 @@ export function createChunkLane(context: VaultContext): Lane {
     for (const id of new Set(keys.map((key) => key.entityId))) arrivals(db).emit(id)
   }
 
-  async function deleteRemoved(store: SyncStore): Promise<boolean> {
-    const keys = chunksIn(db, 'doomed', KEYS_PER_CALL)
+  const deleting = (from: ChunkState, to: ChunkState) => async (store: SyncStore) => {
+    const keys = chunksIn(db, from, KEYS_PER_CALL)
     if (keys.length === 0) return false
     await store.deleteRecords(keys)
-    moveChunks(db, keys, 'doomed', 'gone')
+    moveChunks(db, keys, from, to)
     return true
   }
 
@@ -59,11 +59,18 @@ export function createChunkLane(context: VaultContext): Lane {
     return true
   }
 
+  const byUrgency = [
+    deleting('doomed', 'gone'),
+    deleting('mended', 'unsent'),
+    check,
+    upload,
+    download,
+  ]
+
   return {
     async step(store) {
       await reviewContents(context)
-      for (const work of [deleteRemoved, check, upload, download])
-        if (await work(store)) return true
+      for (const work of byUrgency) if (await work(store)) return true
       const refused = refusal
       refusal = null
       if (refused) throw refused

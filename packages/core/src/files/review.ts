@@ -1,4 +1,5 @@
 import { addChunks, changedContents, clearChangedContents, doomChunks } from '../db/chunks'
+import { hasCode } from '../lib/errors'
 import type { VaultContext } from '../vault/context'
 import { chunkKeys, deleteItemChunks } from './chunks'
 import type { RetainedVault } from './retained'
@@ -33,7 +34,8 @@ export function keepReviewing(context: VaultContext): void {
   let locked = false
   function review(): void {
     reviewContents(context).catch((error: unknown) => {
-      if (!locked) context.platform.reportError(error)
+      // The work stays queued, and the lane shows a full disk in the sync status.
+      if (!locked && !hasCode(error, 'diskFull')) context.platform.reportError(error)
     })
   }
   const stop = context.log.subscribe(({ items }) => {

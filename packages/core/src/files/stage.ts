@@ -3,7 +3,6 @@ import type { ByteSource } from '@mortise/formats/source'
 import { randomUuid } from '../crypto/ids'
 import { addChunks } from '../db/chunks'
 import type { Content } from '../entities/file'
-import { MortiseError } from '../lib/errors'
 import { checkpoint, type JobOptions } from '../lib/job'
 import type { OutsideFile } from '../ports/disk'
 import type { VaultContext } from '../vault/context'
@@ -31,8 +30,8 @@ export async function runImport<Result>(
   } finally {
     stopSparing()
     // The next launch sweeps whatever can't be deleted now.
-    await discardStaged(context, ids).catch(reportError)
     for (const file of files) await file.release().catch(reportError)
+    await discardStaged(context, ids).catch(reportError)
   }
 }
 
@@ -43,8 +42,8 @@ export function strictSource(file: OutsideFile): ByteSource {
     async read(offset, length) {
       // One byte more at the end shows a file that is longer than its picker said.
       const extra = offset + length === file.size ? 1 : 0
-      const bytes = await file.read(offset, length + extra).catch((error: unknown) => {
-        throw error instanceof MortiseError ? error : fileError('sourceUnreadable')
+      const bytes = await file.read(offset, length + extra).catch(() => {
+        throw fileError('sourceUnreadable')
       })
       if (bytes.length !== length) throw fileError('sourceUnreadable')
       return bytes

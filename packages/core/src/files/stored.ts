@@ -35,10 +35,10 @@ export function arrivalOf({ db, log }: VaultContext, id: string): Arrival {
   if (!item) return { state: 'arriving', fraction: 0 }
   const { content, removed } = item.values
   if (removed) return { state: 'removed' }
-  const { unsent = 0, unchecked = 0, synced = 0, damaged = 0 } = chunkCounts(db, id)
+  const { unsent = 0, unchecked = 0, mended = 0, synced = 0, damaged = 0 } = chunkCounts(db, id)
   if (damaged > 0 || !content.sha256) return { state: 'damaged' }
   const total = Math.ceil(content.size / CHUNK_SIZE)
-  const here = unsent + unchecked + synced
+  const here = unsent + unchecked + mended + synced
   if (here < total) return { state: 'arriving', fraction: here / total }
   return { state: 'here', uploaded: total === 0 ? 1 : synced / total }
 }
