@@ -12,7 +12,7 @@ const POSES = {
   /** Looked for, or waited for, and not there. */
   missing: { tenon: 'translate(0 -16)', tone: 'accent', missing: true },
   /** All is well. */
-  joined: { tenon: 'translate(0 2)', tone: 'success', missing: false },
+  joined: { tenon: 'translate(0 1)', tone: 'success', missing: false },
   /** Something failed. */
   askew: { tenon: 'translate(-3 -17) rotate(-14 32 28)', tone: 'warning', missing: false },
 } satisfies Record<string, { tenon: string; tone: Tone; missing: boolean }>

@@ -1,10 +1,13 @@
 import type { Vault } from '@mortise/core/app/vault'
-import { useId, useState } from 'react'
-import { unstable_serialize } from 'swr'
-import useSWRSubscription, { type SWRSubscriptionOptions } from 'swr/subscription'
+import { useId, useLayoutEffect, useState } from 'react'
+import useSWR, { unstable_serialize, useSWRConfig } from 'swr'
 import { watchChanges, type Scope } from '../lib/watchChanges'
 import { useApp } from './useApp'
 import { useVault } from './useVault'
+
+type Outcome<Data> = { value: Data } | { error: unknown }
+
+type Query<Data> = { key: string; read: (vault: Vault) => Data; scope: Scope; first: Outcome<Data> }
 
 /**
  * A read that stays current. It has its data in the first render, runs again when `inputs` (plain
@@ -17,29 +20,35 @@ export function useQuery<Data>(
 ): Data {
   const vault = useVault()
   const { clock } = useApp().device
-  const key = unstable_serialize([useId(), ...inputs])
+  const { cache } = useSWRConfig()
+  const key = unstable_serialize([useId(), inputs, scope])
 
-  const [kept, keep] = useState(() => ({ key, value: read(vault) }))
-  const first = kept.key === key ? kept : { key, value: read(vault) }
-  if (first !== kept) keep(first)
+  const begin = (): Query<Data> => ({ key, read, scope, first: { value: read(vault) } })
+  const [kept, keep] = useState(begin)
+  const query = kept.key === key ? kept : begin()
+  if (query !== kept) keep(query)
+  const { data = query.first, mutate } = useSWR<Outcome<Data>>(key, null)
 
-  const { data = first, error } = useSWRSubscription(
-    key,
-    (_key, { next }: SWRSubscriptionOptions<{ value: Data }, unknown>) => {
-      const stop = watchChanges(vault, clock, scope, () => {
-        try {
-          next(null, { value: read(vault) })
-        } catch (failure) {
-          next(failure)
-        }
-      })
-      return () => {
-        stop()
-        // Nothing keeps it current from here on, and it may hold a revealed value.
-        next(null, undefined)
-      }
-    },
-  )
-  if (error !== undefined) throw error
+  useLayoutEffect(() => {
+    const stop = watchChanges(vault, clock, query.scope, () => {
+      void mutate(outcomeOf(query, vault), { revalidate: false })
+    })
+    return () => {
+      stop()
+      // Nothing keeps it current from here on, and it may hold a revealed value.
+      cache.delete(query.key)
+    }
+  }, [vault, clock, cache, mutate, query])
+
+  if ('error' in data) throw data.error
   return data.value
+}
+
+/** A refresh runs inside the write that caused it, so it must not throw. */
+function outcomeOf<Data>({ read }: Query<Data>, vault: Vault): Outcome<Data> {
+  try {
+    return { value: read(vault) }
+  } catch (error) {
+    return { error }
+  }
 }

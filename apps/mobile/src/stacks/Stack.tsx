@@ -15,6 +15,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 import { SheetHost } from '../components/overlays/SheetHost'
 import { ToastHost } from '../components/overlays/ToastHost'
 import { useIsWide } from '../styles/layout'
+import { size } from '../styles/tokens'
 import { ModalPane, PagePane, SidePane } from './panes'
 import type { Presentation, RouteName, Routes } from './routeTypes'
 
@@ -50,7 +51,7 @@ export function Stack({ routes, first, sidebar, ...container }: Props): ReactNod
 
   return (
     <NavigationContainer {...container} theme={THEME} documentTitle={{ enabled: false }}>
-      <ToastHost>
+      <ToastHost left={split ? size.sidebar : 0}>
         <SheetHost>
           <Navigator
             initialRouteName={first}
@@ -79,7 +80,7 @@ export function Stack({ routes, first, sidebar, ...container }: Props): ReactNod
                   as === 'page' ? (
                     <PagePane split={split}>{children}</PagePane>
                   ) : (
-                    <ModalPane full={as === 'fullModal'}>{children}</ModalPane>
+                    <ModalPane as={as}>{children}</ModalPane>
                   )
                 }
               />

@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context'
 import { color, floatingShadow, radius, size, space } from '../styles/tokens'
 import { ScreenBoundary } from './boundaries'
+import type { Presentation } from './routeTypes'
 
 type Parent = { children: ReactNode }
 
@@ -34,15 +35,15 @@ export function PagePane({ split, children }: Parent & { split: boolean }): Reac
   )
 }
 
-export function ModalPane({ full, children }: Parent & { full: boolean }): ReactNode {
+export function ModalPane({ as, children }: Parent & { as: Presentation }): ReactNode {
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
-  const centred = !full && width >= size.wideFrom && height >= size.tallFrom
+  const centred = as !== 'fullModal' && width >= size.wideFrom && height >= size.tallFrom
   return (
     <View
       style={[styles.page, centred && [styles.scrim, { paddingVertical: insets.top + space.xl }]]}
     >
-      <View style={[styles.page, centred && styles.sheet]}>
+      <View style={[styles.page, centred && [styles.sheet, as === 'smallModal' && styles.small]]}>
         <Inside insets={centred ? NO_INSETS : insets}>{children}</Inside>
       </View>
     </View>
@@ -79,4 +80,5 @@ const styles = StyleSheet.create({
     borderColor: color.hairline,
     boxShadow: floatingShadow,
   },
+  small: { width: 520, maxHeight: 340 },
 })

@@ -12,9 +12,10 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RoutePa
 
 /**
  * A `page` is pushed, and holds a `Screen`. The others hold an `EditorFrame`: on a wide screen a
- * `modal` is a centred sheet, and a `fullModal` takes the window. A modal opens only other modals.
+ * `modal` is a centred sheet, a `smallModal` is one for a field or two, and a `fullModal` takes the
+ * window. A modal opens only other modals, since iOS would push a page behind it.
  */
-export type Presentation = 'page' | 'modal' | 'fullModal'
+export type Presentation = 'page' | 'smallModal' | 'modal' | 'fullModal'
 
 export type Routes = {
   [Name in RouteName]?: { screen: ComponentType<ScreenProps<Name>>; as: Presentation }

@@ -1,4 +1,5 @@
 import { createContext, useCallback, useRef, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import Toasts from 'react-native-toast-notifications'
 import { useBarOffset } from '../../styles/layout'
@@ -13,7 +14,14 @@ export const ToastContext = createContext<ShowToast | null>(null)
 const GLANCE_MS = 3000
 const DECIDE_MS = 8000
 
-export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+/** Toasts are centred on what lies right of `left`, as the tab bar under them is. */
+export function ToastHost({
+  left = 0,
+  children,
+}: {
+  left?: number
+  children: ReactNode
+}): ReactNode {
   const toasts = useRef<Toasts>(null)
   const latest = useRef({ offer: '', news: '' })
 
@@ -30,17 +38,31 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
     <ToastContext value={show}>
       {children}
       <TopLayer modal={false}>
-        <Toasts
-          ref={toasts}
-          offsetBottom={useBarOffset() + size.bar + space.md}
-          animationDuration={useReducedMotion() ? 0 : 180}
-          // On iOS the swipe takes over at the first point of movement, which would swallow taps on Undo.
-          swipeEnabled={false}
-          renderToast={({ data, open, onHide }) => (
-            <Banner {...(data as Toast)} open={open} onHide={onHide} />
-          )}
-        />
+        <View style={[styles.area, { left }]}>
+          <Toasts
+            ref={toasts}
+            offsetBottom={useBarOffset() + size.bar + space.md}
+            animationDuration={useReducedMotion() ? 0 : 180}
+            // On iOS the swipe takes over at the first point of movement, which would swallow taps on Undo.
+            swipeEnabled={false}
+            renderToast={({ data, open, onHide }) => (
+              <Banner {...(data as Toast)} open={open} onHide={onHide} />
+            )}
+          />
+        </View>
       </TopLayer>
     </ToastContext>
   )
 }
+
+const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'box-none',
+    // In a browser the toasts are `position: fixed`, which only a transformed parent contains.
+    transform: [{ translateX: 0 }],
+  },
+})

@@ -11,7 +11,7 @@ export function Welcome({ canRetry, reason }: { canRetry: boolean; reason: strin
     <Interstitial
       picture={<Shield />}
       title="Welcome to Mortise"
-      message={reason}
+      message="Your projects’ keys, .env files and certificates, encrypted, with every change kept."
       actions={
         <>
           <SetupButton step="startLocalOnly" label="Use a local-only vault" />
@@ -22,7 +22,7 @@ export function Welcome({ canRetry, reason }: { canRetry: boolean; reason: strin
       <Notice
         tone="warning"
         title="Only on this device"
-        message={`${LOCAL_ONLY_RISK} You can turn sync on later.`}
+        message={`${reason}\n\n${LOCAL_ONLY_RISK} You can turn sync on later.`}
       />
     </Interstitial>
   )

@@ -10,12 +10,13 @@ import { Touchable } from '../../components/Touchable'
 import { useAction } from '../../hooks/useAction'
 import { useApp } from '../../hooks/useApp'
 import { useBarOffset } from '../../styles/layout'
-import { space } from '../../styles/tokens'
+import { size, space } from '../../styles/tokens'
 import { BlankShield } from './BlankShield'
 
 export function LockScreen({ lock }: { lock: Lock }): ReactNode {
   const app = useApp()
   const { run } = useAction()
+  const bottom = useBarOffset()
   const unlock = (): void => run(app.unlock)
   const passcode = app.device.system === 'ios' ? 'passcode' : 'screen lock'
 
@@ -32,26 +33,36 @@ export function LockScreen({ lock }: { lock: Lock }): ReactNode {
 
   const means = (lock.method === 'biometrics' && lock.biometricsName) || `your ${passcode}`
   const hint = `${lock.failed ? 'Not recognised. ' : ''}Tap to unlock with ${means}`
-  return <Shielded hint={lock.prompting ? undefined : hint} onPress={unlock} />
-}
-
-function Shielded({ hint, onPress }: { hint?: string; onPress: () => void }): ReactNode {
   return (
-    <Touchable
-      aria-label="Unlock"
-      accessibilityHint={hint}
-      feedback="fade"
-      onPress={onPress}
-      style={[styles.screen, { paddingBottom: useBarOffset() + space.xxl }]}
-    >
-      <BlankShield label="Mortise is locked" />
-      <Text variant="body" tone="secondary" centered>
-        {hint}
-      </Text>
-    </Touchable>
+    <View style={styles.screen}>
+      <Touchable
+        aria-label="Unlock"
+        accessibilityHint={hint}
+        feedback="fade"
+        onPress={unlock}
+        style={[styles.shield, { paddingBottom: bottom + size.bar }]}
+      >
+        <BlankShield label="Mortise is locked" />
+        {!lock.prompting && (
+          <Text variant="body" tone="secondary" centered>
+            {hint}
+          </Text>
+        )}
+      </Touchable>
+      {lock.failed && lock.method === 'biometrics' && (
+        <Button
+          label={`Use ${passcode}`}
+          kind="plain"
+          onPress={() => run(app.unlockWithPasscode)}
+          style={[styles.fallback, { bottom }]}
+        />
+      )}
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: space.xl },
+  screen: { flex: 1 },
+  shield: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: space.xl },
+  fallback: { position: 'absolute', alignSelf: 'center' },
 })

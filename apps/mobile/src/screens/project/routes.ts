@@ -15,6 +15,6 @@ declare global {
 
 export const projectRoutes: Routes = {
   Project: { screen: ProjectScreen, as: 'page' },
-  NewProject: { screen: NewProjectScreen, as: 'modal' },
-  RenameProject: { screen: RenameProjectScreen, as: 'modal' },
+  NewProject: { screen: NewProjectScreen, as: 'smallModal' },
+  RenameProject: { screen: RenameProjectScreen, as: 'smallModal' },
 }
