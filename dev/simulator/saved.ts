@@ -1,5 +1,5 @@
 import type { DeviceInfo, Reminder } from '@mortise/core/ports/device'
-import { del, get, set } from 'idb-keyval'
+import { createStore, del, get, promisifyRequest } from 'idb-keyval'
 import { newClockState, type ClockState } from '../standIns/clock'
 import {
   newAccountState,
@@ -29,7 +29,8 @@ export type Saved = {
   devices: Record<DeviceId, SavedDevice>
 }
 
-const KEY = 'mortise-preview'
+const KEY = 'saved'
+const withStore = createStore('mortise-preview', 'simulator')
 
 function newInstallation(): Installation {
   return { ...newDeviceState(), databases: new Map(), reminders: [] }
@@ -45,7 +46,7 @@ function newDevice(id: DeviceId): SavedDevice {
 
 export async function readSaved(): Promise<Saved> {
   return (
-    (await get<Saved>(KEY)) ?? {
+    (await get<Saved>(KEY, withStore)) ?? {
       account: newAccountState(),
       clock: newClockState(),
       devices: { phone: newDevice('phone'), tablet: newDevice('tablet') },
@@ -53,6 +54,13 @@ export async function readSaved(): Promise<Saved> {
   )
 }
 
-export const writeSaved = (saved: Saved): Promise<void> => set(KEY, saved)
+export function writeSaved(saved: Saved): Promise<void> {
+  return withStore('readwrite', (store) => {
+    store.put(saved, KEY)
+    // A page that is closing doesn't live to see the automatic commit.
+    store.transaction.commit()
+    return promisifyRequest(store.transaction)
+  })
+}
 
-export const deleteSaved = (): Promise<void> => del(KEY)
+export const deleteSaved = (): Promise<void> => del(KEY, withStore)
