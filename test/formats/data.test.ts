@@ -88,6 +88,8 @@ test.each([
   ['tabs', 'a, x\tb\n1, 2\t3', { columns: ['a, x', 'b'] }],
   ['a separator line', 'sep=^\r\na^b\r\n1^2', { columns: ['a', 'b'] }],
   ['a title', 'Report,\n\na,b\n1,2\n,\n', { titles: ['Report'], rows: [['1', '2']] }],
+  ['spaces after commas', 'a, b\n1, "x, ""y"""', { columns: ['a', 'b'], rows: [['1', 'x, "y"']] }],
+  ['a comma ending every row', 'a,b,\n1,,', { columns: ['a', 'b'], rows: [['1', '']] }],
   ['one column', 'a\n007', { columns: ['a'], rows: [['007']] }],
   [
     'mixed line ends',

@@ -29,6 +29,13 @@ test.each([
   expect((await detect('file', Buffer.from(start, 'latin1'))).mime).toBe(mime)
 })
 
+test.each(['json', 'p12', 'p8', 'cer', 'mobileprovision', 'zip', 'sqlite', 'ttf', 'docx'])(
+  'an empty .%s is a damaged one',
+  async (extension) => {
+    await expect(open(`a.${extension}`, '')).rejects.toMatchObject({ code: 'corrupt' })
+  },
+)
+
 test('a .env that holds a certificate stays text', async () => {
   const pem = Buffer.from(sample('rsa.pem').bytes).toString()
   expect((await detect('.env.production', `CERT="${pem}"`)).mime).toBe('text/plain')

@@ -58,3 +58,28 @@ test('the file’s own SQL is listed but never run', async () => {
   }
   expect(file.rows('t', 0, 1)).toEqual([[{ kind: 'number', text: '1', cut: false }]])
 })
+
+test('pages that multiply each other are damage, not an endless count', async () => {
+  const [size, levels, fanOut] = [512, 12, 50]
+  const image = Buffer.from(
+    imageOf(`PRAGMA page_size = ${size}; CREATE TABLE t (a); INSERT INTO t VALUES (1)`),
+  )
+  // Interior pages whose every child is the next page.
+  const interior = Array.from({ length: levels }, (_, level) => {
+    const page = Buffer.alloc(size)
+    page.set([5, 0, 0, 0, fanOut, 0, 200])
+    page.writeUInt32BE(level + 3, 8)
+    for (let cell = 0; cell < fanOut; cell++) {
+      page.writeUInt16BE(200 + cell * 5, 12 + cell * 2)
+      page.writeUInt32BE(level + 3, 200 + cell * 5)
+    }
+    return page
+  })
+  image.writeUInt32BE(levels + 2, 28)
+  const file = await open(
+    'a.db',
+    Buffer.concat([image.subarray(0, size), ...interior, image.subarray(size)]),
+  )
+  expect(file.rows('t', 0, 3)).toHaveLength(3)
+  expect(() => file.rowCount('t')).toThrow('damaged')
+})

@@ -25,11 +25,14 @@ export async function readCsv(source: ByteSource): Promise<Csv> {
   const { data, errors } = parseRows(text, delimiter)
   if (notice && data.length > 1) data.pop()
   const header = headerIndex(data)
+  const table = data.slice(header)
+  // Some exports end every row with the delimiter.
+  if (table.every((row) => row.at(-1) === '')) for (const row of table) row.pop()
   return {
     delimiter,
     titles: data.slice(0, header).map((row) => row.join('')),
-    columns: data[header] ?? [],
-    rows: data.slice(header + 1),
+    columns: table[0]?.map((name) => name.trim()) ?? [],
+    rows: table.slice(1),
     notice: notice ?? (errors.length > 0 ? UNPAIRED_QUOTE : null),
   }
 }
@@ -39,7 +42,16 @@ function parseRows(
   delimiter: string,
   preview: number = 0,
 ): Papa.ParseResult<string[]> {
-  return Papa.parse<string[]>(text, { delimiter, preview, newline: '\n', skipEmptyLines: 'greedy' })
+  // Papa sees a quoted cell only right after the delimiter, and people type a space there.
+  const tight = text.replace(/"[^"]*"|([\t;|,]) +(?=")/g, (match, before) =>
+    before === delimiter ? before : match,
+  )
+  return Papa.parse<string[]>(tight, {
+    delimiter,
+    preview,
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+  })
 }
 
 /** The one that splits the most rows to one width. Papa's own guess fails on a title or decimal commas. */

@@ -21,6 +21,7 @@ async function detectFormat(source: ByteSource, name: string): Promise<Format> {
   const head = await readUpTo(source, 0, HEAD_BYTES)
   const extension = extensionOf(name)
   const named = formatByExtension(extension)
+  if (source.size === 0) return named ?? 'text'
   const signed = isTarHeader(head) ? 'tar' : formatBySignature(head)
   if (signed === 'zip') {
     const damaged = named && KNOWN[named].type === 'office' ? named : 'zip'

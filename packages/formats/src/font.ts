@@ -76,13 +76,10 @@ function promoteFirstFont(collection: Uint8Array): number {
 function sampleOf(font: ParsedFont): string[] {
   if (font.charToGlyphIndex('a') > 0) return LATIN
   const codes = Object.keys(font.tables.cmap?.glyphIndexMap ?? {}).slice(0, 400)
-  const characters = codes.map((code) => String.fromCodePoint(Number(code)))
-  return [
-    characters
-      .filter((one) => one > '\u00ff')
-      .slice(0, 96)
-      .join(' '),
-  ]
+  const characters = codes
+    .map((code) => String.fromCodePoint(Number(code)))
+    .filter((one) => one > '\u00ff' && font.charToGlyph(one).advanceWidth)
+  return [characters.slice(0, 96).join(' ')]
 }
 
 /** Glyph by glyph, since opentype.js throws on substitutions that many real fonts have. */

@@ -25,7 +25,7 @@ export function textualFormat(
     if (/-----BEGIN ([A-Z]+ )?PRIVATE KEY( BLOCK)?-----/.test(text)) return 'p8'
     if (/-----BEGIN [A-Z0-9 ]+-----/.test(text)) return 'text'
   }
-  if (!named || start === '') return 'text'
+  if (!named) return 'text'
   // Text of these types that no rule above claimed is damaged, and its reader says where.
   return ['json', 'plist', 'cert', 'p8'].includes(KNOWN[named].type) ? named : 'text'
 }

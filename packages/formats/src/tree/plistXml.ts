@@ -1,4 +1,4 @@
-import { corrupt } from '../errors'
+import { corrupt, overLimit } from '../errors'
 import { checkNesting, lineAt } from './tree'
 
 const MARKUP =
@@ -26,7 +26,7 @@ export function rootOfPlist(xml: string, whole: boolean): string {
     if ((closes || empty) && name !== 'key') cut = { at: end, depth: open.length }
   }
   if (whole || start < 0) throw corrupt()
-  if (cut.depth === 0) return '<dict/>'
+  if (cut.depth === 0) throw overLimit('Its first value is too long to show.')
   const closers = open.slice(0, cut.depth).map((name) => `</${name}>`)
   return xml.slice(start, cut.at) + closers.reverse().join('')
 }
