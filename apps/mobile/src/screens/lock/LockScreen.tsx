@@ -1,7 +1,7 @@
 import type { LockScreen as Lock } from '@mortise/core/session/gate'
 import LockOpen from 'lucide-react-native/icons/lock-open'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { Drawing } from '../../components/Drawing'
 import { Interstitial } from '../../components/Interstitial'
