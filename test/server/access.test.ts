@@ -142,6 +142,7 @@ describeServer('access', (site) => {
       await fetch(site.address + path, { headers: { authorization: `Bearer ${token}` } })
     const log = site.logged.join('\n')
     expect(log).toContain('/v1/commits/:id')
+    expect(log).toContain('/v1/enrol/create')
     expect([token, setupToken].filter((secret) => log.includes(secret))).toEqual([])
   })
 })

@@ -100,7 +100,7 @@ describeServer('operating the server', (site) => {
 
   test.each([
     [['reset', 'nope'], 'no vault with that id'],
-    [['reset'], 'Usage'],
+    [['reset', '“nope”'], 'Usage'],
   ])('the operator’s command %j fails with the cause', async (words, cause) => {
     expect(await run('admin', words)).toEqual({ code: 1, output: expect.stringContaining(cause) })
   })

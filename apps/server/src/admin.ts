@@ -1,3 +1,4 @@
+import { identifier } from '@mortise/core/wire/protocol'
 import type { Database } from './db/database'
 import { openDatabase } from './db/open'
 import { listVaults, resetAccess, SIGN_IN_HOURS, type VaultSummary } from './db/operator'
@@ -37,7 +38,8 @@ It works once, within ${SIGN_IN_HOURS} hours.
 
 function commandFor([name, ...rest]: string[]): (db: Database) => Promise<string> {
   if (name === 'list' && rest.length === 0) return list
-  if (name === 'reset' && rest.length === 1) return (db) => reset(db, rest[0]!)
+  const vaultId = identifier.safeParse(rest.join(' ')).data
+  if (name === 'reset' && vaultId) return (db) => reset(db, vaultId)
   throw new Error(USAGE)
 }
 

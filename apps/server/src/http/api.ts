@@ -1,7 +1,7 @@
 import { PROTOCOL, PROTOCOL_HEADER } from '@mortise/core/wire/protocol'
 import { Hono, type MiddlewareHandler } from 'hono'
 import { cors } from 'hono/cors'
-import { routePath } from 'hono/route'
+import { matchedRoutes } from 'hono/route'
 import type { Caller } from '../db/vaults'
 import { describeError, type Log } from '../log'
 import { Refusal } from '../refusal'
@@ -56,7 +56,7 @@ function logRequests(log: Log): MiddlewareHandler<{ Variables: { caller?: Caller
     await next()
     log('request', {
       method: c.req.method,
-      route: routePath(c, -1),
+      route: matchedRoutes(c).find(({ method }) => method !== 'ALL')?.path,
       status: c.res.status,
       ms: Math.round(performance.now() - start),
       vault: c.var.caller?.vault.id,
