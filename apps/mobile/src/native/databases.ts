@@ -1,4 +1,4 @@
-import { createSqliteDatabase, DURABLE_PRAGMAS } from '@mortise/core/adapters/sqlite'
+import { createSqliteDatabase, madeDurable } from '@mortise/core/adapters/sqlite'
 import type { Database, Databases, SqlValue } from '@mortise/core/ports/database'
 import type { SQLiteOpenOptions } from 'expo-sqlite'
 
@@ -22,16 +22,7 @@ const OPTIONS = { useNewConnection: true, finalizeUnusedStatementsBeforeClosing:
 
 export function createDatabases(sqlite: SqliteModule): Databases {
   return {
-    open(name) {
-      const database = wrap(sqlite.openDatabaseSync(`${name}.db`, OPTIONS))
-      try {
-        database.exec(DURABLE_PRAGMAS)
-      } catch (error) {
-        database.close()
-        throw error
-      }
-      return database
-    },
+    open: (name) => madeDurable(wrap(sqlite.openDatabaseSync(`${name}.db`, OPTIONS))),
     remove(name) {
       for (const file of [`${name}.db`, `${name}.db-wal`, `${name}.db-shm`]) {
         // Deleting throws for an absent file. Opening creates one, and reads nothing.

@@ -18,6 +18,17 @@ export type SqliteDriver = {
 /** `FULL`, since a save that the user saw succeed must survive a power cut. */
 export const DURABLE_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL'
 
+/** The first statement on a file, so this is where a damaged one shows, and is closed again. */
+export function madeDurable(database: Database): Database {
+  try {
+    database.exec(DURABLE_PRAGMAS)
+    return database
+  } catch (error) {
+    database.close()
+    throw error
+  }
+}
+
 export function createSqliteDatabase(driver: SqliteDriver): Database {
   const statements = new Map<string, SqliteStatement>()
   let inTransaction = false
