@@ -2,7 +2,6 @@ import { writeMeta } from '../db/meta'
 import { partOf } from '../files/progress'
 import { outlastLock, type RetainedVault } from '../files/retained'
 import { spareFromSweep } from '../files/scratch'
-import { releaseShared } from '../files/share'
 import { storedItems } from '../files/stored'
 import { MortiseError } from '../lib/errors'
 import type { JobOptions } from '../lib/job'
@@ -63,7 +62,7 @@ export async function prepareBackup(
       const mime = 'application/octet-stream'
       if (!(await platform.sharing.shareFile({ uri: file.uri, name, mime }))) return false
       writeMeta(vault.db, LAST_BACKUP, { at, lacking: lacking.length } satisfies LastBackup)
-      releaseShared(platform, release)
+      release()
       return true
     }
     let sharing = Promise.resolve(false)

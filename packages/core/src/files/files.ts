@@ -14,7 +14,6 @@ import { createChunkLane } from './lane'
 import { createSources } from './read'
 import { outlastLock } from './retained'
 import { keepReviewing, reviewContents } from './review'
-import { releaseShared } from './share'
 import { arrivalOf, type Arrival } from './stored'
 import { createViewer, type FileView, type ViewOptions } from './view'
 
@@ -63,14 +62,7 @@ export function createFiles(context: VaultContext): Files {
 
     async share(id, job) {
       const { release, ...file } = await copyOut(id, titleOf(get(id)), job)
-      let shared = false
-      try {
-        shared = await platform.sharing.shareFile(file)
-        return shared
-      } finally {
-        if (shared) releaseShared(platform, release)
-        else release()
-      }
+      return platform.sharing.shareFile(file).finally(release)
     },
 
     async removeContents(id) {
