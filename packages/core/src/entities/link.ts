@@ -6,13 +6,10 @@ export const link = {
   title: 'title',
   substance: 'url',
   fields: {
+    /** One left empty is taken from the address when it is saved. */
     title: field({
       label: 'Title',
-      schema: z
-        .string()
-        .trim()
-        .min(1, 'Give the link a title.')
-        .max(200, 'A title can have at most 200 characters.'),
+      schema: z.string().trim().max(200, 'A title can have at most 200 characters.'),
       initial: '',
       required: true,
     }),

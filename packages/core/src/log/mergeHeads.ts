@@ -1,3 +1,4 @@
+import { findConflicts } from '@mortise/formats/markdown/conflicts'
 import { mergeLines, type MergedText } from '../notes/merge'
 import type { Stamp } from './stamp'
 
@@ -10,24 +11,26 @@ export type TextVersions = {
 /** Merges heads in order. The base is their nearest common ancestor; with several, the merge of those. */
 export function mergeHeads(versions: TextVersions, heads: readonly Stamp[]): MergedText {
   // Devices that keep crossing share their bases, which would otherwise be merged over and over.
-  const known = new Map<string, MergedText>()
+  const known = new Map<string, string>()
 
-  function mergeAll(stamps: readonly Stamp[]): MergedText {
-    if (stamps.length === 0) return { text: '', conflicted: false }
+  function mergeAll(stamps: readonly Stamp[]): string {
+    if (stamps.length === 0) return ''
     const name = stamps.join()
     let merged = known.get(name)
-    if (merged) return merged
-    merged = { text: versions.text(stamps[0]!), conflicted: false }
+    if (merged !== undefined) return merged
+    merged = versions.text(stamps[0]!)
     for (let index = 1; index < stamps.length; index++) {
+      const next = versions.text(stamps[index]!)
+      if (next === merged) continue
       const base = mergeAll(nearestAncestors(versions, stamps.slice(0, index), stamps[index]!))
-      const next = mergeLines(base.text, merged.text, versions.text(stamps[index]!))
-      merged = { text: next.text, conflicted: merged.conflicted || next.conflicted }
+      merged = mergeLines(base, merged, next)
     }
     known.set(name, merged)
     return merged
   }
 
-  return mergeAll(heads)
+  const text = mergeAll(heads)
+  return { text, conflicted: findConflicts(text).length > 0 }
 }
 
 const LEFT = 1
