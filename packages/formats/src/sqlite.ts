@@ -51,7 +51,7 @@ const SMALLEST_ROW_BYTES = 4
 export async function openSqlite(source: ByteSource, openImage: OpenImage): Promise<SqliteFile> {
   const bytes = withoutWal(await readWhole(source, LIMITS.documentBytes, 'databases'))
   if (bytes.length === 0) throw corrupt('It is empty.')
-  const database = parsing(() => openImage(bytes))
+  const database = openImage(bytes)
   try {
     return browse(database, Math.floor(source.size / SMALLEST_ROW_BYTES))
   } catch (error) {
