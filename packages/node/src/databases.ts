@@ -1,6 +1,6 @@
 import { mkdirSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
-import { createSqliteDatabase, DURABLE_PRAGMAS } from '@mortise/core/adapters/sqlite'
+import { createSqliteDatabase, madeDurable } from '@mortise/core/adapters/sqlite'
 import type { Database, Databases } from '@mortise/core/ports/database'
 import Sqlite from 'better-sqlite3'
 
@@ -18,16 +18,7 @@ export function createFileDatabases(folder: string): Databases {
   mkdirSync(folder, { recursive: true })
   return {
     openImage,
-    open(name) {
-      const database = wrap(new Sqlite(join(folder, `${name}.db`)))
-      try {
-        database.exec(DURABLE_PRAGMAS)
-      } catch (error) {
-        database.close()
-        throw error
-      }
-      return database
-    },
+    open: (name) => madeDurable(wrap(new Sqlite(join(folder, `${name}.db`)))),
     remove(name) {
       for (const suffix of ['', '-wal', '-shm'])
         rmSync(join(folder, `${name}.db${suffix}`), { force: true })
