@@ -5,6 +5,7 @@ import { commitsAfter, receiveCommits } from '@mortise/core/db/commits'
 import { openVaultDatabase } from '@mortise/core/db/vaultDatabase'
 import { openLog } from '@mortise/core/log/log'
 import type { SealedCommit } from '@mortise/core/ports/syncStore'
+import { createSettings } from '@mortise/core/settings/settings'
 import type { VaultContext } from '@mortise/core/vault/context'
 import { createManualClock } from '@mortise/dev/standIns/clock'
 import { createAccount, newAccountState, newDeviceState } from '@mortise/dev/standIns/device'
@@ -46,7 +47,7 @@ export function createReplica(name: string, keyByte: number = 1): Replica {
   }
   return {
     ...context,
-    ...createVault(context),
+    ...createVault(context, createSettings(platform)),
     commits: () => commitsAfter(db, 0, -1),
     async receive(commits, options = { pullFinished: true }) {
       receiveCommits(db, commits)

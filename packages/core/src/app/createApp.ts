@@ -22,7 +22,7 @@ export function createApp(device: Platform): App {
   })
   const platform = withLockGrace(device, autoLock.excuse)
   const gate = createGate(platform, autoLock.excuse)
-  const session: Session = createSession(platform, gate, autoLock)
+  const session: Session = createSession(platform, gate, autoLock, settings)
   const clipboard = createSecretClipboard(platform, settings)
   const launch = startLaunch(session, settings.loaded)
   sweepScratch(platform.scratch).catch(platform.reportError)

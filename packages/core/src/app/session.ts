@@ -7,6 +7,7 @@ import type { Platform } from '../ports/platform'
 import type { AutoLock } from '../session/autoLock'
 import type { Gate } from '../session/gate'
 import { openVault, type OpenVault } from '../session/openVault'
+import type { DeviceSettings } from '../settings/settings'
 import type { Adoption } from '../setup/firstRun'
 import { finishJoins } from '../setup/join'
 import { loadDeviceId, loadKey } from '../setup/keys'
@@ -40,7 +41,12 @@ export type Session = {
   close(): void
 }
 
-export function createSession(platform: Platform, gate: Gate, autoLock: AutoLock): Session {
+export function createSession(
+  platform: Platform,
+  gate: Gate,
+  autoLock: AutoLock,
+  settings: DeviceSettings,
+): Session {
   const registry = createRegistry(platform)
   const state = createCell<AppState>({ phase: 'starting' })
   const status = createCell(describeSync(NOTHING_TO_SYNC))
@@ -87,7 +93,11 @@ export function createSession(platform: Platform, gate: Gate, autoLock: AutoLock
   /** Unlocked when it returns. What it returns resolves once earlier vaults have been added. */
   function enter(vault: OpenVault, key: VaultKey, job: JobOptions = {}): Promise<void> {
     const context = vault.unlock(key)
-    state.set({ phase: 'unlocked', vault: createVault(context), vaultId: context.vaultId })
+    state.set({
+      phase: 'unlocked',
+      vault: createVault(context, settings),
+      vaultId: context.vaultId,
+    })
     if (registry.get().joining.length === 0) return Promise.resolve()
     return vault.engine.addChore(() => finishJoins(context, registry, job.onProgress)).wake()
   }
