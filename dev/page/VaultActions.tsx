@@ -1,5 +1,6 @@
 import { useActionState, type ReactNode } from 'react'
 import type { Simulator } from '../simulator/simulator'
+import { resetPreview } from './storage'
 
 export function VaultActions({ simulator }: { simulator: Simulator }): ReactNode {
   const [refusal, loadSample, loading] = useActionState(
@@ -12,7 +13,7 @@ export function VaultActions({ simulator }: { simulator: Simulator }): ReactNode
   )
 
   async function reset(): Promise<void> {
-    if (confirm('Delete everything on both devices and in the cloud?')) await simulator.reset()
+    if (confirm('Delete everything on both devices and in the cloud?')) await resetPreview()
   }
 
   return (

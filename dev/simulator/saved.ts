@@ -1,5 +1,4 @@
 import type { DeviceInfo, Reminder } from '@mortise/core/ports/device'
-import { createStore, del, get, promisifyRequest } from 'idb-keyval'
 import { newClockState, type ClockState } from '../standIns/clock'
 import {
   newAccountState,
@@ -29,9 +28,6 @@ export type Saved = {
   devices: Record<DeviceId, SavedDevice>
 }
 
-const KEY = 'saved'
-const withStore = createStore('mortise-preview', 'simulator')
-
 function newInstallation(): Installation {
   return { ...newDeviceState(), databases: new Map(), reminders: [] }
 }
@@ -44,23 +40,10 @@ function newDevice(id: DeviceId): SavedDevice {
   }
 }
 
-export async function readSaved(): Promise<Saved> {
-  return (
-    (await get<Saved>(KEY, withStore)) ?? {
-      account: newAccountState(),
-      clock: newClockState(),
-      devices: { phone: newDevice('phone'), tablet: newDevice('tablet') },
-    }
-  )
+export function newSaved(): Saved {
+  return {
+    account: newAccountState(),
+    clock: newClockState(),
+    devices: { phone: newDevice('phone'), tablet: newDevice('tablet') },
+  }
 }
-
-export function writeSaved(saved: Saved): Promise<void> {
-  return withStore('readwrite', (store) => {
-    store.put(saved, KEY)
-    // A page that is closing doesn't live to see the automatic commit.
-    store.transaction.commit()
-    return promisifyRequest(store.transaction)
-  })
-}
-
-export const deleteSaved = (): Promise<void> => del(KEY, withStore)

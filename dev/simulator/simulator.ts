@@ -4,7 +4,7 @@ import { createAccount } from '../standIns/device'
 import { createCloudControls, type CloudControls } from './cloud'
 import { createDevice, type SimulatedDevice } from './device'
 import { DEVICE_IDS, type DeviceId } from './models'
-import { deleteSaved, writeSaved, type Saved } from './saved'
+import type { Saved } from './saved'
 
 /** All that surrounds the app: two devices, their iCloud account and the time. */
 export type Simulator = {
@@ -15,10 +15,7 @@ export type Simulator = {
   /** Goes up with every change. */
   revision: Observable<number>
   noteChange(): void
-  save(): Promise<void>
   loadSample(): Promise<void>
-  /** Deletes everything and reloads the page. */
-  reset(): Promise<void>
 }
 
 declare global {
@@ -28,25 +25,9 @@ declare global {
   }
 }
 
-const SAVE_AFTER_MS = 250
-
 export function createSimulator(saved: Saved): Simulator {
   const revision = createCell(0)
-  let pendingSave: number | undefined
-  let resetting = false
-
-  function noteChange(): void {
-    revision.set(revision.get() + 1)
-    window.clearTimeout(pendingSave)
-    pendingSave = window.setTimeout(save, SAVE_AFTER_MS)
-  }
-
-  async function save(): Promise<void> {
-    window.clearTimeout(pendingSave)
-    for (const id of DEVICE_IDS) devices[id].process?.flushDatabases()
-    if (!resetting) await writeSaved(saved)
-  }
-
+  const noteChange = (): void => revision.set(revision.get() + 1)
   const clock = createRunningClock(saved.clock, noteChange)
   const account = createAccount(saved.account, noteChange)
   const surroundings = { account, clock, onChange: noteChange }
@@ -62,7 +43,6 @@ export function createSimulator(saved: Saved): Simulator {
     clock,
     revision,
     noteChange,
-    save,
     cloud: createCloudControls(account.cloud, connections, noteChange),
     async loadSample() {
       const unlocked = DEVICE_IDS.map((id) => devices[id].process).find(
@@ -70,11 +50,6 @@ export function createSimulator(saved: Saved): Simulator {
       )
       if (!unlocked) throw new Error('Unlock the vault on either device first.')
       await unlocked.loadSample()
-    },
-    async reset() {
-      resetting = true
-      await deleteSaved()
-      location.reload()
     },
   }
 }

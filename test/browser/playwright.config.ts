@@ -14,6 +14,8 @@ export default defineConfig({
   use: {
     // Wide enough for both devices at their actual size.
     viewport: { width: 1900, height: 1040 },
+    // Halves a test's start-up. Nothing carries over, since the page that tests open stores nothing.
+    reuseContext: true,
     locale: 'en-GB',
     timezoneId: 'UTC',
     actionTimeout: 15_000,
