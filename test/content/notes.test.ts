@@ -16,7 +16,7 @@ async function noteOnBoth(text) {
 
 test('the title and the excerpt come from the first lines', async () => {
   const { here, projectId } = await noteOnBoth(
-    '\r\n# **Deploy** steps\r\n---\r\n- [ ] Set `API_BASE_URL` in [CI](https://example.org)',
+    '\r\n# **Deploy** steps\r---\r\n- [ ] Set `API_BASE_URL` in [CI](https://example.org)',
   )
   await here.create(projectId, {})
   expect(here.list(projectId).map(({ values, excerpt }) => [values, excerpt])).toEqual([

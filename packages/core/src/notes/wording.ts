@@ -14,7 +14,7 @@ export function shorten(text: string, length: number = TITLE_LENGTH): string {
 }
 
 export function titleFrom(text: string): string {
-  return shorten(plainLines(text, 1)[0] ?? 'Untitled note')
+  return shorten(plainLines(text.replaceAll('\r', '\n'), 1)[0] ?? 'Untitled note')
 }
 
 /** The first line that doesn't repeat the title. */

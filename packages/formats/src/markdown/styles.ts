@@ -4,9 +4,9 @@ main>:first-child{margin-top:0}
 h1,h2,h3,h4,h5,h6{margin:24px 0 8px;line-height:1.25;font-size:1rem}
 h1{font-size:1.5rem;font-weight:800}h2{font-size:1.25rem}h3{font-size:1.0625rem}
 p,ul,ol,blockquote,.code,.table,.conflict{margin:12px 0}
-ul,ol{padding-inline-start:32px}
+ul,ol{padding:0}
 li>ul,li>ol,.task>p{margin:0}
-li{padding-block:2px}li::marker{color:var(--secondary)}
+li{margin-inline-start:32px;padding-block:2px}li::marker{color:var(--secondary)}
 hr{margin:24px 0;border:0;border-top:1px solid var(--hairline)}
 blockquote{padding-inline-start:14px;border-inline-start:3px solid var(--accent-fill);color:var(--secondary)}
 a[role]{padding-block:4px;color:var(--accent);text-decoration:underline;cursor:pointer}
