@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { field, type EntityRule } from './declaration'
+import { note } from './note'
 
 export const link = {
   label: 'Link',
@@ -7,12 +8,7 @@ export const link = {
   substance: 'url',
   fields: {
     /** One left empty is taken from the address when it is saved. */
-    title: field({
-      label: 'Title',
-      schema: z.string().trim().max(200, 'A title can have at most 200 characters.'),
-      initial: '',
-      required: true,
-    }),
+    title: note.fields.title,
     url: field({
       label: 'Address',
       schema: z
