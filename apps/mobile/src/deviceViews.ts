@@ -5,7 +5,7 @@ export type HtmlViewProps = {
   /** A whole local page with its own content security policy. The view loads nothing else. */
   html: string
   label: string
-  /** Script runs only when this is given. The page calls `(window.ReactNativeWebView ?? parent).postMessage(text)`. */
+  /** Script runs only when this is given. The page calls `window.ReactNativeWebView.postMessage(text)`. */
   onMessage?: (text: string) => void
 }
 

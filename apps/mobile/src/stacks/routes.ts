@@ -1,4 +1,5 @@
 import { firstRunRoutes } from '../screens/firstRun/routes'
+import { historyRoutes } from '../screens/history/routes'
 import { projectRoutes } from '../screens/project/routes'
 import { projectsRoutes } from '../screens/projects/routes'
 import { secretsRoutes } from '../screens/secrets/routes'
@@ -12,6 +13,7 @@ export const ROUTES_WITHOUT_VAULT: Routes = {
 }
 
 export const ROUTES_IN_VAULT: Routes = {
+  ...historyRoutes,
   ...projectRoutes,
   ...projectsRoutes,
   ...secretsRoutes,
