@@ -41,9 +41,18 @@ test('an import overrides a shared secret only where the value differs', async (
   await phone.paste('A=1\nB=2', 'production')
   expect(await phone.text()).toBe('A=1\nB=1\n')
   expect(await phone.text({ environment: 'production' })).toBe('A=1\nB=2\n')
-  expect(phone.secrets.filter(projectId, { environment: 'production' })).toMatchObject([
-    { values: { name: 'A', environment: null }, overrides: false },
-    { values: { name: 'B', environment: 'production' }, overrides: true },
+  const rows = (environment) =>
+    phone.secrets
+      .rows({ projectId, environment })
+      .map(({ secret: { values }, override }) => [values.name, values.environment, override])
+  expect(rows('production')).toEqual([
+    ['B', 'production', 'Overrides shared'],
+    ['A', null, null],
+  ])
+  expect(rows(null)).toEqual([
+    ['A', null, null],
+    ['B', null, 'Overridden in production'],
+    ['B', 'production', 'Overrides shared'],
   ])
 })
 

@@ -1,3 +1,4 @@
+import { filterRows } from '@mortise/core/secrets/rows'
 import { exchange } from '../support/replica'
 import { createShop } from './shop'
 
@@ -68,6 +69,6 @@ test('rotates the value and the date in one commit', async () => {
 test('filters by name and note, never by value', async () => {
   const { phone, projectId } = await createShop('STRIPE_LIVE_KEY=1\nOTHER=stripe live')
   await phone.secrets.create(projectId, { name: 'LIVE_HOOK', value: '', note: 'From Stripe' })
-  const found = phone.secrets.filter(projectId, { query: 'live stripe' })
-  expect(found.map(({ values }) => values.name)).toEqual(['STRIPE_LIVE_KEY', 'LIVE_HOOK'])
+  const found = filterRows(phone.secrets.rows({ projectId, environment: null }), 'live stripe')
+  expect(found.map(({ secret }) => secret.values.name)).toEqual(['STRIPE_LIVE_KEY', 'LIVE_HOOK'])
 })

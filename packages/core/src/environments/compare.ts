@@ -7,7 +7,7 @@ import { byName, inEffect } from './scope'
  */
 type CellState = 'missing' | 'unsettled' | 'different' | 'same'
 
-type ComparedCell = {
+export type ComparedCell = {
   environment: string
   state: CellState
   secretId: string | null

@@ -46,7 +46,7 @@ export function createEnvironments(context: VaultContext): Environments {
   return {
     list(projectId) {
       const secrets = log.items.list('secret', projectId)
-      return environmentNames(log, projectId).map((name) => ({
+      return environmentNames(log, projectId, secrets).map((name) => ({
         name,
         secrets: ownedBy(secrets, name).length,
       }))

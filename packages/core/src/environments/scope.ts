@@ -10,10 +10,13 @@ export type Scope = { projectId: string; environment: string | null }
 type Secret = Item<'secret'>
 
 /** Those the project lists and any that a secret uses, so a secret added during a rename is never lost. */
-export function environmentNames(log: Log, projectId: string): string[] {
+export function environmentNames(
+  log: Log,
+  projectId: string,
+  secrets: readonly Secret[] = log.items.list('secret', projectId),
+): string[] {
   const names = new Set(log.items.get('project', projectId).values.environments)
-  for (const { values } of log.items.list('secret', projectId))
-    if (values.environment !== null) names.add(values.environment)
+  for (const { values } of secrets) if (values.environment !== null) names.add(values.environment)
   return Array.from(names).sort((a, b) => stageOf(a) - stageOf(b) || a.localeCompare(b))
 }
 

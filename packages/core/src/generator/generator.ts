@@ -41,9 +41,15 @@ export function createGenerator({ platform: { crypto } }: VaultContext): SecretG
   }
 }
 
+export function lengthError(length: number): string | undefined {
+  const { min, max } = LENGTHS
+  if (Number.isInteger(length) && length >= min && length <= max) return undefined
+  return `Choose a length from ${min} to ${max}.`
+}
+
 function randomText(crypto: Crypto, alphabet: string, length: number): string {
-  if (!Number.isInteger(length) || length < LENGTHS.min || length > LENGTHS.max)
-    throw new MortiseError('invalid', `Choose a length from ${LENGTHS.min} to ${LENGTHS.max}.`)
+  const error = lengthError(length)
+  if (error) throw new MortiseError('invalid', error)
   // Bytes past the last whole round of the alphabet would favour its first characters.
   const limit = 256 - (256 % alphabet.length)
   let text = ''

@@ -1,14 +1,7 @@
 import { randomUuid } from '../crypto/ids'
 import type { FieldValues, ItemRef } from '../entities/entities'
 import { secret } from '../entities/secret'
-import {
-  byName,
-  inEffect,
-  listEnvironment,
-  ownedBy,
-  resolveScope,
-  type Scope,
-} from '../environments/scope'
+import { environmentNames, listEnvironment, resolveScope, type Scope } from '../environments/scope'
 import { MortiseError } from '../lib/errors'
 import type { JobOptions } from '../lib/job'
 import { changeFields, createItem, type Base, type Baseline } from '../log/edits'
@@ -16,6 +9,7 @@ import { titleOf, type FullItem, type Item } from '../log/item'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
 import { nameHint, valueFacts, type NameHint, type ValueFacts } from './hints'
+import { secretRows, type SecretRow } from './rows'
 import { saveSummary } from './summary'
 import { transferSecrets, type Transfer, type TransferResult } from './transfer'
 
@@ -23,11 +17,7 @@ export type SecretValues = FieldValues<'secret'>
 
 type Opened = ItemRef<'secret'> & Baseline<'secret'>
 
-/** `overrides` is set on an environment's secret that stands in for a shared one. */
-export type SecretRow = Item<'secret'> & { overrides: boolean }
-
-/** Without `environment`, all secrets. With one, those in effect there; null gives the shared ones. */
-export type SecretFilter = { query?: string; environment?: string | null }
+export type Revealed = ValueFacts & { value: string }
 
 /** `errors` are what would refuse the save, by field. The rest is advice. */
 export type SecretReview = ValueFacts & {
@@ -38,9 +28,9 @@ export type SecretReview = ValueFacts & {
 export type Secrets = {
   /** Without their values, which stay sealed. */
   list(projectId: string): Item<'secret'>[]
-  /** Every word of the query must be in the name or the note. Values are never matched. */
-  filter(projectId: string, filter: SecretFilter): SecretRow[]
-  reveal(id: string): ValueFacts & { value: string }
+  /** Those in effect in an environment or, without one, all of them. */
+  rows(scope: Scope): SecretRow[]
+  reveal(id: string): Revealed
   open(id: string): FullItem<'secret'> & { base: Base }
   /** All that an editor shows beside its fields. `id` is that of the secret being edited. */
   review(at: { projectId: string; id?: string }, values: Partial<SecretValues>): SecretReview
@@ -71,18 +61,9 @@ export function createSecrets(context: VaultContext): Secrets {
   return {
     list: (projectId) => log.items.list('secret', projectId),
 
-    filter(projectId, { query = '', environment }) {
+    rows({ projectId, environment }) {
       const all = log.items.list('secret', projectId)
-      const shared = byName(ownedBy(all, null))
-      const words = query.toLowerCase().split(/\s+/).filter(Boolean)
-      return (environment === undefined ? all : inEffect(all, environment))
-        .filter(({ values }) =>
-          words.every((word) => `${values.name} ${values.note}`.toLowerCase().includes(word)),
-        )
-        .map((item) => ({
-          ...item,
-          overrides: item.values.environment !== null && shared.has(item.values.name),
-        }))
+      return secretRows(all, environmentNames(log, projectId, all), environment)
     },
 
     reveal(id) {
