@@ -32,7 +32,7 @@ export function InputBox({ leading, actions, invalid, style, ...input }: InputBo
         }}
         style={[styles.input, input.multiline && styles.multiline, style]}
       />
-      <View style={styles.actions}>{actions}</View>
+      <View style={[styles.actions, input.multiline && styles.atTop]}>{actions}</View>
     </View>
   )
 }
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 104, maxHeight: 280, textAlignVertical: 'top' },
-  actions: { flexDirection: 'row', alignItems: 'flex-start' },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  atTop: { alignItems: 'flex-start' },
 })

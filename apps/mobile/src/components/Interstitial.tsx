@@ -14,12 +14,16 @@ type Props = {
   children?: ReactNode
 }
 
+/** On a shorter phone the picture gives way, so that the main button is in sight. */
+const ROOM_FOR_ALL = 700
+
 /** A whole screen with one message and the ways on from it. On a phone on its side, those sit beside it. */
 export function Interstitial({ picture, title, message, actions, children }: Props): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
   const wide = useIsWide()
   const sideways = width > height && height < size.tallFrom
+  const cramped = Boolean(children) && !sideways && height < ROOM_FOR_ALL
   return (
     <ScrollView
       style={[styles.screen, { marginTop: top, marginLeft: left, marginRight: right }]}
@@ -30,7 +34,7 @@ export function Interstitial({ picture, title, message, actions, children }: Pro
       ]}
     >
       <View style={[styles.part, sideways ? styles.half : !wide && styles.grow]}>
-        <View style={styles.picture}>{picture}</View>
+        {!cramped && <View style={styles.picture}>{picture}</View>}
         <Text role="heading" variant="title" centered>
           {title}
         </Text>

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.card - 2,
   },
   checked: { backgroundColor: color.accentFill },

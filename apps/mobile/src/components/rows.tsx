@@ -58,6 +58,9 @@ export function CheckRow({ checked, onChange, ...row }: Toggled): ReactNode {
   )
 }
 
+/** A browser takes the colour of a switched-on thumb from a prop of its own. */
+const THUMB = { thumbColor: ink.onFill, activeThumbColor: ink.onFill }
+
 export function SwitchRow({ checked, onChange, ...row }: Toggled): ReactNode {
   return (
     <Row
@@ -69,7 +72,7 @@ export function SwitchRow({ checked, onChange, ...row }: Toggled): ReactNode {
           onValueChange={onChange}
           disabled={row.disabled}
           trackColor={{ false: color.outline, true: color.accentFill }}
-          thumbColor={ink.onFill}
+          {...THUMB}
           hitSlop={space.md}
           style={styles.switch}
         />

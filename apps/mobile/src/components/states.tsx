@@ -20,7 +20,7 @@ export function EmptyState({
   secondaryAction,
   ...drawing
 }: Props): ReactNode {
-  // On a phone on its side, the drawing would push the button out of sight.
+  // On a short screen, the drawing would push the button out of sight.
   const roomy = useWindowDimensions().height >= size.tallFrom
   return (
     <View style={styles.state}>

@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     borderColor: color.hairline,
     boxShadow: floatingShadow,
   },
-  small: { width: 520, maxHeight: 340 },
+  // Above the middle, where a tablet's keyboard doesn't reach.
+  small: { width: 520, maxHeight: 320, marginBottom: 220 },
 })

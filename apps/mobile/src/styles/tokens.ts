@@ -56,7 +56,7 @@ export const size = {
   sidebar: 320,
   readable: 720,
   wideFrom: 768,
-  tallFrom: 560,
+  tallFrom: 600,
 }
 
 export const floatingShadow = '0 8px 28px rgba(0,0,0,0.5)'

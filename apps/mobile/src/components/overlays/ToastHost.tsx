@@ -1,6 +1,7 @@
 import { createContext, useCallback, useRef, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toasts from 'react-native-toast-notifications'
 import { useBarOffset } from '../../styles/layout'
 import { size, space } from '../../styles/tokens'
@@ -22,6 +23,7 @@ export function ToastHost({
   left?: number
   children: ReactNode
 }): ReactNode {
+  const insets = useSafeAreaInsets()
   const toasts = useRef<Toasts>(null)
   const latest = useRef({ offer: '', news: '' })
 
@@ -38,7 +40,7 @@ export function ToastHost({
     <ToastContext value={show}>
       {children}
       <TopLayer modal={false}>
-        <View style={[styles.area, { left }]}>
+        <View style={[styles.area, { left: left + insets.left, right: insets.right }]}>
           <Toasts
             ref={toasts}
             offsetBottom={useBarOffset() + size.bar + space.md}
