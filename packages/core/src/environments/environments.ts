@@ -1,3 +1,4 @@
+import { environmentName } from '../entities/secret'
 import { MortiseError } from '../lib/errors'
 import type { JobOptions } from '../lib/job'
 import { countOf } from '../lib/words'
@@ -17,6 +18,8 @@ export type Environments = {
   list(projectId: string): { name: string; secrets: number }[]
   /** The environment that a file's name suggests, which the project need not have yet. */
   suggest(projectId: string, fileName: string): string | null
+  /** What would refuse the name, for a new environment or for renaming `from`. */
+  nameError(projectId: string, name: string, from: string | null): string | undefined
   add(projectId: string, name: string): Promise<Receipt | null>
   rename(projectId: string, from: string, to: string): Promise<Receipt | null>
   /** Its own secrets go to Recently Deleted. */
@@ -35,12 +38,19 @@ export function createEnvironments(context: VaultContext): Environments {
   const listed = (projectId: string, text: string, present: boolean): Edit =>
     setMember(projectRef(projectId), 'environments', { text, present })
 
-  function freeName(projectId: string, typed: string, except?: string): string {
-    const name = checkedName(typed)
-    const others = environmentNames(log, projectId).filter((known) => known !== except)
+  function nameError(projectId: string, typed: string, from: string | null): string | undefined {
+    const { data: name, error } = environmentName.safeParse(typed)
+    if (error) return error.issues[0]!.message
+    const others = environmentNames(log, projectId).filter((known) => known !== from)
     const taken = matchName(others, name)
-    if (taken === undefined) return name
-    throw new MortiseError<'nameTaken'>('nameTaken', `This project already has “${taken}”.`)
+    return taken && `This project already has “${taken}”.`
+  }
+
+  function freeName(projectId: string, typed: string, from: string | null = null): string {
+    const name = checkedName(typed)
+    const message = nameError(projectId, name, from)
+    if (message) throw new MortiseError<'nameTaken'>('nameTaken', message)
+    return name
   }
 
   return {
@@ -56,6 +66,8 @@ export function createEnvironments(context: VaultContext): Environments {
       const name = environmentOfFile(fileName)
       return name && (matchName(environmentNames(log, projectId), name) ?? name)
     },
+
+    nameError,
 
     async add(projectId, typed) {
       const name = freeName(projectId, typed)

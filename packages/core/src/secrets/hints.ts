@@ -58,6 +58,11 @@ export function valueFacts(value: string): ValueFacts {
   }
 }
 
+export function rotationError(current: string | undefined, next: string): string | undefined {
+  if (next === '') return 'Enter the new value.'
+  return next === current ? 'This is the current value. Enter a new one.' : undefined
+}
+
 export function guessKind(name: string, value: string): FieldValues<'secret'>['kind'] {
   const words = `_${envStyle(name)}_`
   if (/_(?:URL|URI|HOST|PATH|FILE|ID|NAME|TTL|EXPIRY|LENGTH|ENABLED)_$/.test(words)) return 'other'

@@ -8,7 +8,7 @@ import { changeFields, createItem, type Base, type Baseline } from '../log/edits
 import { titleOf, type FullItem, type Item } from '../log/item'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
-import { nameHint, valueFacts, type NameHint, type ValueFacts } from './hints'
+import { nameHint, rotationError, valueFacts, type NameHint, type ValueFacts } from './hints'
 import { secretRows, type SecretRow } from './rows'
 import { saveSummary } from './summary'
 import { transferSecrets, type Transfer, type TransferResult } from './transfer'
@@ -17,7 +17,7 @@ export type SecretValues = FieldValues<'secret'>
 
 type Opened = ItemRef<'secret'> & Baseline<'secret'>
 
-export type Revealed = ValueFacts & { value: string }
+type Revealed = ValueFacts & { value: string }
 
 /** `errors` are what would refuse the save, by field. The rest is advice. */
 export type SecretReview = ValueFacts & {
@@ -30,7 +30,10 @@ export type Secrets = {
   list(projectId: string): Item<'secret'>[]
   /** Those in effect in an environment or, without one, all of them. */
   rows(scope: Scope): SecretRow[]
+  get(id: string): Item<'secret'>
   reveal(id: string): Revealed
+  /** Null when it is unreadable, which a list can't know of a value that it hasn't opened. */
+  tryReveal(id: string): Revealed | null
   open(id: string): FullItem<'secret'> & { base: Base }
   /** All that an editor shows beside its fields. `id` is that of the secret being edited. */
   review(at: { projectId: string; id?: string }, values: Partial<SecretValues>): SecretReview
@@ -66,9 +69,13 @@ export function createSecrets(context: VaultContext): Secrets {
       return secretRows(all, environmentNames(log, projectId, all), environment)
     },
 
-    reveal(id) {
-      const { value } = log.items.open('secret', id).values
-      return { value, ...valueFacts(value) }
+    get: (id) => log.items.get('secret', id),
+
+    reveal: (id) => revealed(log.items.open('secret', id)),
+
+    tryReveal(id) {
+      const [item] = log.items.manyFull('secret', [id])
+      return item && !item.unreadable ? revealed(item) : null
     },
 
     open: (id) => log.items.open('secret', id),
@@ -119,9 +126,8 @@ export function createSecrets(context: VaultContext): Secrets {
     },
 
     async rotate(opened, { value, expiresAt }) {
-      if (value === '') throw new MortiseError('invalid', 'Enter the new value.')
-      if (value === opened.values.value)
-        throw new MortiseError('invalid', 'This is the current value. Enter a new one.')
+      const error = rotationError(opened.values.value, value)
+      if (error) throw new MortiseError('invalid', error)
       return log.commit(`Rotated ${titleOf(log.items.get('secret', opened.id))}`, [
         changeFields(opened, opened, { value, expiresAt }),
       ])
@@ -129,4 +135,8 @@ export function createSecrets(context: VaultContext): Secrets {
 
     transfer: (transfer, job) => transferSecrets(context, transfer, job),
   }
+}
+
+function revealed({ values: { value } }: FullItem<'secret'>): Revealed {
+  return { value, ...valueFacts(value) }
 }

@@ -1,38 +1,127 @@
-import type { ReactNode } from 'react'
+import type { Vault } from '@mortise/core/app/vault'
+import { SECRET_KIND_LABELS } from '@mortise/core/entities/secret'
+import { guessKind } from '@mortise/core/secrets/hints'
+import type { SecretValues } from '@mortise/core/secrets/secrets'
+import { useMemo, useState, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { EditorFrame } from '../../components/EditorFrame'
+import { Group, SectionTitle } from '../../components/Group'
+import { Chip, Pills } from '../../components/Pill'
+import { Segmented } from '../../components/Segmented'
 import { TextField } from '../../components/TextField'
 import { useEditor } from '../../hooks/useEditor'
-import type { ScreenProps } from '../../stacks/routeTypes'
+import { useVault } from '../../hooks/useVault'
+import { optionsOf } from '../../lib/options'
+import type { RouteParams, ScreenProps } from '../../stacks/routeTypes'
+import { EnvironmentRow } from '../environments/EnvironmentRow'
+import {
+  chosenEnvironment,
+  environmentAt,
+  useEnvironmentNames,
+} from '../environments/useEnvironments'
+import { ExpiryField } from './ExpiryField'
+import { ValueField } from './ValueField'
+
+const KINDS = optionsOf(SECRET_KIND_LABELS)
 
 export function SecretEditor({ route }: ScreenProps<'SecretEditor'>): ReactNode {
   const { projectId, secretId: id } = route.params
+  const { secrets } = useVault()
+  const environments = useEnvironmentNames(projectId)
   const { values, errors, set, frame } = useEditor({
     entity: 'secret',
     draftId: id ?? projectId,
-    open: (vault) => (id ? vault.secrets.open(id) : { values: {} }),
-    save: (vault, typed, from) =>
+    open: (vault) => (id ? secrets.open(id) : { values: startingValues(vault, route.params) }),
+    save: (_vault, typed, from) =>
       id
-        ? vault.secrets.save({ entity: 'secret', id, projectId, ...from }, typed)
-        : vault.secrets.create(projectId, typed),
+        ? secrets.save({ entity: 'secret', id, projectId, ...from }, typed)
+        : secrets.create(projectId, typed),
   })
+  const { name, value, environment } = values
+  const review = useMemo(
+    () => secrets.review({ projectId, id }, { name, value, environment }),
+    [secrets, projectId, id, name, value, environment],
+  )
+  const suggestion = review.nameHint?.suggestion
+  const [guessing, setGuessing] = useState(() => !id && values.kind === guessKind(name, value))
+
+  function setAndGuess(changes: { name?: string; value?: string }): void {
+    const next = { name, value, ...changes }
+    set(guessing ? { ...changes, kind: guessKind(next.name, next.value) } : changes)
+  }
+
   return (
     <EditorFrame title={id ? 'Edit secret' : 'New secret'} {...frame}>
-      <TextField
-        exact
-        label="Name"
-        autoFocus={!id}
-        value={values.name}
-        error={errors.name}
-        onChangeText={(name) => set({ name })}
+      <View>
+        <TextField
+          exact
+          label="Name"
+          placeholder="API_KEY"
+          autoCapitalize="characters"
+          autoFocus={name === ''}
+          value={name}
+          error={errors.name ?? (name === '' ? undefined : review.errors.name)}
+          hint={review.nameHint?.message}
+          onChangeText={(typed) => setAndGuess({ name: typed })}
+        />
+        {suggestion && (
+          <Pills>
+            <Chip label={`Use ${suggestion}`} onPress={() => setAndGuess({ name: suggestion })} />
+          </Pills>
+        )}
+      </View>
+      <ValueField
+        label="Value"
+        saved={id !== undefined}
+        value={value}
+        facts={review}
+        error={review.errors.value}
+        onChange={(typed) => setAndGuess({ value: typed })}
+      />
+      {environments.length > 0 && (
+        <Group>
+          <EnvironmentRow
+            names={environments}
+            value={environment}
+            onChange={(next) => set({ environment: next })}
+          />
+        </Group>
+      )}
+      <View>
+        <SectionTitle title="Kind" />
+        <Segmented
+          label="Kind"
+          options={KINDS}
+          value={values.kind}
+          onChange={(kind) => {
+            setGuessing(false)
+            set({ kind })
+          }}
+        />
+      </View>
+      <ExpiryField
+        value={values.expiresAt}
+        error={errors.expiresAt}
+        suggested={review.suggestedExpiry}
+        onChange={(expiresAt) => set({ expiresAt })}
       />
       <TextField
-        exact
         multiline
-        label="Value"
-        value={values.value}
-        error={errors.value}
-        onChangeText={(value) => set({ value })}
+        label="Note"
+        placeholder="Where it is used, or how to rotate it"
+        value={values.note}
+        error={errors.note}
+        onChangeText={(note) => set({ note })}
       />
     </EditorFrame>
   )
+}
+
+function startingValues(
+  vault: Vault,
+  { projectId, gap }: RouteParams['SecretEditor'],
+): Partial<SecretValues> {
+  if (!gap) return { environment: chosenEnvironment(vault, projectId) }
+  const { name, kind } = vault.secrets.get(gap.likeId).values
+  return { name, kind, environment: environmentAt(vault, projectId, gap.position) }
 }

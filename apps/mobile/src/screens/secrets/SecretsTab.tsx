@@ -1,44 +1,128 @@
+import { filterRows } from '@mortise/core/secrets/rows'
 import { useNavigation } from '@react-navigation/native'
+import { startOfDay } from 'date-fns/startOfDay'
+import Columns3 from 'lucide-react-native/icons/columns-3'
 import KeyRound from 'lucide-react-native/icons/key-round'
-import type { ReactNode } from 'react'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { CardList } from '../../components/CardList'
-import { ConcernPills } from '../../components/ConcernPills'
-import { LinkRow } from '../../components/rows'
+import { FilterField } from '../../components/FilterField'
+import { IconButton } from '../../components/IconButton'
 import { EmptyState } from '../../components/states'
+import { useNow } from '../../hooks/useNow'
 import { useQuery } from '../../hooks/useQuery'
-import { nameOf } from '../../lib/titles'
+import { space } from '../../styles/tokens'
+import { EnvironmentChips } from '../environments/EnvironmentChips'
+import { useChosenEnvironment, useEnvironmentNames } from '../environments/useEnvironments'
 import { useTabBar } from '../project/useTabBar'
+import { RevealingRow, SelectingRow } from './secretRows'
+import { SelectionActions, SelectionCount } from './SelectionBars'
+import { useMarks } from './useMarks'
 
 export function SecretsTab({ projectId }: { projectId: string }): ReactNode {
-  const navigation = useNavigation()
-  const secrets = useQuery((vault) => vault.secrets.list(projectId), [projectId], {
-    projectId,
-    entities: ['secret'],
-  })
-  const edit = (secretId?: string): void =>
-    navigation.navigate('SecretEditor', { projectId, secretId })
-  useTabBar({ add: { label: 'Add secret', onPress: edit } })
+  const { navigate } = useNavigation()
+  const names = useEnvironmentNames(projectId)
+  const [environment, chooseEnvironment] = useChosenEnvironment(projectId, names)
+  const rows = useQuery(
+    (vault) => vault.secrets.rows({ projectId, environment }),
+    [projectId, environment],
+    {
+      projectId,
+      entities: ['secret'],
+    },
+  )
+  const [typed, setTyped] = useState('')
+  const query = useDeferredValue(typed)
+  const matching = useMemo(() => filterRows(rows, query), [rows, query])
+  const today = startOfDay(useNow()).getTime()
+
+  const { selecting, ids, toggle, select } = useMarks()
+  const selected = selecting ? rows.map(({ secret }) => secret).filter(({ id }) => ids.has(id)) : []
+  const ListedRow = selecting ? SelectingRow : RevealingRow
+  const all = matching.every(({ secret }) => ids.has(secret.id))
+    ? { label: 'Select none', onPress: () => select([]) }
+    : {
+        label: 'Select all',
+        onPress: () => select([...ids, ...matching.map(({ secret }) => secret.id)]),
+      }
+
+  const add = (): void => navigate('SecretEditor', { projectId })
+  useTabBar({ add: { label: 'Add secret', onPress: add }, hidden: selecting })
+
+  const header = (
+    <>
+      {rows.length > 0 && (
+        <View style={styles.tools}>
+          <View style={styles.filter}>
+            <FilterField label="Filter secrets" value={typed} onChangeText={setTyped} />
+          </View>
+          {!selecting && names.length > 1 && (
+            <IconButton
+              icon={Columns3}
+              tone="accent"
+              label="Compare environments"
+              onPress={() => navigate('CompareEnvironments', { projectId })}
+            />
+          )}
+          {!selecting && (
+            <IconButton
+              icon={ListChecks}
+              tone="accent"
+              label="Select secrets"
+              onPress={() => select([])}
+            />
+          )}
+        </View>
+      )}
+      {names.length > 0 && (
+        <EnvironmentChips names={names} value={environment} onChange={chooseEnvironment} />
+      )}
+    </>
+  )
 
   return (
-    <CardList
-      items={secrets}
-      keyOf={(secret) => secret.id}
-      renderRow={(secret) => (
-        <LinkRow
-          mono
-          label={nameOf(secret)}
-          detail={<ConcernPills item={secret} />}
-          onPress={() => edit(secret.id)}
-        />
+    <>
+      {selecting && (
+        <SelectionCount count={selected.length} all={all} onDone={() => select(null)} />
       )}
-      empty={
-        <EmptyState
-          icon={KeyRound}
-          title="No secrets yet"
-          message="Keep this project’s API keys, tokens and passwords here."
-          action={{ label: 'New secret', onPress: edit }}
-        />
-      }
-    />
+      <CardList
+        items={matching}
+        keyOf={({ secret }) => secret.id}
+        sectionOf={({ secret }) =>
+          names.length > 0 ? (secret.values.environment ?? 'Shared') : ''
+        }
+        renderRow={(row) => (
+          <ListedRow {...row} today={today} on={ids.has(row.secret.id)} onToggle={toggle} />
+        )}
+        header={header}
+        empty={
+          rows.length > 0 ? (
+            <EmptyState
+              pose="missing"
+              title="No secrets match"
+              message="The filter looks in names and notes, never in values."
+            />
+          ) : (
+            <EmptyState
+              icon={KeyRound}
+              title={environment === null ? 'No secrets yet' : `No secrets in ${environment}`}
+              message="Paste a .env file to bring all its keys in at once."
+              action={{
+                label: 'Paste a .env',
+                onPress: () => navigate('EnvImport', { projectId }),
+              }}
+              secondaryAction={{ label: 'New secret', onPress: add }}
+            />
+          )
+        }
+      />
+      {selecting && <SelectionActions projectId={projectId} selected={selected} />}
+    </>
   )
 }
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  filter: { flex: 1 },
+})

@@ -1,0 +1,43 @@
+import type { Vault } from '@mortise/core/app/vault'
+import { useState } from 'react'
+import { useQuery } from '../../hooks/useQuery'
+import { useVault } from '../../hooks/useVault'
+
+export function useEnvironmentNames(projectId: string): string[] {
+  return useQuery((vault) => namesIn(vault, projectId), [projectId], {
+    projectId,
+    entities: ['project', 'secret'],
+  })
+}
+
+/** The environment that the Secrets tab shows, or null for all. It is sealed on the device, so a lock keeps it. */
+export function useChosenEnvironment(
+  projectId: string,
+  names: readonly string[],
+): [environment: string | null, choose: (environment: string | null) => void] {
+  const vault = useVault()
+  const [chosen, setChosen] = useState(() => chosenEnvironment(vault, projectId))
+  return [
+    names.find((name) => name === chosen) ?? null,
+    (environment) => {
+      setChosen(environment)
+      vault.drafts.put(`environment:${projectId}`, { environment })
+    },
+  ]
+}
+
+/** Where a new secret, an import and an export start. */
+export function chosenEnvironment(vault: Vault, projectId: string): string | null {
+  const chosen = vault.drafts.get<{ environment: string | null }>(`environment:${projectId}`)
+  const name = chosen?.environment
+  return name && namesIn(vault, projectId).includes(name) ? name : null
+}
+
+/** A route can't hold a name, which is the user's text, so it holds the environment's place in the list. */
+export function environmentAt(vault: Vault, projectId: string, position: number): string | null {
+  return namesIn(vault, projectId)[position] ?? null
+}
+
+function namesIn(vault: Vault, projectId: string): string[] {
+  return vault.environments.list(projectId).map(({ name }) => name)
+}
