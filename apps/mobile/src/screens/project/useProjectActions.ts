@@ -1,6 +1,7 @@
 import type { Project } from '@mortise/core/projects/projects'
 import { useNavigation } from '@react-navigation/native'
 import Pencil from 'lucide-react-native/icons/pencil'
+import History from 'lucide-react-native/icons/rotate-ccw-clock'
 import Trash from 'lucide-react-native/icons/trash'
 import type { SheetAction } from '../../components/overlays/sheetBodies'
 import { useSheets } from '../../hooks/useSheets'
@@ -30,6 +31,11 @@ export function useProjectActions(project: Project): SheetAction[] {
   }
 
   return [
+    {
+      label: 'History',
+      icon: History,
+      onPress: () => navigation.navigate('History', { projectId }),
+    },
     {
       label: 'Rename',
       icon: Pencil,

@@ -13,6 +13,7 @@ import { useOpenFromProjects } from '../../hooks/useOpenFromProjects'
 import { useQuery } from '../../hooks/useQuery'
 import { useSettings } from '../../hooks/useSettings'
 import { space } from '../../styles/tokens'
+import { AttentionAlert } from '../attention/AttentionAlert'
 import { SyncAlerts } from '../sync/SyncAlerts'
 import { SyncLine } from '../sync/SyncLine'
 import { ProjectRow } from './ProjectRow'
@@ -51,6 +52,7 @@ export function ProjectList({ openId }: { openId?: string }): ReactNode {
               {projects.length > 1 && <SortChip />}
             </View>
             <SyncAlerts onDetails={() => open('Sync')} />
+            <AttentionAlert />
           </>
         }
         empty={<NoProjects onCreate={create} />}
