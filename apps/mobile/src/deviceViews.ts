@@ -12,13 +12,19 @@ export type HtmlViewProps = {
 /** `uri` is a scratch file's, or for an image a `data:` address. Views cache nothing on disk. */
 export type FileViewProps = { uri: string; label: string; onError: () => void }
 
+export type ImageViewProps = FileViewProps & {
+  fit: 'contain' | 'cover'
+  /** Tells the upright picture's width over its height, once it has loaded. */
+  onShape?: (aspectRatio: number) => void
+}
+
 export type CameraHandle = { capture(): Promise<OutsideFile> }
 
 /** The views that only a device can draw, handed in beside the platform. */
 export type DeviceViews = {
   Html: ComponentType<HtmlViewProps>
   Pdf: ComponentType<FileViewProps>
-  Image: ComponentType<FileViewProps & { fit: 'contain' | 'cover' }>
+  Image: ComponentType<ImageViewProps>
   Video: ComponentType<FileViewProps>
   Audio: ComponentType<FileViewProps>
   /** The system's preview of Office and iWork files. Null where there is none. */

@@ -1,14 +1,9 @@
 import { Image } from 'expo-image'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import type { FileViewProps } from '../../deviceViews'
+import type { ImageViewProps } from '../../deviceViews'
 
-export function ImageView({
-  uri,
-  label,
-  fit,
-  onError,
-}: FileViewProps & { fit: 'contain' | 'cover' }): ReactNode {
+export function ImageView({ uri, label, fit, onError, onShape }: ImageViewProps): ReactNode {
   return (
     <Image
       accessible={label !== ''}
@@ -17,6 +12,7 @@ export function ImageView({
       contentFit={fit}
       cachePolicy="none"
       onError={() => onError()}
+      onLoad={({ source }) => onShape?.(source.width / source.height)}
       style={styles.image}
     />
   )
