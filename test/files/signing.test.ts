@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { verdictOf } from '@mortise/core/signing/verdict'
+import type { Profile } from '@mortise/formats/signing/profile'
 import { settle, type TestDevice } from '../support/device'
 import { createPair } from '../support/world'
 import { addFile, sha256 } from './support'
@@ -78,7 +80,7 @@ it('remembers the password of a .p12 only when asked, and only a right one', asy
   for (let opened = 0; opened < 2; opened++)
     expect(await view(id, { password: PASSWORD })).toMatchObject({
       type: 'p12',
-      passwordRemembered: false,
+      receipt: null,
     })
   expect(await view(id)).toMatchObject({ type: 'needsPassword', message: null })
   await settle()
@@ -86,7 +88,22 @@ it('remembers the password of a .p12 only when asked, and only a right one', asy
 
   await view(id, { password: PASSWORD, remember: true })
   await settle()
-  expect(await tablet.vault.files.view(id)).toMatchObject({ type: 'p12', passwordRemembered: true })
+  expect(await tablet.vault.files.view(id)).toMatchObject({ type: 'p12' })
+  expect(tablet.vault.files.remembersPassword(id)).toBe(true)
   await tablet.vault.files.forgetPassword(id)
   expect((await tablet.vault.files.view(id)).type).toBe('needsPassword')
+})
+
+it('calls a profile ready only while both it and an identity in the vault are in date', async () => {
+  const { phone } = await createPair()
+  const { files, signing } = phone.vault
+  const id = await add(phone, 'mobileprovision')
+  const read = (await files.view(id)) as Profile
+  const end = read.certificates[0]!.notAfter
+  const at = (now: number) =>
+    verdictOf({ ...read, expiresAt: end + 10 }, signing.ofProfile(id), now)
+  expect(at(end)).toBe('missing')
+
+  await files.view(await add(phone, 'p12'), { password: PASSWORD })
+  expect([end, end + 1, end + 11].map(at)).toEqual(['ready', 'identityExpired', 'profileExpired'])
 })

@@ -5,27 +5,35 @@ import { changeFields, setDeleted, setFields, type Base, type Baseline } from '.
 import { titleOf, type FullItem, type Item } from '../log/item'
 import type { Receipt } from '../log/writer'
 import type { OutsideFile } from '../ports/disk'
-import { forgetPassword } from '../signing/identity'
+import { sortByName } from '../projects/order'
+import { forgetPassword, rememberedPassword } from '../signing/identity'
 import type { VaultContext } from '../vault/context'
 import { addFiles, type AddedFiles, type AddOptions } from './add'
 import { arrivals } from './arrivals'
 import { createCopies } from './copies'
+import { createImports, type Imports } from './imports'
+import { createIncoming, type Incoming } from './incoming'
 import { createChunkLane } from './lane'
 import { createSources } from './read'
 import { outlastLock } from './retained'
 import { keepReviewing, reviewContents } from './review'
 import { arrivalOf, type Arrival } from './stored'
+import { wholeText } from './text'
 import { createViewer, type FileView, type ViewOptions } from './view'
 
 export type VaultFile = Item<'file'>
 
 /** Deleting and restoring go through `trash`, as for every item. */
 export type Files = {
+  /** By name. */
   list(projectId: string): VaultFile[]
   get(id: string): VaultFile
   open(id: string): FullItem<'file'> & { base: Base }
   /** One commit for all that could be read. Takes the files over, and releases them however it ends. */
   add(projectId: string, files: readonly OutsideFile[], job?: AddOptions): Promise<AddedFiles>
+  /** `add`, in a list that screens can show. */
+  imports: Imports
+  incoming: Incoming
   rename(id: string, from: Baseline<'file'>, name: string): Promise<Receipt | null>
   /** False when the user dismissed the sheet. */
   share(id: string, job?: JobOptions): Promise<boolean>
@@ -33,6 +41,9 @@ export type Files = {
   removeContents(id: string): Promise<void>
   /** All that the viewer shows, or why it can't. Close the result when the viewer closes. */
   view(id: string, options?: ViewOptions): Promise<FileView>
+  /** All of a file for which `isCopyableText` holds. */
+  text(id: string): Promise<string>
+  remembersPassword(id: string): boolean
   /** A password that was remembered stays in History, like any earlier value. */
   forgetPassword(id: string): Promise<Receipt | null>
   source(id: string): ByteSource
@@ -51,10 +62,12 @@ export function createFiles(context: VaultContext): Files {
   context.sync.addLane(createChunkLane(context))
 
   return {
-    list: (projectId) => log.items.list('file', projectId),
+    list: (projectId) => sortByName(log.items.list('file', projectId), titleOf),
     get,
     open: (id) => log.items.open('file', id),
     add: (projectId, files, job) => addFiles(context, projectId, files, job),
+    imports: createImports(context),
+    incoming: createIncoming(context),
     rename: async (id, from, name) =>
       log.commit(`Renamed ${from.values.name} to ${name.trim()}`, [
         changeFields(get(id), from, { name }),
@@ -62,6 +75,7 @@ export function createFiles(context: VaultContext): Files {
 
     async share(id, job) {
       const { release, ...file } = await copyOut(id, titleOf(get(id)), job)
+      job?.onProgress?.(1)
       return platform.sharing.shareFile(file).finally(release)
     },
 
@@ -81,6 +95,8 @@ export function createFiles(context: VaultContext): Files {
     },
 
     view: createViewer(context, source, copyOut),
+    text: async (id) => wholeText(source(id)),
+    remembersPassword: (id) => rememberedPassword(context, id) !== null,
     forgetPassword: (id) => forgetPassword(context, id),
     source,
     arrival: (id) => arrivalOf(context, id),

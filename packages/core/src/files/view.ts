@@ -1,10 +1,11 @@
 import type { Contents } from '@mortise/formats/contents'
-import { KNOWN } from '@mortise/formats/detection/types'
+import { formatOfMime } from '@mortise/formats/detection/types'
 import { FormatError } from '@mortise/formats/errors'
 import type { ByteSource } from '@mortise/formats/source'
 import { hasCode } from '../lib/errors'
 import type { JobOptions } from '../lib/job'
 import { titleOf } from '../log/item'
+import type { Receipt } from '../log/writer'
 import { recordIdentity, rememberedPassword } from '../signing/identity'
 import type { VaultContext } from '../vault/context'
 import type { CopyOut } from './copies'
@@ -27,7 +28,8 @@ const UNAVAILABLE = ['notArrived', 'contentsRemoved', 'unreadable'] as const sat
 
 type Shown =
   | Exclude<Contents, { type: NativeType | 'p12' }>
-  | (Extract<Contents, { type: 'p12' }> & { passwordRemembered: boolean })
+  /** `receipt` is for having remembered the password. */
+  | (Extract<Contents, { type: 'p12' }> & { receipt: Receipt | null })
   | { type: NativeType | 'systemPreview'; uri: string }
   /** `message` is "Wrong password" after a wrong one was typed. */
   | { type: 'needsPassword'; message: string | null }
@@ -71,9 +73,10 @@ export function createViewer(
       case 'audio':
       case 'video':
         return natively(contents.type)
-      case 'p12':
-        await recordIdentity(context, id, contents, options.remember ? password : null)
-        return { ...contents, passwordRemembered: rememberedPassword(context, id) !== null }
+      case 'p12': {
+        const toKeep = options.remember ? password : null
+        return { ...contents, receipt: await recordIdentity(context, id, contents, toKeep) }
+      }
       case 'sqlite':
         return { ...contents, close: untilLock(contents.close) }
       default:
@@ -100,7 +103,7 @@ function explain(error: unknown, { password }: ViewOptions): Shown {
 
 /** Native views go by the extension, and the name may have none or a wrong one. */
 function withTrueExtension(name: string, mime: string): string {
-  const format = Object.entries(KNOWN).find(([, known]) => known.mime === mime)?.[0]
+  const format = formatOfMime(mime)
   const extension = format === 'keynote' ? 'key' : format
   return !extension || name.toLowerCase().endsWith(`.${extension}`) ? name : `${name}.${extension}`
 }

@@ -5,6 +5,7 @@ export type SigningFile = {
   id: string
   projectId: string
   name: string
+  type: string
   projectName: string
   /** Null for a .p12 that hasn't been opened. */
   expiresAt: number | null
@@ -53,6 +54,7 @@ export function createSigningCheck({ log }: VaultContext): SigningCheck {
     id: file.id,
     projectId: file.projectId,
     name: titleOf(file),
+    type: file.values.content.type,
     projectName: titleOf(projectOf(file)),
     expiresAt: file.values.signing?.expiresAt ?? null,
   })

@@ -20,14 +20,15 @@ export async function recordIdentity(
   id: string,
   identity: Identity,
   password: string | null,
-): Promise<void> {
+): Promise<Receipt | null> {
   const file = context.log.items.get('file', id)
   const signing = summarizeCertificates(identity.certificates)
   const summary = sameValue(signing, file.values.signing) ? [] : [setFields(file, { signing })]
   if (password !== null && password !== rememberedPassword(context, id)) {
     const edits = [...summary, setFields(file, { password })]
-    await context.log.commit(`Remembered the password of ${titleOf(file)}`, edits)
-  } else if (!file.deleted) {
+    return context.log.commit(`Remembered the password of ${titleOf(file)}`, edits)
+  }
+  if (!file.deleted) {
     await context.log
       .commit(`Read the certificates of ${titleOf(file)}`, summary)
       .catch((error: unknown) => {
@@ -35,6 +36,7 @@ export async function recordIdentity(
         if (!hasCode(error, 'diskFull')) throw error
       })
   }
+  return null
 }
 
 export async function forgetPassword(context: VaultContext, id: string): Promise<Receipt | null> {

@@ -81,6 +81,10 @@ export const KNOWN = {
 
 export type Format = keyof typeof KNOWN
 
+export function formatOfMime(mime: string): Format | undefined {
+  return (Object.keys(KNOWN) as Format[]).find((format) => KNOWN[format].mime === mime)
+}
+
 function office(subtype: string): Detected {
   return { type: 'office', mime: `application/${subtype}` }
 }

@@ -2,6 +2,7 @@ import type { Font, Word } from '../font'
 import { escapeHtml, htmlPage, type PageOptions } from './page'
 
 const CSS = `
+main{max-width:688px;margin:auto}
 .card{padding:0 16px;overflow:hidden}
 p{margin:0;padding:16px 0;font-size:1.5rem;line-height:1.3}
 p:first-child{font-size:2.25rem}
