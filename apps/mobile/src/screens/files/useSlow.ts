@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react'
+import { useApp } from '../../hooks/useApp'
+
+const NOTICEABLE_MS = 200
+
+/** True once work has gone on long enough to be worth a progress bar, so that quick work flashes none. */
+export function useSlow(working: boolean): boolean {
+  const { clock } = useApp().device
+  const [slow, setSlow] = useState(false)
+  useEffect(() => {
+    if (!working) return
+    const stop = clock.after(NOTICEABLE_MS, () => setSlow(true))
+    return () => {
+      stop()
+      setSlow(false)
+    }
+  }, [clock, working])
+  return working && slow
+}
