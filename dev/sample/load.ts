@@ -4,12 +4,13 @@ import { formatISO } from 'date-fns/formatISO'
 import { milliseconds } from 'date-fns/milliseconds'
 import type { BrowserFiles } from '../browser/files'
 import type { StandInClock } from '../standIns/clock'
+import { addFiles } from './files'
 import { addHistory } from './history'
 import { addProjects, PROJECT_NAMES } from './projects'
 import type { Sample } from './sample'
 import { addSecrets } from './secrets'
 
-const SUBJECTS = [addSecrets, addHistory]
+const SUBJECTS = [addSecrets, addFiles, addHistory]
 
 export async function loadSample(
   app: App,

@@ -26,6 +26,8 @@ type Props = {
   onStateChange?: (state: NavigationState | undefined) => void
   /** The column of a wide screen, given the route that was opened from it. */
   sidebar?: (opened: Route<string> | undefined) => ReactNode
+  /** Mounted once beside the screens, with navigation and toasts at hand. */
+  watcher?: ReactNode
 }
 
 const { Navigator, Screen } = createNativeStackNavigator()
@@ -34,7 +36,7 @@ const { Navigator, Screen } = createNativeStackNavigator()
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: 'transparent' } }
 
 /** One navigator fills the window at every size, so rotating remounts nothing. Pages leave room for the sidebar. */
-export function Stack({ routes, first, sidebar, ...container }: Props): ReactNode {
+export function Stack({ routes, first, sidebar, watcher, ...container }: Props): ReactNode {
   const wide = useIsWide()
   const still = useReducedMotion()
   const split = wide && sidebar !== undefined
@@ -86,6 +88,7 @@ export function Stack({ routes, first, sidebar, ...container }: Props): ReactNod
               />
             ))}
           </Navigator>
+          {watcher}
         </SheetHost>
       </ToastHost>
     </NavigationContainer>

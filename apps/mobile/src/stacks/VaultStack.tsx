@@ -4,6 +4,7 @@ import type { InitialState } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react'
 import { interruptedRoute } from '../hooks/useDraft'
 import { useVault } from '../hooks/useVault'
+import { IncomingWatcher } from '../screens/files/IncomingWatcher'
 import { ProjectList } from '../screens/projects/ProjectList'
 import { ROUTES_IN_VAULT } from './routes'
 import { Stack } from './Stack'
@@ -15,6 +16,7 @@ export function VaultStack({ place }: { place: Cell<InitialState | undefined> })
     <Stack
       routes={ROUTES_IN_VAULT}
       first="Projects"
+      watcher={<IncomingWatcher />}
       initialState={initialState}
       onStateChange={place.set}
       sidebar={(opened) => <ProjectList openId={projectIdOf(opened)} />}

@@ -1,3 +1,4 @@
+import { filesRoutes } from '../screens/files/routes'
 import { firstRunRoutes } from '../screens/firstRun/routes'
 import { historyRoutes } from '../screens/history/routes'
 import { projectRoutes } from '../screens/project/routes'
@@ -13,6 +14,7 @@ export const ROUTES_WITHOUT_VAULT: Routes = {
 }
 
 export const ROUTES_IN_VAULT: Routes = {
+  ...filesRoutes,
   ...historyRoutes,
   ...projectRoutes,
   ...projectsRoutes,

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native'
 import KeyRound from 'lucide-react-native/icons/key-round'
+import Paperclip from 'lucide-react-native/icons/paperclip'
 import type { ComponentType } from 'react'
+import { FilesTab } from '../files/FilesTab'
 import { SecretsTab } from '../secrets/SecretsTab'
 
 export type TabName = 'Secrets' | 'Notes' | 'Files' | 'Links'
@@ -8,4 +10,7 @@ export type TabName = 'Secrets' | 'Notes' | 'Files' | 'Links'
 /** A body says what its Add button does with `useTabBar`. */
 type Tab = { name: TabName; icon: LucideIcon; Body: ComponentType<{ projectId: string }> }
 
-export const TABS: readonly Tab[] = [{ name: 'Secrets', icon: KeyRound, Body: SecretsTab }]
+export const TABS: readonly Tab[] = [
+  { name: 'Secrets', icon: KeyRound, Body: SecretsTab },
+  { name: 'Files', icon: Paperclip, Body: FilesTab },
+]
