@@ -31,3 +31,28 @@ export function continueOnReturn({ text, selection }: Editing, typed: string): E
   const outer = '> '.repeat(quotes)
   return withCaret(above === '' ? outer : `${above}${outer.trimEnd()}\n${outer}`)
 }
+
+const AS_TYPED: Record<string, string> = {
+  '“': '"',
+  '”': '"',
+  '„': '"',
+  '‘': "'",
+  '’': "'",
+  '‚': "'",
+}
+
+/**
+ * Like `continueOnReturn`, for the curled quote or the long dash that iOS makes of a keystroke. In
+ * a code block those would break a command. Pasted text is left as it is.
+ */
+export function straightenInCode({ text, selection }: Editing, typed: string): Editing | null {
+  const after = text.slice(selection.end)
+  const character = typed[typed.length - after.length - 1] ?? ''
+  const joinsHyphens = character === '—' && text[selection.start - 1] === '-'
+  const meant = joinsHyphens ? '--' : AS_TYPED[character]
+  const before = text.slice(0, selection.start - (joinsHyphens ? 1 : 0))
+  if (!meant || typed !== before + character + after) return null
+  if (openFence(before.split('\n')) === null) return null
+  const caret = before.length + meant.length
+  return { text: before + meant + after, selection: { start: caret, end: caret } }
+}
