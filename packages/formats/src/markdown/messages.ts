@@ -9,6 +9,8 @@ export type PreviewMessage =
   | { type: 'link'; url: string }
   /** Keep it out of state, and hand it to the next render as `scrollY`. */
   | { type: 'scroll'; y: number }
+  /** Also after the system has restarted the view, which undoes the ticks made in it. */
+  | { type: 'loaded' }
 
 /** The preview's only script. Images can move the page until it has loaded, so it scrolls twice. */
 export function previewScript(scrollY: number): string {
@@ -18,6 +20,7 @@ const restore = () => scrollTo(0, ${Number(scrollY)})
 restore()
 addEventListener('load', () => {
   restore()
+  post({ type: 'loaded' })
   addEventListener('scroll', () => post({ type: 'scroll', y: Math.max(0, Math.round(scrollY)) }))
 })
 addEventListener('change', ({ target: { dataset, checked } }) =>
@@ -51,6 +54,8 @@ export function readPreviewMessage(json: string): PreviewMessage | null {
       return typeof url === 'string' && recogniseLink(url).href === url ? { type, url } : null
     case 'scroll':
       return isCount(y) ? { type, y } : null
+    case 'loaded':
+      return { type }
     default:
       return null
   }

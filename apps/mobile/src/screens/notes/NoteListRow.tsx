@@ -1,0 +1,76 @@
+import type { NoteRow } from '@mortise/core/notes/notes'
+import { useNavigation } from '@react-navigation/native'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import History from 'lucide-react-native/icons/history'
+import Trash from 'lucide-react-native/icons/trash'
+import { memo, type ReactNode } from 'react'
+import { ConcernPills } from '../../components/ConcernPills'
+import { IconButton } from '../../components/IconButton'
+import { Row } from '../../components/Row'
+import { Text } from '../../components/Text'
+import { useSheets } from '../../hooks/useSheets'
+import { useWrite } from '../../hooks/useWrite'
+import { relativeTime } from '../../lib/wording'
+
+type Props = { note: NoteRow; now: number }
+
+export const NoteListRow = memo(function NoteListRow({ note, now }: Props): ReactNode {
+  const navigation = useNavigation()
+  const sheets = useSheets()
+  const { write } = useWrite()
+  const { id, projectId } = note
+  const title = note.values.title || 'Title unknown'
+
+  function open(): void {
+    if (note.unreadable) navigation.navigate('Settle', { projectId, entity: 'note', id })
+    else navigation.navigate('NoteEditor', { projectId, noteId: id })
+  }
+
+  function showActions(): void {
+    sheets.actions({
+      title,
+      actions: [
+        {
+          label: 'History',
+          icon: History,
+          onPress: () => navigation.navigate('History', { projectId, itemId: id }),
+        },
+        {
+          label: 'Delete',
+          icon: Trash,
+          destructive: true,
+          onPress: () => write((vault) => vault.trash.delete([note])),
+        },
+      ],
+    })
+  }
+
+  return (
+    <Row
+      label={title}
+      onPress={open}
+      onLongPress={showActions}
+      detail={
+        <>
+          {note.excerpt !== '' && (
+            <Text variant="body" tone="secondary" numberOfLines={2}>
+              {note.excerpt}
+            </Text>
+          )}
+          <Text variant="caption" tone="secondary">
+            Updated {relativeTime(note.updatedAt, now)}
+          </Text>
+          <ConcernPills item={note} />
+        </>
+      }
+      actions={
+        <IconButton
+          icon={Ellipsis}
+          label={`Actions for ${title}`}
+          tone="secondary"
+          onPress={showActions}
+        />
+      }
+    />
+  )
+})
