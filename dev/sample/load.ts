@@ -6,11 +6,12 @@ import type { BrowserFiles } from '../browser/files'
 import type { StandInClock } from '../standIns/clock'
 import { addFiles } from './files'
 import { addHistory } from './history'
+import { addNotes } from './notes'
 import { addProjects, PROJECT_NAMES } from './projects'
 import type { Sample } from './sample'
 import { addSecrets } from './secrets'
 
-const SUBJECTS = [addSecrets, addFiles, addHistory]
+const SUBJECTS = [addSecrets, addNotes, addFiles, addHistory]
 
 export async function loadSample(
   app: App,

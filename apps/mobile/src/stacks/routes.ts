@@ -1,6 +1,7 @@
 import { filesRoutes } from '../screens/files/routes'
 import { firstRunRoutes } from '../screens/firstRun/routes'
 import { historyRoutes } from '../screens/history/routes'
+import { notesRoutes } from '../screens/notes/routes'
 import { projectRoutes } from '../screens/project/routes'
 import { projectsRoutes } from '../screens/projects/routes'
 import { secretsRoutes } from '../screens/secrets/routes'
@@ -16,6 +17,7 @@ export const ROUTES_WITHOUT_VAULT: Routes = {
 export const ROUTES_IN_VAULT: Routes = {
   ...filesRoutes,
   ...historyRoutes,
+  ...notesRoutes,
   ...projectRoutes,
   ...projectsRoutes,
   ...secretsRoutes,

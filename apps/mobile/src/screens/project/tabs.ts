@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native'
 import KeyRound from 'lucide-react-native/icons/key-round'
+import NotebookText from 'lucide-react-native/icons/notebook-text'
 import Paperclip from 'lucide-react-native/icons/paperclip'
 import type { ComponentType } from 'react'
 import { FilesTab } from '../files/FilesTab'
+import { NotesTab } from '../notes/NotesTab'
 import { SecretsTab } from '../secrets/SecretsTab'
 
 export type TabName = 'Secrets' | 'Notes' | 'Files' | 'Links'
@@ -12,5 +14,6 @@ type Tab = { name: TabName; icon: LucideIcon; Body: ComponentType<{ projectId: s
 
 export const TABS: readonly Tab[] = [
   { name: 'Secrets', icon: KeyRound, Body: SecretsTab },
+  { name: 'Notes', icon: NotebookText, Body: NotesTab },
   { name: 'Files', icon: Paperclip, Body: FilesTab },
 ]
