@@ -48,6 +48,20 @@ test('undo takes back an addition, a delete and a tag', async () => {
   expect(phone.projects.list()).toMatchObject([{ counts: { secret: 1 }, values: { tags: [] } }])
 })
 
+test('undo goes by the version of a tag that is shown, which need not be the last', async () => {
+  const { phone, tablet, projectId } = await createPair()
+  const tag = (device, tags) =>
+    device.projects.save(projectId, device.projects.open(projectId), { tags })
+  const added = await tag(phone, ['web'])
+  await tag(tablet, ['web'])
+  const removed = await tag(tablet, [])
+  await exchange(phone, tablet)
+
+  expect(await tablet.history.undo(removed.commitId)).toBeNull()
+  await phone.history.undo(added.commitId)
+  expect(phone.projects.get(projectId).values.tags).toEqual([])
+})
+
 test('undoing a pick offers both values again, on every device', async () => {
   const { phone, tablet, ref } = await createPair()
   await edit(phone, ref, { value: 'by phone' })

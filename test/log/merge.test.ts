@@ -130,6 +130,24 @@ test('note text merges against the nearest common ancestor, also after devices c
   })
 })
 
+test('a note that is saved with its conflict unsettled still needs attention', async () => {
+  const { phone, tablet, projectId } = await createPair()
+  const { id } = await phone.notes.create(projectId, { title: 'Runbook', text: 'a' })
+  const rewrite = (device, change) => {
+    const opened = device.notes.open(id)
+    return device.notes.save(opened, { text: change(opened.values.text) })
+  }
+  await exchange(phone, tablet)
+  await rewrite(phone, () => 'b')
+  await rewrite(tablet, () => 'c')
+  await exchange(phone, tablet)
+
+  await rewrite(phone, (text) => `${text}\nmore`)
+  expect(phone.attention.list()).toMatchObject([{ title: 'Runbook', concern: 'conflict' }])
+  await rewrite(phone, () => 'b')
+  expect(phone.attention.list()).toEqual([])
+})
+
 test('a commit waits for its parent until a pull has finished without it', async () => {
   const { phone, ref } = await createPair()
   await edit(phone, ref, { value: 'second' })

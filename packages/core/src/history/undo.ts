@@ -1,7 +1,7 @@
 import { itemRows, type ItemRow } from '../db/items'
 import { fieldRule, setOf, TOMBSTONE, type Member } from '../entities/entities'
 import type { Edit, FieldWrite } from '../log/edits'
-import { stampsOf, versionsIn, type Head, type Heads, type Version } from '../log/heads'
+import { stampsOf, versionsIn, type Heads, type Version } from '../log/heads'
 import type { Stamp } from '../log/stamp'
 import { isChosen, sameValue, UNREADABLE, type Target, type Values } from '../log/values'
 import type { Receipt } from '../log/writer'
@@ -36,7 +36,7 @@ function undoItem(values: Values, stamp: Stamp, change: KnownChange, row: ItemRo
     const written = versions.filter((version) => version.field === field)
     const last = written.at(-1)!
     const rule = fieldRule(change.entity, field)
-    if (!rule || rule.permanent || !isShowing(change, last, heads[field])) continue
+    if (!rule || rule.permanent || !isShowing(values, change, last, heads)) continue
     const before = values.shownAt(change, field, last.before)
     if (before === UNREADABLE) continue
     if (field === TOMBSTONE) edit.deleted = before !== null
@@ -45,12 +45,18 @@ function undoItem(values: Values, stamp: Stamp, change: KnownChange, row: ItemRo
   return edit
 }
 
-/** Merged text shows all its heads. Other fields show the last. */
-function isShowing(target: Target, version: Version, heads: readonly Head[] | undefined): boolean {
-  const stamps = stampsOf(heads)
-  return fieldRule(target.entity, version.field)?.lines
-    ? stamps.includes(version.stamp)
-    : stamps.at(-1) === version.stamp
+/** Merged text shows all its heads. Other fields show one. */
+function isShowing(
+  values: Values,
+  target: Target,
+  { field, stamp }: Version,
+  heads: Heads,
+): boolean {
+  if (!stampsOf(heads[field]).includes(stamp)) return false
+  return (
+    fieldRule(target.entity, field)?.lines ||
+    values.winner(target, field, heads[field]!)[0] === stamp
+  )
 }
 
 function takeBack(

@@ -31,6 +31,8 @@ export function sameValue(a: unknown, b: unknown): boolean {
 export type Values = {
   open(target: Target, field: string, head: Head): unknown
   shown(target: Target, field: string, heads: readonly Head[] | undefined): unknown
+  /** The head that is shown, of a field that isn't merged and has at least one. */
+  winner(target: Target, field: string, heads: readonly Head[]): Head
   /** What was shown when these versions were the heads. */
   shownAt(target: Target, field: string, stamps: readonly Stamp[]): unknown
   needsChoice(target: Target, field: string, heads: readonly Head[]): boolean
@@ -70,19 +72,18 @@ export function createValues(db: Database, key: VaultKey): Values {
     )
   }
 
+  const winner: Values['winner'] = (target, field, heads) => {
+    if (setOf(field) === null) return heads.at(-1)!
+    // An addition outlives a removal that didn't know of it.
+    return heads.findLast((head) => memberText(open(target, field, head)) !== null) ?? heads.at(-1)!
+  }
+
   const shown: Values['shown'] = (target, field, heads) => {
     if (heads?.length === 1) return open(target, field, heads[0]!)
     const rule = fieldRule(target.entity, field)
     if (!heads?.length) return rule?.required ? UNREADABLE : rule?.initial
     if (rule?.lines) return merged(target, field, heads)?.text ?? UNREADABLE
-    if (setOf(field) !== null) {
-      // An addition outlives a removal that didn't know of it.
-      const added = heads
-        .map((head) => open(target, field, head))
-        .findLast((member) => memberText(member) !== null)
-      if (added) return added
-    }
-    return open(target, field, heads.at(-1)!)
+    return open(target, field, winner(target, field, heads))
   }
 
   const shownAt: Values['shownAt'] = (target, field, stamps) => {
@@ -105,13 +106,13 @@ export function createValues(db: Database, key: VaultKey): Values {
   }
 
   const needsChoice: Values['needsChoice'] = (target, field, heads) => {
-    if (heads.length < 2) return false
+    // Also with one head, since text can be saved with its conflict still in it.
     if (fieldRule(target.entity, field)?.lines)
       return merged(target, field, heads)?.conflicted ?? false
-    return lookedAt(target, field, heads).length < heads.length
+    return heads.length > 1 && lookedAt(target, field, heads).length < heads.length
   }
 
-  return { open, shown, shownAt, needsChoice, lookedAt, version }
+  return { open, shown, winner, shownAt, needsChoice, lookedAt, version }
 }
 
 /** Whether differing versions of the field are the user's to choose between. */
