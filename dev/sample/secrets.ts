@@ -1,4 +1,5 @@
 import type { SecretValues } from '@mortise/core/secrets/secrets'
+import { addEnvironments } from './environments'
 import type { ProjectIds } from './projects'
 import type { Sample } from './sample'
 
@@ -72,10 +73,25 @@ const SECRETS: Record<keyof ProjectIds, Row[]> = {
   ],
 }
 
-export async function addSecrets(
-  { vault, wait, inDays }: Sample,
-  projects: ProjectIds,
-): Promise<void> {
+function sampleJwt({ inDays }: Sample): string {
+  const noon = (days: number): number => Date.parse(`${inDays(days)}T12:00`) / 1000
+  const claims = {
+    iss: 'https://auth.harbour.example',
+    sub: 'deploy-bot',
+    aud: 'harbour-api',
+    scope: 'releases:write',
+    iat: noon(-60),
+    exp: noon(45),
+  }
+  return [{ alg: 'HS256', typ: 'JWT' }, claims, 'not a signature']
+    .map((part) =>
+      btoa(JSON.stringify(part)).replaceAll('=', '').replaceAll('+', '-').replaceAll('/', '_'),
+    )
+    .join('.')
+}
+
+export async function addSecrets(sample: Sample, projects: ProjectIds): Promise<void> {
+  const { vault, wait, inDays } = sample
   for (const [project, rows] of Object.entries(SECRETS)) {
     for (const [name, kind, value, { note = '', expiresInDays } = {}] of rows) {
       const expiresAt = expiresInDays === undefined ? null : inDays(expiresInDays)
@@ -85,4 +101,10 @@ export async function addSecrets(
     }
     wait({ days: 6 })
   }
+  await vault.secrets.create(projects.api, {
+    name: 'SERVICE_TOKEN',
+    kind: 'token',
+    value: sampleJwt(sample),
+  })
+  await addEnvironments(sample, projects)
 }

@@ -7,6 +7,7 @@ import type { SheetAction } from '../../components/overlays/sheetBodies'
 import { useSheets } from '../../hooks/useSheets'
 import { useWrite } from '../../hooks/useWrite'
 import { nameOf } from '../../lib/titles'
+import { useEnvActions } from '../env/useEnvActions'
 
 /** The rows of a project's actions sheet, in order. */
 export function useProjectActions(project: Project): SheetAction[] {
@@ -14,6 +15,7 @@ export function useProjectActions(project: Project): SheetAction[] {
   const sheets = useSheets()
   const { write } = useWrite()
   const projectId = project.id
+  const envActions = useEnvActions(projectId)
 
   function confirmDelete(): void {
     sheets.confirm({
@@ -31,6 +33,7 @@ export function useProjectActions(project: Project): SheetAction[] {
   }
 
   return [
+    ...envActions,
     {
       label: 'History',
       icon: History,
