@@ -12,6 +12,11 @@ type Contents = {
 }
 
 const TAG = { integer: 0x02, octets: 0x04, oid: 0x06, sequence: 0x30, set: 0x31, explicit: 0xa0 }
+const OID = {
+  data: '2a864886f70d010701',
+  signedData: '2a864886f70d010702',
+  sha256: '608648016503040201',
+}
 
 function der(tag: keyof typeof TAG, ...parts: Uint8Array[]): Uint8Array<ArrayBuffer> {
   const body = concatBytes(...parts)
@@ -26,9 +31,10 @@ const typed = (oid: string, content: Uint8Array): Uint8Array<ArrayBuffer> =>
 
 /** An unsigned provisioning profile. It is made afresh so that its dates can be counted from today. */
 export function makeProfile(contents: Contents): Uint8Array<ArrayBuffer> {
-  const data = typed('2a864886f70d010701', der('octets', utf8ToBytes(plistOf(contents))))
+  const data = typed(OID.data, der('octets', utf8ToBytes(plistOf(contents))))
   const version = der('integer', Uint8Array.of(1))
-  return typed('2a864886f70d010702', der('sequence', version, der('set'), data, der('set')))
+  const digests = der('set', der('sequence', der('oid', hexToBytes(OID.sha256))))
+  return typed(OID.signedData, der('sequence', version, digests, data, der('set')))
 }
 
 export function deviceId(index: number): string {
