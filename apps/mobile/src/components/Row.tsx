@@ -11,6 +11,8 @@ export type RowProps = Pick<
   'role' | 'aria-label' | 'aria-checked' | 'accessibilityHint'
 > & {
   label: string
+  /** Drawn in place of the plain label, in its style. */
+  richLabel?: ReactNode
   /** Under the label: a sentence, or pills and the like. */
   detail?: ReactNode
   /** Opposite the label, or under it when both don't fit. */
@@ -32,6 +34,7 @@ export type RowProps = Pick<
 /** Shows a label and perhaps a value. `rows.tsx` has the kinds that navigate, act, pick and switch. */
 export function Row({
   label,
+  richLabel,
   detail,
   value,
   icon,
@@ -56,7 +59,7 @@ export function Row({
             numberOfLines={3}
             style={styles.shrink}
           >
-            {label}
+            {richLabel ?? label}
           </Text>
           {value !== undefined && (
             <Text tone="secondary" style={styles.shrink}>
