@@ -104,6 +104,23 @@ test('two added tags both stay, and an addition outlives a removal that did not 
   expect(tablet.projects.get(projectId).values.tags).toEqual(['ios', 'live', 'web'])
 })
 
+test('an open editor does not remove a tag that was added again meanwhile', async () => {
+  const { phone, tablet, projectId } = await createPair()
+  const tag = (device, present, base) =>
+    device.log.commit('Tag', [
+      setMember(projectRef(projectId), 'tags', { text: 'web', present }, base),
+    ])
+  await tag(phone, true)
+  const { base } = phone.projects.open(projectId)
+  await tag(tablet, true)
+  await exchange(phone, tablet)
+
+  await tag(phone, false, base)
+  expect(phone.projects.get(projectId).values.tags).toEqual(['web'])
+  await tag(phone, false, phone.projects.open(projectId).base)
+  expect(phone.projects.get(projectId).values.tags).toEqual([])
+})
+
 test('note text merges against the nearest common ancestor, also after devices cross', async () => {
   const { phone, tablet, projectId } = await createPair()
   const ref = { entity: 'note', id: 'note-1', projectId }

@@ -71,13 +71,15 @@ export function afterSaving<E extends Entity>(
   }
 }
 
-/** The writer completes the field's name, which takes the key. */
+/** The writer completes the field's name, which takes the key, and finds its versions among an editor's `base`. */
 export function setMember<E extends Entity>(
   target: ItemRef<E>,
   set: SetName<E>,
   member: Member,
+  base?: Base,
 ): Edit {
-  return { target, fields: [{ field: `${set}:`, value: member }] }
+  const replaces = base && Object.values(base).flat()
+  return { target, fields: [{ field: `${set}:`, value: member, replaces }] }
 }
 
 export function setDeleted(target: Target, deleted: boolean): Edit {

@@ -70,8 +70,9 @@ export function createWriter(parts: Parts): Writer {
     // Sorted, since a field's repeats must be next to each other.
     writes.sort((a, b) => (a.field === b.field ? 0 : a.field < b.field ? -1 : 1))
     const fields = writes.map(({ field, sealed, ...write }): FieldChange => {
-      const replaces = write.replaces ?? values.lookedAt(edit.target, field, heads[field])
+      const seen = write.replaces ?? values.lookedAt(edit.target, field, heads[field])
       const before = stampsOf(heads[field])
+      const replaces = setOf(field) === null ? seen : before.filter((head) => seen.includes(head))
       return sameStamps(before, replaces)
         ? [field, sealed, replaces]
         : [field, sealed, replaces, before]
