@@ -8,6 +8,7 @@ type Props = {
   /** Null draws the mask, so a value needn't be decrypted until it is asked for. */
   value: string | null
   numberOfLines?: number
+  large?: boolean
 }
 
 const MASK = '•'.repeat(12)
@@ -17,7 +18,7 @@ const SHOWN_AT_MOST = 4000
 const COLOURED_AT_MOST = 512
 
 /** Not selectable, since the system's Copy would bypass the clipboard's timer. */
-export function SecretText({ value, numberOfLines }: Props): ReactNode {
+export function SecretText({ value, numberOfLines, large }: Props): ReactNode {
   if (value === null) {
     return (
       <View accessible role="img" aria-label="hidden">
@@ -36,7 +37,11 @@ export function SecretText({ value, numberOfLines }: Props): ReactNode {
   }
   return (
     <View style={styles.lines}>
-      <Text variant="mono" numberOfLines={numberOfLines} style={styles.value}>
+      <Text
+        variant="mono"
+        numberOfLines={numberOfLines}
+        style={[styles.value, large && styles.large]}
+      >
         {value.length > COLOURED_AT_MOST ? value.slice(0, SHOWN_AT_MOST) : coloured(value)}
       </Text>
       {value.length > SHOWN_AT_MOST && (
@@ -63,6 +68,7 @@ function coloured(value: string): ReactNode[] {
 const styles = StyleSheet.create({
   lines: { gap: space.xs },
   value: { writingDirection: 'ltr' },
+  large: { fontSize: 21, lineHeight: 29 },
   digits: { color: ink.accent },
   symbols: { color: ink.warning },
 })

@@ -9,6 +9,7 @@ import { titleOf, type FullItem, type Item } from '../log/item'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
 import { nameHint, rotationError, valueFacts, type NameHint, type ValueFacts } from './hints'
+import { keepListed } from './listed'
 import { secretRows, type SecretRow } from './rows'
 import { saveSummary } from './summary'
 import { transferSecrets, type Transfer, type TransferResult } from './transfer'
@@ -30,6 +31,8 @@ export type Secrets = {
   list(projectId: string): Item<'secret'>[]
   /** Those in effect in an environment or, without one, all of them. */
   rows(scope: Scope): SecretRow[]
+  /** The environments that a secret of the project can be in. */
+  environmentNames(projectId: string): string[]
   get(id: string): Item<'secret'>
   reveal(id: string): Revealed
   /** Null when it is unreadable, which a list can't know of a value that it hasn't opened. */
@@ -48,6 +51,7 @@ export type Secrets = {
 
 export function createSecrets(context: VaultContext): Secrets {
   const { log, platform } = context
+  const listed = keepListed(context)
 
   /** A secret that already shares its name, as two devices can make it, may still be edited. */
   function clash({ projectId, environment }: Scope, name: string, id?: string): string | null {
@@ -65,9 +69,11 @@ export function createSecrets(context: VaultContext): Secrets {
     list: (projectId) => log.items.list('secret', projectId),
 
     rows({ projectId, environment }) {
-      const all = log.items.list('secret', projectId)
+      const all = listed(projectId)
       return secretRows(all, environmentNames(log, projectId, all), environment)
     },
+
+    environmentNames: (projectId) => environmentNames(log, projectId, listed(projectId)),
 
     get: (id) => log.items.get('secret', id),
 

@@ -1,36 +1,22 @@
 import type { EnvExport } from '@mortise/core/env/export'
 import { countOf } from '@mortise/core/lib/words'
-import { useNavigation } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react'
 import { Notice } from '../../components/Notice'
+import { SettleNotice } from '../secrets/SettleNotice'
 
 const AT_FIRST = 5
 
 /** What stands in the way of an export, or what its reader would get wrong. */
-export function ExportNotices({
-  projectId,
-  result,
-}: {
-  projectId: string
-  result: EnvExport
-}): ReactNode {
-  const navigation = useNavigation()
+export function ExportNotices({ result }: { result: EnvExport }): ReactNode {
   const [limit, setLimit] = useState(AT_FIRST)
 
   if (result.status === 'duplicates') {
     // Settling one brings up the next.
-    return result.duplicates.slice(0, AT_FIRST).map(({ name, ids, message }) => (
-      <Notice
-        key={name}
-        tone="warning"
-        title="A file can hold each key once"
-        message={message}
-        actions={ids.map((secretId, index) => ({
-          label: `Open ${index + 1} of ${ids.length}`,
-          onPress: () => navigation.navigate('SecretEditor', { projectId, secretId }),
-        }))}
-      />
-    ))
+    return result.duplicates
+      .slice(0, AT_FIRST)
+      .map(({ name, ids, message }) => (
+        <SettleNotice key={name} secretId={ids[0]!} message={message} />
+      ))
   }
   if (result.status !== 'ready' || result.warnings.length === 0) return null
   const { warnings } = result

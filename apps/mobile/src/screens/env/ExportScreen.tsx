@@ -52,7 +52,7 @@ export function ExportScreen({ route }: ScreenProps<'EnvExport'>): ReactNode {
       {fraction !== undefined && <Progress label="Writing the file" fraction={fraction} />}
       {failure && <ErrorState title="Can’t write the file" message={failure} />}
       {result?.status === 'needsReader' && <ReaderQuestion projectId={projectId} />}
-      {result && <ExportNotices projectId={projectId} result={result} />}
+      {result && <ExportNotices result={result} />}
       {ready?.count === 0 && (
         <EmptyState
           icon={FileOutput}

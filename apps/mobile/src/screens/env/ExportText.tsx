@@ -21,6 +21,7 @@ export function ExportText({ text, header }: { text: string; header: ReactNode }
           <View
             style={[
               styles.line,
+              key !== '' && styles.entry,
               index === 0 && styles.first,
               index === lines.length - 1 && styles.last,
             ]}
@@ -44,6 +45,7 @@ export function ExportText({ text, header }: { text: string; header: ReactNode }
 const styles = StyleSheet.create({
   header: { gap: space.md, marginTop: space.sm, marginBottom: space.md },
   line: { paddingHorizontal: space.lg, backgroundColor: color.panel },
+  entry: { paddingTop: 6 },
   first: {
     paddingTop: space.md,
     borderTopLeftRadius: radius.card,
@@ -54,6 +56,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.card,
     borderBottomRightRadius: radius.card,
   },
-  text: { fontSize: 13, lineHeight: 20, writingDirection: 'ltr' },
+  text: { fontSize: 13, lineHeight: 18, writingDirection: 'ltr' },
   key: { color: ink.accent },
 })

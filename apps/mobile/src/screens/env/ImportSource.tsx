@@ -16,6 +16,7 @@ import { useApp } from '../../hooks/useApp'
 import { usePaste } from '../../hooks/usePaste'
 import { useVault } from '../../hooks/useVault'
 import { space } from '../../styles/tokens'
+import { chosenEnvironment } from '../environments/useEnvironments'
 import { TYPED_AT_MOST } from '../secrets/typedValue'
 import type { ImportForm } from './useImport'
 
@@ -23,7 +24,7 @@ type Props = { projectId: string; form: ImportForm; set: (changes: Partial<Impor
 
 /** The paste box. Text that arrives whole is named and not shown, so its values stay off the screen. */
 export function ImportSource({ projectId, form, set }: Props): ReactNode {
-  const { env, environments } = useVault()
+  const vault = useVault()
   const { pickers } = useApp().device
   const { run } = useAction()
   const paste = usePaste((text) => set({ text, origin: 'Pasted text', choices: [] }))
@@ -32,38 +33,39 @@ export function ImportSource({ projectId, form, set }: Props): ReactNode {
   async function chooseFile(): Promise<void> {
     const [file] = await pickers.documents({ multiple: false })
     if (!file) return
-    const text = await env.readFile(file)
+    const text = await vault.env.readFile(file)
     if (text === '') throw new MortiseError('invalid', 'That file is empty.')
-    const environment = environments.suggest(projectId, file.name) ?? form.environment
+    const environment = vault.environments.suggest(projectId, file.name) ?? form.environment
     set({ text, origin: file.name, environment, choices: [] })
+  }
+
+  function startAgain(): void {
+    set({ text: '', origin: null, environment: chosenEnvironment(vault, projectId), choices: [] })
   }
 
   if (form.origin !== null || !fitsBox) {
     return (
-      <Group>
-        <Row
-          icon={FileText}
-          label={form.origin ?? 'Pasted text'}
-          actions={
-            <>
-              {fitsBox && (
-                <IconButton
-                  icon={Pencil}
-                  tone="secondary"
-                  label="Edit the text"
-                  onPress={() => set({ origin: null })}
-                />
-              )}
-              <IconButton
-                icon={X}
-                tone="secondary"
-                label="Start again"
-                onPress={() => set({ text: '', origin: null, choices: [] })}
-              />
-            </>
-          }
-        />
-      </Group>
+      <View style={styles.source}>
+        <Group>
+          <Row
+            icon={FileText}
+            label={form.origin ?? 'Pasted text'}
+            actions={
+              <>
+                {fitsBox && (
+                  <IconButton
+                    icon={Pencil}
+                    tone="secondary"
+                    label="Edit the text"
+                    onPress={() => set({ origin: null })}
+                  />
+                )}
+                <IconButton icon={X} tone="secondary" label="Start again" onPress={startAgain} />
+              </>
+            }
+          />
+        </Group>
+      </View>
     )
   }
   return (
@@ -85,4 +87,7 @@ export function ImportSource({ projectId, form, set }: Props): ReactNode {
   )
 }
 
-const styles = StyleSheet.create({ source: { gap: space.xs }, box: { height: 132 } })
+const styles = StyleSheet.create({
+  source: { gap: space.xs, marginTop: space.sm },
+  box: { height: 132 },
+})

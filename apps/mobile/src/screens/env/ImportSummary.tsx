@@ -1,7 +1,8 @@
 import type { ImportPreview, ImportRow } from '@mortise/core/env/preview'
 import { countOf } from '@mortise/core/lib/words'
 import type { ReactNode } from 'react'
-import { Chip, Pills } from '../../components/Pill'
+import { ChipStrip } from '../../components/ChipStrip'
+import { Chip } from '../../components/Pill'
 
 export type Outcome = ImportRow['status'] | 'skipped'
 
@@ -27,7 +28,7 @@ export function countWith(preview: ImportPreview, outcome: Outcome): number {
 export function ImportSummary({ preview, only, onChange }: Props): ReactNode {
   const outcomes = (Object.keys(WORDS) as Outcome[]).filter((each) => countWith(preview, each) > 0)
   return (
-    <Pills>
+    <ChipStrip>
       {outcomes.map((outcome) => (
         <Chip
           key={outcome}
@@ -36,6 +37,6 @@ export function ImportSummary({ preview, only, onChange }: Props): ReactNode {
           onPress={() => onChange(outcome === only ? null : outcome)}
         />
       ))}
-    </Pills>
+    </ChipStrip>
   )
 }

@@ -1,5 +1,6 @@
 import type { ComparedCell, ComparedRow } from '@mortise/core/environments/compare'
 import Equal from 'lucide-react-native/icons/equal'
+import EqualNot from 'lucide-react-native/icons/equal-not'
 import Plus from 'lucide-react-native/icons/plus'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
@@ -14,7 +15,7 @@ import type { Gaps } from './useGaps'
 const LOOKS = {
   missing: { word: 'Missing', tone: 'danger', icon: Plus },
   unsettled: { word: 'To settle', tone: 'warning', icon: TriangleAlert },
-  different: { word: 'Different', tone: 'accent', icon: null },
+  different: { word: 'Different', tone: 'accent', icon: EqualNot },
   same: { word: 'Same', tone: 'secondary', icon: Equal },
 } as const
 
@@ -64,11 +65,16 @@ function Cell({
   cell: { environment, state, shared, variant },
   onPress,
 }: CellProps): ReactNode {
-  const { tone, icon, word: plain } = LOOKS[state]
-  const word = shared && variant ? 'Shared' : plain
+  const { tone, icon, word } = LOOKS[state]
+  const which =
+    state === 'different'
+      ? `${shared ? 'Shared' : 'Value'} ${variant}`
+      : state === 'same' && shared
+        ? 'Shared'
+        : null
   return (
     <Touchable
-      aria-label={`${name} in ${environment}: ${word}${icon ? '' : `, value ${variant}`}`}
+      aria-label={`${name} in ${environment}: ${word}${which ? `, ${which}` : ''}`}
       feedback="fade"
       onPress={onPress}
       style={[styles.cell, { backgroundColor: wash(tone) }, state === 'missing' && styles.gap]}
@@ -77,13 +83,9 @@ function Cell({
         {environment}
       </Text>
       <View style={styles.state}>
-        {icon ? (
-          <Icon icon={icon} tone={tone} size={14} />
-        ) : (
-          <Text variant="subtitle">{variant}</Text>
-        )}
+        <Icon icon={icon} tone={tone} size={14} />
         <Text variant="subtitle" tone={tone}>
-          {word}
+          {which ?? word}
         </Text>
       </View>
     </Touchable>

@@ -4,7 +4,7 @@ import { useQuery } from '../../hooks/useQuery'
 import { useVault } from '../../hooks/useVault'
 
 export function useEnvironmentNames(projectId: string): string[] {
-  return useQuery((vault) => namesIn(vault, projectId), [projectId], {
+  return useQuery((vault) => vault.secrets.environmentNames(projectId), [projectId], {
     projectId,
     entities: ['project', 'secret'],
   })
@@ -30,14 +30,10 @@ export function useChosenEnvironment(
 export function chosenEnvironment(vault: Vault, projectId: string): string | null {
   const chosen = vault.drafts.get<{ environment: string | null }>(`environment:${projectId}`)
   const name = chosen?.environment
-  return name && namesIn(vault, projectId).includes(name) ? name : null
+  return name && vault.secrets.environmentNames(projectId).includes(name) ? name : null
 }
 
 /** A route can't hold a name, which is the user's text, so it holds the environment's place in the list. */
 export function environmentAt(vault: Vault, projectId: string, position: number): string | null {
-  return namesIn(vault, projectId)[position] ?? null
-}
-
-function namesIn(vault: Vault, projectId: string): string[] {
-  return vault.environments.list(projectId).map(({ name }) => name)
+  return vault.secrets.environmentNames(projectId)[position] ?? null
 }

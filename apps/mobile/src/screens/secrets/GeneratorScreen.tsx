@@ -25,6 +25,7 @@ import { space } from '../../styles/tokens'
 import { handBack } from './useGenerator'
 
 const CHARSETS = optionsOf(CHARSET_LABELS)
+const LARGE_UP_TO = 64
 const USUAL_LENGTHS = [16, 24, 32, 64, 128]
 
 const errorOf = ({ charset, length }: Recipe): string | undefined =>
@@ -58,7 +59,7 @@ export function GeneratorScreen({ route, navigation }: ScreenProps<'Generator'>)
     >
       <Group>
         <View style={styles.value}>
-          <SecretText value={made.value} />
+          <SecretText value={made.value} large={made.value.length <= LARGE_UP_TO} />
         </View>
         <Row label="Entropy" value={made.entropy} />
         <ActionRow
@@ -122,6 +123,6 @@ export function GeneratorScreen({ route, navigation }: ScreenProps<'Generator'>)
 }
 
 const styles = StyleSheet.create({
-  value: { minHeight: 112, justifyContent: 'center', padding: space.lg },
+  value: { minHeight: 120, justifyContent: 'center', padding: space.lg },
   length: { gap: space.xs },
 })

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     borderColor: color.hairline,
   },
   claim: { flexDirection: 'row', gap: space.md },
-  label: { flex: 1 },
-  text: { flex: 2.5 },
+  label: { flex: 1, minWidth: 0 },
+  text: { flex: 2.5, minWidth: 0 },
 })

@@ -20,6 +20,7 @@ import {
   useEnvironmentNames,
 } from '../environments/useEnvironments'
 import { ExpiryField } from './ExpiryField'
+import { SettleNotice } from './SettleNotice'
 import { ValueField } from './ValueField'
 
 const KINDS = optionsOf(SECRET_KIND_LABELS)
@@ -52,6 +53,7 @@ export function SecretEditor({ route }: ScreenProps<'SecretEditor'>): ReactNode 
 
   return (
     <EditorFrame title={id ? 'Edit secret' : 'New secret'} {...frame}>
+      {id !== undefined && <SettleNotice secretId={id} />}
       <View>
         <TextField
           exact

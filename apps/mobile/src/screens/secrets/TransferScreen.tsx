@@ -3,10 +3,10 @@ import { countOf } from '@mortise/core/lib/words'
 import { matcherFor } from '@mortise/core/secrets/rows'
 import type { Transfer, TransferResult } from '@mortise/core/secrets/transfer'
 import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { CardList } from '../../components/CardList'
 import { EditorFrame } from '../../components/EditorFrame'
 import { FilterField } from '../../components/FilterField'
-import { Group } from '../../components/Group'
 import { Notice } from '../../components/Notice'
 import { Progress } from '../../components/Progress'
 import { ProjectCover } from '../../components/ProjectCover'
@@ -22,10 +22,12 @@ import { useUndoBanner } from '../../hooks/useWrite'
 import { optionsOf } from '../../lib/options'
 import { nameOf } from '../../lib/titles'
 import type { ScreenProps } from '../../stacks/routeTypes'
+import { space } from '../../styles/tokens'
 import { EnvironmentRow } from '../environments/EnvironmentRow'
 import { useEnvironmentNames } from '../environments/useEnvironments'
 
 const VERBS = { move: 'Move', copy: 'Copy' }
+const COVER = 28
 const FILTER_FROM = 8
 
 export function TransferScreen({ route, navigation }: ScreenProps<'TransferSecrets'>): ReactNode {
@@ -68,33 +70,35 @@ export function TransferScreen({ route, navigation }: ScreenProps<'TransferSecre
         keyOf={({ id }) => id}
         sectionOf={() => 'To project'}
         renderRow={(project) => (
-          <ChoiceRow
-            leading={<ProjectCover project={project} size={28} />}
-            label={nameOf(project)}
-            detail={project.id === projectId ? 'This project' : undefined}
-            checked={project.id === to.projectId}
-            onPress={() => {
-              if (project.id !== to.projectId) setTo({ projectId: project.id, environment: null })
-            }}
-          />
-        )}
-        header={
           <>
-            <Segmented label="Action" options={optionsOf(VERBS)} value={mode} onChange={setMode} />
-            {progress && <Progress label={mode === 'move' ? 'Moving' : 'Copying'} {...progress} />}
-            {environments.length > 0 && (
-              <Group>
+            <ChoiceRow
+              leading={<ProjectCover project={project} size={COVER} />}
+              label={nameOf(project)}
+              detail={project.id === projectId ? 'This project' : undefined}
+              checked={project.id === to.projectId}
+              onPress={() => {
+                if (project.id !== to.projectId) setTo({ projectId: project.id, environment: null })
+              }}
+            />
+            {project.id === to.projectId && environments.length > 0 && (
+              <View style={styles.within}>
                 <EnvironmentRow
                   names={environments}
                   value={to.environment}
                   onChange={(environment) => setTo({ ...to, environment })}
                 />
-              </Group>
+              </View>
             )}
+          </>
+        )}
+        header={
+          <View style={styles.header}>
+            <Segmented label="Action" options={optionsOf(VERBS)} value={mode} onChange={setMode} />
+            {progress && <Progress label={mode === 'move' ? 'Moving' : 'Copying'} {...progress} />}
             {projects.length >= FILTER_FROM && (
               <FilterField label="Find a project" value={query} onChangeText={setQuery} />
             )}
-          </>
+          </View>
         }
         empty={
           <EmptyState pose="missing" title="No projects match" message="Try part of its name." />
@@ -125,3 +129,8 @@ function Skipped({
     </EditorFrame>
   )
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, marginVertical: space.sm },
+  within: { marginLeft: COVER + space.md },
+})

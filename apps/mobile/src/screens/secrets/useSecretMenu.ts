@@ -1,9 +1,13 @@
+import { concernsOf } from '@mortise/core/history/attention'
 import type { Item } from '@mortise/core/log/item'
 import { useNavigation } from '@react-navigation/native'
 import FolderInput from 'lucide-react-native/icons/folder-input'
 import Pencil from 'lucide-react-native/icons/pencil'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import History from 'lucide-react-native/icons/rotate-ccw-clock'
 import Trash from 'lucide-react-native/icons/trash'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { CONCERN_LABELS } from '../../components/ConcernPills'
 import type { SheetAction } from '../../components/overlays/sheetBodies'
 import { useCopy } from '../../hooks/useCopy'
 import { useSheets } from '../../hooks/useSheets'
@@ -23,6 +27,14 @@ export function useSecretMenu(secret: Item<'secret'>): { copy: () => void; openM
   const value = (): string => secrets.open(secretId).values.value
 
   function openMenu(): void {
+    const settle: SheetAction = {
+      label: 'Settle',
+      detail: concernsOf(secret)
+        .map((concern) => CONCERN_LABELS[concern])
+        .join(' · '),
+      icon: TriangleAlert,
+      onPress: () => navigate('Settle', { projectId, entity: 'secret', id: secretId }),
+    }
     const whenReadable: SheetAction[] = [
       {
         label: 'Edit',
@@ -44,7 +56,13 @@ export function useSecretMenu(secret: Item<'secret'>): { copy: () => void; openM
     sheets.actions({
       title,
       actions: [
+        ...(settle.detail ? [settle] : []),
         ...(secret.unreadable ? [] : whenReadable),
+        {
+          label: 'History',
+          icon: History,
+          onPress: () => navigate('History', { projectId, itemId: secretId }),
+        },
         {
           label: 'Delete',
           icon: Trash,
