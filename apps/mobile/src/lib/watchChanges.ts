@@ -1,9 +1,16 @@
 import type { Entity } from '@mortise/core/entities/entities'
+import type { Observable } from '@mortise/core/lib/observable'
 import type { LogChange } from '@mortise/core/log/log'
 import type { Clock } from '@mortise/core/ports/clock'
 
 /** Which changes a read depends on. Each part narrows it, so `{}` is every change. */
-export type Scope = { projectId?: string; itemId?: string; entities?: readonly Entity[] }
+export type Scope = {
+  projectId?: string
+  itemId?: string
+  entities?: readonly Entity[]
+  /** For a read that also changes through work in the background. */
+  revision?: Observable<number>
+}
 
 type Source = { subscribe(listener: (change: LogChange) => void): () => void }
 
@@ -38,8 +45,11 @@ export function watchChanges(
     else refreshThenRest()
   })
 
+  const stopFollowing = scope.revision?.subscribe(refresh)
+
   return () => {
     unsubscribe()
+    stopFollowing?.()
     endQuiet?.()
   }
 }
