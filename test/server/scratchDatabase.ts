@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto'
+import { connectionOptions } from '@mortise/server/db/address'
 import { createConnection, type RowDataPacket } from 'mysql2/promise'
 
 type Dump = Record<string, RowDataPacket[]>
@@ -17,7 +18,7 @@ export async function createScratchDatabase(beside: string): Promise<ScratchData
   const name = `mortise_scratch_${randomBytes(6).toString('hex')}`
   const url = new URL(beside)
   url.pathname = ''
-  const connection = await createConnection({ uri: url.href, dateStrings: true })
+  const connection = await createConnection({ ...connectionOptions(url.href), dateStrings: true })
   const query: ScratchDatabase['query'] = async (statement, values) =>
     (await connection.query<RowDataPacket[]>(statement, values))[0]
 

@@ -8,6 +8,7 @@ import {
   type RawBuilder,
 } from 'kysely'
 import { createPool } from 'mysql2'
+import { connectionOptions } from './address'
 
 type Tables = {
   vaults: {
@@ -61,7 +62,12 @@ type Tables = {
 export type Database = Kysely<Tables>
 
 export function connect(url: string): Database {
-  const pool = createPool({ uri: url, timezone: 'Z', connectionLimit: 16, queueLimit: 2000 })
+  const pool = createPool({
+    ...connectionOptions(url),
+    timezone: 'Z',
+    connectionLimit: 16,
+    queueLimit: 2000,
+  })
   return new Kysely<Tables>({
     dialect: new MysqlDialect({
       pool,

@@ -1,6 +1,5 @@
+import { isLoopback } from '../wire/loopback'
 import { ServerError } from './errors'
-
-const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/
 
 /** Gives a typed address its one spelling. HTTPS is assumed, and required except on loopback. */
 export function readAddress(typed: string): string {
@@ -10,7 +9,7 @@ export function readAddress(typed: string): string {
   if (url.username || url.password || url.search || url.hash) throw new ServerError('badAddress')
   if (url.protocol !== 'https:' && url.protocol !== 'http:') throw new ServerError('badAddress')
 
-  const loopback = LOOPBACK.test(url.hostname)
+  const loopback = isLoopback(url)
   if (url.protocol === 'http:' && !loopback) throw new ServerError('insecureAddress')
   const protocol = loopback && !hasScheme ? 'http:' : url.protocol
   return `${protocol}//${url.host}${url.pathname.replace(/\/+$/, '')}`

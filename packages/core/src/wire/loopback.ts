@@ -1,0 +1,4 @@
+/** True for an address whose traffic never leaves the machine. */
+export function isLoopback({ hostname }: URL): boolean {
+  return /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i.test(hostname)
+}
