@@ -1,8 +1,17 @@
 import type { AbsorbReport } from '@mortise/core/absorb/report'
 import type { JobOptions } from '@mortise/core/lib/job'
-import type { TestDevice } from '../support/device'
+import type { Crypto } from '@mortise/core/ports/crypto'
+import { nodeCrypto } from '@mortise/node/crypto'
+import { settle, type TestDevice } from '../support/device'
 
 export const PASSPHRASE = 'café on the quay'
+
+/** Stretches no passphrase. The real cost is paid in the tests of the format. */
+export const cheapCrypto: Crypto = {
+  ...nodeCrypto,
+  scrypt: async (password, salt, _cost, length) =>
+    nodeCrypto.hkdf(password, nodeCrypto.toHex(salt), length),
+}
 
 /** The bytes that the share sheet is given. */
 export async function exportBackup(device: TestDevice, job?: JobOptions): Promise<Buffer> {
@@ -15,10 +24,16 @@ export async function exportBackup(device: TestDevice, job?: JobOptions): Promis
   return bytes
 }
 
-export function restore(
+export async function restore(
   device: TestDevice,
   bytes: Uint8Array,
-  { passphrase = PASSPHRASE, ...job }: JobOptions & { passphrase?: string } = {},
+  { passphrase = PASSPHRASE }: { passphrase?: string } = {},
 ): Promise<AbsorbReport> {
-  return device.vault.backups.restore(device.scratch.pickerCopy('backup', bytes), passphrase, job)
+  const { choose, start, state } = device.app.restore
+  await choose(device.scratch.pickerCopy('backup', bytes))
+  await start(passphrase)
+  await settle()
+  const end = state.get()
+  if (end.step !== 'done') throw new Error(`The restore is ${JSON.stringify(end)}`)
+  return end.report
 }

@@ -3,7 +3,7 @@ import { createCell } from '@mortise/core/lib/observable'
 import { StoreError } from '@mortise/core/ports/syncStore'
 import { headerFor } from '@mortise/core/setup/header'
 import { createEngine } from '@mortise/core/sync/engine'
-import { ICLOUD } from '@mortise/core/sync/stores'
+import { ICLOUD } from '@mortise/core/sync/places'
 import { createReplica } from '../support/replica'
 import { createWorld } from '../support/world'
 
@@ -69,6 +69,7 @@ describe('the last record pushed', () => {
     await world.settle()
     const asked = jest.spyOn(engine.store(), 'missingRecords')
     await engine.now()
-    expect(asked).not.toHaveBeenCalled()
+    const moveNotice = { entityId: 'vault', index: 0 }
+    expect(asked.mock.calls.flat(2)).toEqual([moveNotice])
   })
 })

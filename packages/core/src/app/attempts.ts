@@ -5,7 +5,7 @@ import { StoreError } from '../ports/syncStore'
 import { KEY_POLL_MS } from '../setup/keys'
 import { retryDelay } from '../sync/backoff'
 import { causeOf, wordsFor } from '../sync/causes'
-import { ICLOUD, storeName } from '../sync/stores'
+import { ICLOUD } from '../sync/places'
 import { failedState } from './failure'
 import type { Session } from './session'
 import type { AppState } from './types'
@@ -80,10 +80,11 @@ export function createAttempts(session: Session, again: Step): Attempts {
   }
 }
 
+/** Only iCloud is tried unasked. A server's failure goes to the form that named the server. */
 function obstacle(platform: Platform, error: unknown): AppState {
   if (hasCode<'noCloud'>(error, 'noCloud'))
     return { phase: 'noStore', cause: 'noCloud', message: error.message }
   if (!(error instanceof StoreError)) return failedState(platform, error)
   const cause = error.failure === 'signedOut' ? 'signedOut' : 'unreachable'
-  return { phase: 'noStore', cause, message: wordsFor(causeOf(error), storeName(ICLOUD)).advice }
+  return { phase: 'noStore', cause, message: wordsFor(causeOf(error), ICLOUD).advice }
 }

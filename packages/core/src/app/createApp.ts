@@ -6,7 +6,10 @@ import { deviceServices, withLockGrace } from '../session/deviceServices'
 import { createGate } from '../session/gate'
 import { createSettings } from '../settings/settings'
 import { createErase } from './erase'
+import { startErrands } from './errands'
 import { startLaunch } from './launch'
+import { createRestore } from './restore'
+import { createServerControls } from './serverControls'
 import { createSession, type Session } from './session'
 import { createSyncControls } from './syncControls'
 import type { App } from './types'
@@ -24,6 +27,7 @@ export function createApp(device: Platform): App {
   const gate = createGate(platform, autoLock.excuse)
   const session: Session = createSession(platform, gate, autoLock, settings)
   const clipboard = createSecretClipboard(platform, settings)
+  const errands = startErrands(session)
   const launch = startLaunch(session, settings.loaded)
   sweepScratch(platform.scratch).catch(platform.reportError)
 
@@ -34,14 +38,16 @@ export function createApp(device: Platform): App {
     unlockWithPasscode: () => session.unlock('byPasscode'),
     lock: session.lock,
     confirm: gate.confirm,
-    setup: launch,
+    setup: launch.setup,
     settings,
     clipboard,
-    sync: createSyncControls(session),
+    sync: createSyncControls(session, errands),
+    server: createServerControls(session, launch),
+    restore: createRestore(session, launch),
     erase: createErase(session),
     device: deviceServices(platform),
     close() {
-      for (const part of [launch, autoLock, clipboard, session]) part.close()
+      for (const part of [launch, errands, autoLock, clipboard, session]) part.close()
     },
   }
 }

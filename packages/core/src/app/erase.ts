@@ -1,8 +1,10 @@
 import { countUnsentFiles } from '../db/chunks'
 import { outboxSize } from '../db/outbox'
 import { hasCode, MortiseError } from '../lib/errors'
-import { eraseFromDevice, eraseFromStore } from '../setup/erase'
+import { eraseFromDevice, eraseFromStores } from '../setup/erase'
+import { allLinks } from '../setup/registry'
 import type { EraseScope } from '../setup/types'
+import { placeOf } from '../sync/places'
 import type { SyncCause } from '../sync/status'
 import { failedState } from './failure'
 import type { Session } from './session'
@@ -12,8 +14,15 @@ import type { App } from './types'
 async function eraseStore({ platform, registry }: Session): Promise<void> {
   const { current, erasing } = registry.get()
   if (!erasing?.storePending) return
-  if (current) await eraseFromStore(platform, current)
-  registry.update({ erasing: { ...erasing, storePending: false } })
+  const unreached = current ? await eraseFromStores(platform, current) : []
+  const leftBehind = {
+    title: 'An older copy may remain',
+    message: `This vault used to sync through ${unreached.join(' and ')}, which couldn’t be reached. The encrypted copy there wasn’t erased.`,
+  }
+  registry.update({
+    erasing: { ...erasing, storePending: false },
+    eraseShortfall: unreached.length > 0 ? leftBehind : null,
+  })
 }
 
 /** Finishes the erase that a kill interrupted. */
@@ -22,12 +31,20 @@ export async function resumeErase(session: Session): Promise<void> {
   try {
     await eraseStore(session)
   } catch (error) {
-    // Such a refusal may never end, and nothing here is gone yet, so the vault opens again.
-    const refusals: SyncCause[] = ['accountChanged', 'signedOut', 'revoked', 'rejected']
-    if (refusals.some((cause) => hasCode<SyncCause>(error, cause)))
-      return session.registry.update({ erasing: null })
     if (!(error instanceof MortiseError)) throw error
-    throw new MortiseError<string>(error.code, `The erase hasn’t finished. ${error.message}`)
+    const { code, message } = error
+    const refusals: SyncCause[] = ['accountChanged', 'signedOut', 'revoked', 'rejected']
+    // iCloud comes back, but a server that doesn't answer may have been shut down for good.
+    const { current } = session.registry.get()
+    if (current && allLinks(current)[0]?.choice.kind === 'server') refusals.push('offline')
+    if (!refusals.some((cause) => hasCode<SyncCause>(error, cause)))
+      throw new MortiseError<string>(code, `The erase hasn’t finished. ${message}`)
+    // Such a refusal may never end, and nothing here is gone yet, so the vault opens again.
+    const eraseShortfall = {
+      title: 'The vault wasn’t erased',
+      message: `Erasing it everywhere was interrupted, and had to be called off. ${message} Nothing on this device was erased.`,
+    }
+    return session.registry.update({ erasing: null, eraseShortfall })
   }
   await eraseFromDevice(session.platform, session.registry)
 }
@@ -36,7 +53,10 @@ export function createErase(session: Session): App['erase'] {
   const { platform, registry } = session
 
   async function erase(scope: EraseScope): Promise<void> {
-    registry.update({ erasing: { scope, storePending: scope === 'everywhere' } })
+    registry.update({
+      erasing: { scope, storePending: scope === 'everywhere' },
+      eraseShortfall: null,
+    })
     session.opened()?.engine.pause()
     try {
       await eraseStore(session)
@@ -65,6 +85,15 @@ export function createErase(session: Session): App['erase'] {
         earlierVaults: joining.length + setAside.length + (current && !db ? 1 : 0),
       }
     },
+    stores() {
+      const { current } = registry.get()
+      return current ? allLinks(current).map((link) => placeOf(link.choice)) : []
+    },
+    shortfall: {
+      get: () => registry.get().eraseShortfall,
+      subscribe: (listener) => registry.subscribe(() => listener(registry.get().eraseShortfall)),
+    },
+    dismissShortfall: async () => registry.update({ eraseShortfall: null }),
     async run(scope) {
       const where = scope === 'device' ? 'from this device' : 'everywhere'
       if (registry.get().erasing || !(await session.gate.confirm(`Erase your vault ${where}`)))

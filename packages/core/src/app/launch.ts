@@ -1,13 +1,25 @@
+import type { OpenedBackup } from '../backup/open'
 import { checkpoint, type JobOptions } from '../lib/job'
-import { createVaultFinder } from '../setup/firstRun'
+import { createVaultFinder, type FindVault } from '../setup/firstRun'
 import { createKeyAndHeader, hasKey } from '../setup/keys'
-import { ICLOUD } from '../sync/stores'
+import type { Adoption } from '../setup/registry'
+import { ICLOUD } from '../sync/places'
+import { isSameVault } from '../sync/stores'
 import { createAttempts, type Step } from './attempts'
 import { resumeErase } from './erase'
 import type { Session } from './session'
 import type { App, AppState } from './types'
 
-export type Launch = App['setup'] & { close(): void }
+export type Launch = {
+  setup: App['setup']
+  findVault: FindVault
+  /** Opens a vault that was found on a server, unless one has opened meanwhile. */
+  enter(vault: Adoption): Promise<void>
+  /** On a device with no vault to add a backup to, keeps its key and gives the vault to open. */
+  homeFor(backup: OpenedBackup): Promise<Adoption | null>
+  openForRestore(): Promise<void>
+  close(): void
+}
 
 /** While waiting for a key, the store is asked again only once in this many looks at the keychain. */
 const LOOKS_PER_STORE_CHECK = 15
@@ -17,32 +29,40 @@ export function startLaunch(session: Session, ready: Promise<unknown>): Launch {
   const { platform, registry, state } = session
   const { keyStore } = platform
   const findVault = createVaultFinder(platform)
-  let awaited = { keyId: '', looksLeft: 0 }
+  let awaited: Adoption | null = null
+  let looksLeft = 0
 
   function show(job: JobOptions, next: AppState): void {
     checkpoint(job, 1)
     if (JSON.stringify(next) !== JSON.stringify(state.get())) session.leave(next)
   }
 
+  /** An earlier vault is added once its key is back, so with one here it takes unlocking. */
+  function adopt(vault: Adoption, job: JobOptions): Promise<void> {
+    return session.adopt(vault, { ...job, trusted: !vault.joined && !registry.get().current })
+  }
+
   const firstRun: Step = async (job) => {
-    const onlyLook = state.get().phase === 'waitingForKey' && awaited.looksLeft-- > 0
-    if (onlyLook && !(await keyStore.exists(awaited.keyId))) return
+    const onlyLook = state.get().phase === 'waitingForKey' && looksLeft-- > 0
+    if (onlyLook && awaited && !(await keyStore.exists(awaited.header.keyId))) return
     const vault = await findVault(ICLOUD, job)
-    if (await hasKey(platform, vault.header))
-      return session.adopt(vault, { ...job, trusted: !vault.joined })
+    if (await hasKey(platform, vault.header)) return adopt(vault, job)
     show(job, { phase: 'waitingForKey', vaultIn: 'store' })
-    awaited = { keyId: vault.header.keyId, looksLeft: LOOKS_PER_STORE_CHECK }
+    awaited = vault
+    looksLeft = LOOKS_PER_STORE_CHECK
   }
 
   const start: Step = async (job) => {
     await ready
     checkpoint(job, 0)
     if (registry.get().erasing) await resumeErase(session)
-    const { current, erased } = registry.get()
-    if (erased) show(job, { phase: 'erased' })
-    else if (!current) await firstRun(job)
-    else if (await keyStore.exists(current.header.keyId)) await session.resume(job)
-    else show(job, { phase: 'waitingForKey', vaultIn: 'device' })
+    const { current, erased, restoring } = registry.get()
+    const home = restoring?.home
+    if (current && (await keyStore.exists(current.header.keyId))) await session.resume(job)
+    else if (home && !(current && isSameVault(current.header, home.header))) await adopt(home, job)
+    else if (current) show(job, { phase: 'waitingForKey', vaultIn: 'device' })
+    else if (erased) show(job, { phase: 'erased' })
+    else await firstRun(job)
   }
 
   const attempts = createAttempts(session, start)
@@ -53,29 +73,48 @@ export function startLaunch(session: Session, ready: Promise<unknown>): Launch {
     await attempts.run(step)
   }
 
+  const rebuild: Step = async (job) => {
+    const { current, erasing } = registry.get()
+    if (!current || erasing) return start(job)
+    registry.update({ current: { ...current, damaged: true } })
+    const { header, link, formerLinks, farewells } = current
+    await adopt({ header, link, formerLinks, farewells, joined: true }, job)
+  }
+
+  function isDamaged(): boolean {
+    const now = state.get()
+    return now.phase === 'failed' && now.cause === 'databaseDamaged'
+  }
+
   return {
-    retry: () =>
-      ask(async (job) => {
-        if (registry.get().erased) registry.update({ erased: false })
-        awaited.looksLeft = 0
-        await start(job)
-      }),
-    startLocalOnly: () =>
-      ask(async (job) => {
-        if (registry.get().erasing) return start(job)
-        const header = await createKeyAndHeader(platform)
-        // An earlier vault is added once its key is back, so with one here it takes unlocking.
-        const trusted = registry.get().current === null
-        await session.adopt({ header, link: null, joined: false }, { ...job, trusted })
-      }),
-    rebuild: () =>
-      ask(async (job) => {
-        const { current, erasing } = registry.get()
-        if (!current || erasing) return start(job)
-        registry.update({ current: { ...current, damaged: true } })
-        const { header, link, formerLink } = current
-        await session.adopt({ header, link, formerLink, joined: true }, { ...job, trusted: false })
-      }),
+    setup: {
+      retry: () =>
+        ask(async (job) => {
+          if (registry.get().erased) registry.update({ erased: false })
+          looksLeft = 0
+          await start(job)
+        }),
+      startLocalOnly: () =>
+        ask(async (job) => {
+          if (registry.get().erasing) return start(job)
+          await adopt(
+            { header: await createKeyAndHeader(platform), link: null, joined: false },
+            job,
+          )
+        }),
+      rebuild: () => ask(rebuild),
+    },
+    findVault,
+    enter: (vault) => ask((job) => (registry.get().erasing ? start(job) : adopt(vault, job))),
+    async homeFor({ header, keyBytes }) {
+      if (session.opened() || isDamaged()) return null
+      await keyStore.create(header.keyId, keyBytes)
+      const waited = state.get().phase === 'waitingForKey' ? awaited : null
+      return waited && isSameVault(waited.header, header)
+        ? waited
+        : { header, link: null, joined: false }
+    },
+    openForRestore: () => ask(isDamaged() ? rebuild : start),
     close: attempts.close,
   }
 }

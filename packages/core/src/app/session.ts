@@ -1,6 +1,6 @@
 import { randomUuid } from '../crypto/ids'
 import type { VaultKey } from '../crypto/vaultKey'
-import { cancelled } from '../lib/errors'
+import { cancelled, MortiseError } from '../lib/errors'
 import { checkpoint, type JobOptions } from '../lib/job'
 import { createCell, type Observable } from '../lib/observable'
 import type { Platform } from '../ports/platform'
@@ -8,12 +8,12 @@ import type { AutoLock } from '../session/autoLock'
 import type { Gate } from '../session/gate'
 import { openVault, type OpenVault } from '../session/openVault'
 import type { DeviceSettings } from '../settings/settings'
-import type { Adoption } from '../setup/firstRun'
 import { finishJoins } from '../setup/join'
 import { loadDeviceId, loadKey } from '../setup/keys'
-import { createRegistry, type Registry, type VaultRecord } from '../setup/registry'
+import { createRegistry, type Adoption, type Registry, type VaultRecord } from '../setup/registry'
 import { describeSync, NOTHING_TO_SYNC } from '../sync/describe'
 import type { SyncStatus } from '../sync/status'
+import type { VaultContext } from '../vault/context'
 import { failedState } from './failure'
 import type { AppState } from './types'
 import { createVault } from './vault'
@@ -26,6 +26,8 @@ export type Session = {
   state: Observable<AppState>
   status: Observable<SyncStatus>
   opened(): OpenVault | null
+  /** Null unless it is unlocked. */
+  context(): VaultContext | null
   /** Closes the vault, if one is open, and shows a state that has none. */
   leave(state: AppState): void
   /** Opens the current vault, locked, and prompts. */
@@ -41,6 +43,12 @@ export type Session = {
   close(): void
 }
 
+export function requireUnlocked(session: Session): VaultContext {
+  const context = session.context()
+  if (!context) throw new MortiseError('locked', 'The vault is locked.')
+  return context
+}
+
 export function createSession(
   platform: Platform,
   gate: Gate,
@@ -51,6 +59,7 @@ export function createSession(
   const state = createCell<AppState>({ phase: 'starting' })
   const status = createCell(describeSync(NOTHING_TO_SYNC))
   let opened: OpenVault | null = null
+  let unlocked: VaultContext | null = null
   let locks = 0
   let closed = false
 
@@ -60,7 +69,7 @@ export function createSession(
 
   function leave(next: AppState): void {
     opened?.close()
-    opened = null
+    opened = unlocked = null
     state.set(next)
   }
 
@@ -81,6 +90,7 @@ export function createSession(
   function lock(): void {
     locks++
     if (state.get().phase !== 'unlocked') return
+    unlocked = null
     opened?.lock()
     showLocked()
   }
@@ -92,7 +102,7 @@ export function createSession(
 
   /** Unlocked when it returns. What it returns resolves once earlier vaults have been added. */
   function enter(vault: OpenVault, key: VaultKey, job: JobOptions = {}): Promise<void> {
-    const context = vault.unlock(key)
+    const context = (unlocked = vault.unlock(key))
     state.set({
       phase: 'unlocked',
       vault: createVault(context, settings),
@@ -120,6 +130,7 @@ export function createSession(
     }
     opened?.close()
     opened = vault
+    unlocked = null
     vault.engine.setLink(record.link)
     return vault
   }
@@ -131,6 +142,7 @@ export function createSession(
     state,
     status,
     opened: () => opened,
+    context: () => unlocked,
     leave,
     lock,
 

@@ -1,9 +1,15 @@
+import type { RestoreState } from '../backup/restore'
 import type { SecretClipboard } from '../clipboard/clipboard'
 import type { Observable } from '../lib/observable'
+import type { OutsideFile } from '../ports/disk'
+import type { ServerAccess } from '../server/access'
+import type { ServerDevice } from '../server/devices'
+import type { PairingOffer } from '../server/pairing'
 import type { DeviceServices } from '../session/deviceServices'
 import type { LockScreen } from '../session/gate'
 import type { DeviceSettings } from '../settings/settings'
-import type { EraseScope, OnlyHere, StoreOffer } from '../setup/types'
+import type { EraseScope, EraseShortfall, OnlyHere, ServerOffer, StoreOffer } from '../setup/types'
+import type { StoreChoice, StorePlace } from '../sync/places'
 import type { SyncStatus } from '../sync/status'
 import type { Vault } from './vault'
 
@@ -59,15 +65,45 @@ export type App = {
     status: Observable<SyncStatus>
     /** "Sync now". Resolves when that round has ended; `status` says how. Never rejects. */
     now(): Promise<void>
+    /** The name of a store that the vault has left, while the notice of that can't be put there. */
+    untold: Observable<string | null>
+    /** Where the vault can go without a code or token: iCloud, and the servers that it has left. */
+    otherStores(): StoreChoice[]
     /**
-     * The first step of turning sync on, and of answering a `stopped` status. It changes nothing:
-     * show what the store holds, then call the offer's `accept`.
+     * The first step of turning sync on, of moving, and of answering a `stopped` status. It changes
+     * nothing: show the offer, then `accept` it. By default it is the vault's own store, or iCloud.
      */
-    examine(): Promise<StoreOffer>
+    examine(choice?: StoreChoice): Promise<StoreOffer>
     /** Keeps the vault on this device only, and leaves the store untouched. */
     turnOff(): Promise<void>
   }
+  server: {
+    /** With a vault or before there is one. It spends the code or token: `accept` or `decline`. */
+    connect(access: ServerAccess): Promise<ServerOffer>
+    /** Asks `Lock` itself, and gives null when refused. */
+    offerCode(): Promise<PairingOffer | null>
+    devices(): Promise<ServerDevice[]>
+    /** Asks `Lock` itself, and gives false when refused. */
+    revoke(deviceId: string): Promise<boolean>
+  }
+  /** Adds a backup to the vault. On a device that has none, it becomes the vault. */
+  restore: {
+    state: Observable<RestoreState>
+    /** Takes over a picked file, and turns away one that no passphrase would open. */
+    choose(picked: OutsideFile): Promise<void>
+    /** Rejects only while nothing has changed. What happens after that is in `state`. */
+    start(passphrase: string): Promise<void>
+    /** For one that has stalled. Each unlock does this too. */
+    resume(): Promise<void>
+    /** Stops the step under way, or else goes back to `idle`. What was added stays. */
+    cancel(): Promise<void>
+  }
   erase: {
+    /** The stores that `everywhere` reaches: the vault's own, then those it has left. */
+    stores(): StorePlace[]
+    /** Stays, across launches, until it is dismissed. */
+    shortfall: Observable<EraseShortfall | null>
+    dismissShortfall(): Promise<void>
     /** What erasing this device would lose for good. Offer a backup unless it is all zero. */
     onlyHere(): OnlyHere
     /**

@@ -6,6 +6,7 @@ const MESSAGES = {
   wrongPassphrase: 'Wrong passphrase.',
   backupCutOff: 'This backup is cut off before its end. Copy or download it again.',
   backupDamaged: 'This backup is damaged: part of it fails its check. Try another copy.',
+  restoreLost: 'This device no longer has the backup. Restore it again to add the rest.',
   backupTooCostly: 'This backup asks for more memory or time to unlock than Mortise allows.',
 }
 

@@ -1,8 +1,8 @@
 import type { VaultKey } from '../crypto/vaultKey'
-import type { OutsideFile, ScratchFile } from '../ports/disk'
+import type { ScratchFile } from '../ports/disk'
 import { MAX_COMMIT_LENGTH } from '../ports/syncStore'
 import { backupError } from './errors'
-import { HEAD_LENGTH } from './head'
+import { HEAD_LENGTH, type BackupFile } from './head'
 
 /** In the order they appear in a backup. */
 export const KIND = { manifest: 1, commits: 2, chunk: 3, end: 4 }
@@ -32,7 +32,7 @@ export function createFrameWriter(key: VaultKey, file: ScratchFile): FrameWriter
   }
 }
 
-export async function readFrame(key: VaultKey, file: OutsideFile, at: Position): Promise<Frame> {
+export async function readFrame(key: VaultKey, file: BackupFile, at: Position): Promise<Frame> {
   const prefix = await readExactly(file, at.offset, PREFIX_LENGTH)
   const kind = prefix[0]!
   const length = new DataView(prefix.buffer, prefix.byteOffset).getUint32(1)
@@ -43,7 +43,7 @@ export async function readFrame(key: VaultKey, file: OutsideFile, at: Position):
   return { kind, payload, next: { offset: start + length, count: at.count + 1 } }
 }
 
-async function readExactly(file: OutsideFile, offset: number, length: number): Promise<Uint8Array> {
+async function readExactly(file: BackupFile, offset: number, length: number): Promise<Uint8Array> {
   const bytes = offset + length <= file.size ? await file.read(offset, length) : null
   if (bytes?.length !== length) throw backupError('backupCutOff')
   return bytes

@@ -4,6 +4,8 @@ import type { OutsideFile } from '../ports/disk'
 import { backupError } from './errors'
 import { normalizePassphrase } from './passphrase'
 
+export type BackupFile = Pick<OutsideFile, 'size' | 'read'>
+
 const MAGIC = 'mortise-backup'
 const BACKUP_FORMAT = 1
 
@@ -33,7 +35,7 @@ export async function makeHead(
 }
 
 /** Needs no passphrase, so the wrong file is turned away before the user is asked for one. */
-export async function readHead(crypto: Crypto, file: OutsideFile): Promise<Uint8Array> {
+export async function readHead(crypto: Crypto, file: BackupFile): Promise<Uint8Array> {
   const head = await file.read(0, Math.min(file.size, HEAD_LENGTH))
   if (crypto.decodeUtf8(head.subarray(0, AT.format)) !== MAGIC) throw backupError('notABackup')
   if ((head[AT.format] ?? 0) > BACKUP_FORMAT) throw backupError('newerFormat')
@@ -46,9 +48,10 @@ export async function readHead(crypto: Crypto, file: OutsideFile): Promise<Uint8
 
 export async function unwrapVaultKey(
   crypto: Crypto,
-  head: Uint8Array,
+  file: BackupFile,
   passphrase: string,
 ): Promise<Uint8Array> {
+  const head = await readHead(crypto, file)
   const wrapping = await wrappingKey(crypto, head, passphrase)
   const vaultKey = wrapping.openBytes(KEY_PLACE, head.subarray(AT.wrappedKey, AT.checksum))
   wrapping.release()

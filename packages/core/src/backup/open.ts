@@ -5,9 +5,10 @@ import { checkpoint, type JobOptions } from '../lib/job'
 import { FORMAT } from '../log/commit'
 import type { OutsideFile } from '../ports/disk'
 import type { Platform } from '../ports/platform'
+import { keyFits } from '../setup/header'
 import { backupError } from './errors'
 import { FIRST_FRAME, KIND, readFrame, type Position } from './frames'
-import { frameKey, readHead, unwrapVaultKey } from './head'
+import { frameKey, readHead, type BackupFile } from './head'
 import {
   commitsSchema,
   decodeChunk,
@@ -23,7 +24,6 @@ export type OpenedBackup = Manifest & {
   /** The vault key, for the keychain of a device that never had it. `close` wipes it. */
   keyBytes: Uint8Array
   source: AbsorbSource
-  /** The file stays the caller's to release. */
   close(): void
 }
 
@@ -54,21 +54,21 @@ export async function acceptBackup(platform: Parts, file: OutsideFile): Promise<
 /** Checks every frame before it returns, so a bad backup is refused before anything is changed. */
 export async function openBackup(
   platform: Parts,
-  file: OutsideFile,
-  passphrase: string,
-  job: JobOptions = {},
+  file: BackupFile,
+  keyBytes: Uint8Array,
+  job: JobOptions,
 ): Promise<OpenedBackup> {
   const { crypto } = platform
-  const cleanUps = [spareFromSweep(platform.scratch, [file])]
+  const cleanUps = [(): void => void keyBytes.fill(0)]
   const close = (): void => cleanUps.forEach((cleanUp) => cleanUp())
   try {
     const head = await readHead(crypto, file)
-    const keyBytes = await unwrapVaultKey(crypto, head, passphrase)
     const frames = frameKey(crypto, head, keyBytes)
-    cleanUps.push(() => keyBytes.fill(0), frames.release)
+    cleanUps.push(frames.release)
     const { manifest, totals, runs } = await verify(platform, frames, file, job)
     const key = createVaultKey(crypto, manifest.header.keyId, keyBytes)
     cleanUps.push(key.release)
+    if (!keyFits(key, manifest.header)) throw backupError('backupDamaged')
 
     async function each(kind: number, visit: Visitor<Uint8Array>): Promise<void> {
       const run = runs.get(kind)
@@ -97,7 +97,7 @@ export async function openBackup(
 async function verify(
   { crypto, clock }: Parts,
   key: VaultKey,
-  file: OutsideFile,
+  file: BackupFile,
   job: JobOptions,
 ): Promise<{ manifest: Manifest; totals: Totals; runs: Runs }> {
   let frame = await readFrame(key, file, FIRST_FRAME)

@@ -7,9 +7,9 @@ import { MortiseError } from '../lib/errors'
 import type { JobOptions } from '../lib/job'
 import { titleOf } from '../log/item'
 import type { ScratchFile } from '../ports/disk'
-import { headerFor, keyFits } from '../setup/header'
+import { headerFor } from '../setup/header'
 import type { VaultContext } from '../vault/context'
-import { backupError } from './errors'
+import { unwrapVaultKey } from './head'
 import { openBackup } from './open'
 import { passphraseSchema } from './passphrase'
 import { writeBackup } from './write'
@@ -90,11 +90,9 @@ async function writeAndReadBack(
   const header = headerFor(vault.vaultId, key)
   const manifest = { header, madeAt, deviceName: platform.device.name }
   await writeBackup(vault, manifest, passphrase, file, partOf(job, 0, 0.7))
-  const backup = await openBackup(platform, file, passphrase, partOf(job, 0.7, 1))
-  // The key came from the keychain, so this proves it is the one that the vault is sealed under.
-  const fits = keyFits(backup.source.key, header)
+  const keyBytes = await unwrapVaultKey(platform.crypto, file, passphrase)
+  const backup = await openBackup(platform, file, keyBytes, partOf(job, 0.7, 1))
   backup.close()
-  if (!fits) throw backupError('backupDamaged')
   const log = vault.logFor(key)
   return storedItems(log, backup.totals.lacking).map((item) => ({
     id: item.id,

@@ -6,10 +6,10 @@ import { obtainChunk } from '../files/download'
 import { pauseFor } from '../files/progress'
 import { indexAll, type RetainedVault } from '../files/retained'
 import { reviewContents } from '../files/review'
-import { MortiseError } from '../lib/errors'
 import type { JobOptions } from '../lib/job'
 import type { ScratchFile } from '../ports/disk'
 import type { SealedCommit } from '../ports/syncStore'
+import { withKeyBytes } from '../setup/keys'
 import { createFrameWriter, KIND, type FrameWriter } from './frames'
 import { frameKey, makeHead } from './head'
 import { encodeChunk, encodeJson, type Manifest, type Totals } from './payloads'
@@ -22,13 +22,11 @@ export async function writeBackup(
   file: ScratchFile,
   job: JobOptions,
 ): Promise<void> {
-  const { crypto, keyStore } = vault.platform
-  const keyBytes = await keyStore.get(vault.key.id)
-  if (!keyBytes)
-    throw new MortiseError('keychain', 'The vault’s key is no longer in this device’s keychain.')
-  const head = await makeHead(crypto, keyBytes, passphrase)
-  const frames = frameKey(crypto, head, keyBytes)
-  keyBytes.fill(0)
+  const { crypto } = vault.platform
+  const { head, frames } = await withKeyBytes(vault.platform, manifest.header, async (keyBytes) => {
+    const made = await makeHead(crypto, keyBytes, passphrase)
+    return { head: made, frames: frameKey(crypto, made, keyBytes) }
+  })
   try {
     const write = createFrameWriter(frames, file)
     await file.append(head)

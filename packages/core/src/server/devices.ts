@@ -1,5 +1,6 @@
 import type { VaultKey } from '../crypto/vaultKey'
 import { deviceList } from '../wire/access'
+import { ServerError } from './errors'
 import { request, type ServerLink, type ServerPorts } from './request'
 
 export type ServerDevice = {
@@ -43,11 +44,18 @@ export async function listDevices(
   }))
 }
 
-/** The device keeps what it already has. Revoking `link.deviceId` signs this device out. */
+/** The device keeps what it already has. */
 export async function revokeDevice(
   ports: ServerPorts,
   link: ServerLink,
   deviceId: string,
 ): Promise<void> {
   await request(ports, link, { method: 'DELETE', path: `/devices/${encodeURIComponent(deviceId)}` })
+}
+
+/** For a token that is being thrown away, which is harmless to leave behind if the server is down. */
+export async function signOut(ports: ServerPorts, link: ServerLink): Promise<void> {
+  await revokeDevice(ports, link, link.deviceId).catch((error: unknown) => {
+    if (!(error instanceof ServerError)) throw error
+  })
 }

@@ -12,6 +12,7 @@ const messages = {
   pairingAltered:
     'The key that the server passed on was altered, so it wasn’t used. Show a new code on your other device.',
   redirected: 'That address redirects elsewhere. Enter the address that it leads to.',
+  tokenUnreadable: 'This device’s access token can’t be read. Unlock the device and try again.',
   unreachable:
     'Can’t reach the server. Check your connection, the address and the server’s certificate.',
   upstreamDown: 'The server’s proxy answered, but the server behind it didn’t.',

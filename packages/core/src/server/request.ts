@@ -70,6 +70,7 @@ async function exchange(
   const allow = (bytes: number, extraMs: number = 0): (() => void) =>
     clock.after(PATIENCE_MS + extraMs + Math.ceil(bytes / SLOWEST_BYTES_PER_MS), abort)
 
+  if (call.signal?.aborted) abort()
   call.signal?.addEventListener('abort', abort)
   let cancelDeadline = allow(body?.length ?? 0, call.holdMs)
   try {

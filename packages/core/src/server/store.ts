@@ -12,18 +12,34 @@ const failures: Partial<Record<ServerCode, StoreFailure>> = {
   revoked: 'revoked',
   signedOut: 'signedOut',
   tokenExpired: 'tokenExpired',
+  tokenUnreadable: 'accountUnavailable',
   unavailable: 'busy',
   unreachable: 'offline',
   upstreamDown: 'offline',
 }
 
-export function createServerStore(ports: ServerPorts, link: ServerLink): SyncStore {
+export function asStoreError(error: unknown): unknown {
+  if (!(error instanceof ServerError)) return error
+  return new StoreError(failures[error.code] ?? 'rejected', error.retryAfterMs)
+}
+
+/** `access` may be the function that reads the link from the keychain, which is tried until it works. */
+export function createServerStore(
+  ports: ServerPorts,
+  access: ServerLink | (() => Promise<ServerLink>),
+): SyncStore {
+  let link = access
+
+  async function send(call: Call): Promise<Answer> {
+    if (typeof link === 'function') link = await link()
+    return request(ports, link, call)
+  }
+
   async function ask<T>(call: Call, read: (answer: Answer) => T): Promise<T> {
     try {
-      return read(await request(ports, link, call))
+      return read(await send(call))
     } catch (error) {
-      if (!(error instanceof ServerError)) throw error
-      throw new StoreError(failures[error.code] ?? 'rejected', error.retryAfterMs)
+      throw asStoreError(error)
     }
   }
   const tell = (call: Call): Promise<void> => ask(call, () => {})
@@ -62,7 +78,7 @@ export function createServerStore(ports: ServerPorts, link: ServerLink): SyncSto
       for (const call of keyCalls('/records/delete', keys)) await tell(call)
     },
     erase: () => tell({ method: 'DELETE', path: '/vault' }),
-    watch: (onChange) => watchServer(ports, link, onChange),
+    watch: (onChange) => watchServer(ports.clock, send, onChange),
   }
 }
 

@@ -78,7 +78,7 @@ export function openVault({ database, header, joined }: VaultRecord, parts: Part
       const log = openLog({ db, key, crypto, clock, device })
       const cleanUps: (() => void)[] = []
       unlocked = { key, log, cleanUps }
-      engine.attach(log)
+      engine.attach(log, key)
       const onLock = (cleanUp: () => void): void => void cleanUps.push(cleanUp)
       return { ...home, key, log, sync: engine, confirm, logFor, onLock }
     },

@@ -1,24 +1,38 @@
+import { discardKeptBackup } from '../backup/kept'
 import { deleteVaultChunks } from '../files/chunks'
 import { sweepScratch } from '../files/scratch'
+import { MortiseError } from '../lib/errors'
 import type { Platform } from '../ports/platform'
-import { causeOf, inWords } from '../sync/causes'
-import { openStore, requireVault, storeName } from '../sync/stores'
-import { allVaults, NO_VAULTS, type Registry, type VaultRecord } from './registry'
+import type { VaultHeader } from '../ports/syncStore'
+import { dropTokens } from '../server/tokens'
+import { inWords } from '../sync/causes'
+import { storeName, type StoreLink } from '../sync/places'
+import { openStore, stillHolds } from '../sync/stores'
+import { allLinks, allVaults, NO_VAULTS, type Registry, type VaultRecord } from './registry'
 
-/** Erases the vault's store, unless that holds another vault by now, or none. */
-export async function eraseFromStore(platform: Platform, vault: VaultRecord): Promise<void> {
-  const link = vault.link ?? vault.formerLink
-  if (!link) return
+/** Spares a store that holds another vault by now. */
+function eraseFromStore(platform: Platform, link: StoreLink, header: VaultHeader): Promise<void> {
   const store = openStore(platform, link.choice)
-  await inWords(storeName(link.choice), async () => {
-    try {
-      await requireVault(store, link, vault.header)
-    } catch (error) {
-      if (['erased', 'otherVault'].includes(causeOf(error))) return
-      throw error
-    }
-    await store.erase()
+  return inWords(link.choice, async () => {
+    if (await stillHolds(store, link, header)) await store.erase()
   })
+}
+
+/**
+ * Fails unless the vault's latest store is erased. One that it left earlier may be gone for good,
+ * so those that can't be reached are only named.
+ */
+export async function eraseFromStores(platform: Platform, vault: VaultRecord): Promise<string[]> {
+  const [latest, ...earlier] = allLinks(vault)
+  if (latest) await eraseFromStore(platform, latest, vault.header)
+  const unreached: string[] = []
+  for (const link of earlier) {
+    await eraseFromStore(platform, link, vault.header).catch((error: unknown) => {
+      if (!(error instanceof MortiseError)) throw error
+      unreached.push(storeName(link.choice))
+    })
+  }
+  return unreached
 }
 
 /** Every step can be repeated, and the record of what to erase goes last. No vault may be open. */
@@ -30,7 +44,9 @@ export async function eraseFromDevice(platform: Platform, registry: Registry): P
     platform.databases.remove(vault.database)
     await deleteVaultChunks(platform.disk, vault.header.vaultId)
   }
+  await dropTokens(platform, { except: [] })
+  await discardKeptBackup(platform)
   await sweepScratch(platform.scratch)
   await platform.reminders.replaceAll([]).catch(platform.reportError)
-  registry.update({ ...NO_VAULTS, erased: true })
+  registry.update({ ...NO_VAULTS, erased: true, eraseShortfall: device.eraseShortfall })
 }

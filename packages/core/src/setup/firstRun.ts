@@ -1,12 +1,10 @@
 import { checkpoint, type JobOptions } from '../lib/job'
 import type { Platform } from '../ports/platform'
 import type { VaultHeader } from '../ports/syncStore'
-import { isSameVault, openStore, requireKnownFormat, type StoreChoice } from '../sync/stores'
+import type { StoreChoice } from '../sync/places'
+import { isSameVault, openStore, requireKnownFormat } from '../sync/stores'
 import { createKeyAndHeader } from './keys'
-import type { VaultRecord } from './registry'
-
-/** A vault to make the current one. Its key must be in the keychain by then. */
-export type Adoption = Omit<VaultRecord, 'database' | 'damaged'>
+import type { Adoption } from './registry'
 
 export type FindVault = (choice: StoreChoice, job: JobOptions) => Promise<Adoption>
 

@@ -49,12 +49,24 @@ export async function hasKey(parts: Parts, header: VaultHeader): Promise<boolean
   return key !== null
 }
 
-/** Writes the synced item again, which an erase or a change of account has taken away. */
-export async function shareKey({ keyStore }: Parts, header: VaultHeader): Promise<void> {
+/** For the few things that pass the key on. Its bytes are wiped afterwards. */
+export async function withKeyBytes<Result>(
+  { keyStore }: Parts,
+  header: VaultHeader,
+  work: (bytes: Uint8Array) => Promise<Result>,
+): Promise<Result> {
   const bytes = await keyStore.get(header.keyId)
   if (!bytes) throw new MortiseError('keychain', 'This vault’s key is no longer in the keychain.')
-  await keyStore.create(header.keyId, bytes)
-  bytes.fill(0)
+  try {
+    return await work(bytes)
+  } finally {
+    bytes.fill(0)
+  }
+}
+
+/** Writes the synced item again, which an erase or a change of account has taken away. */
+export function shareKey(parts: Parts, header: VaultHeader): Promise<void> {
+  return withKeyBytes(parts, header, (bytes) => parts.keyStore.create(header.keyId, bytes))
 }
 
 export async function loadDeviceId({ crypto, keyStore }: Parts): Promise<string> {

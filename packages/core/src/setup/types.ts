@@ -2,6 +2,9 @@ import type { JobOptions } from '../lib/job'
 
 export type EraseScope = 'device' | 'everywhere'
 
+/** An erase everywhere that was called off, or that left a copy in a store it couldn't reach. */
+export type EraseShortfall = { title: string; message: string }
+
 export type OnlyHere = {
   /** Commits that no store is known to hold. */
   changes: number
@@ -11,13 +14,24 @@ export type OnlyHere = {
   earlierVaults: number
 }
 
+/**
+ * How a device leaves a store: as the `first`, which leaves a notice there for the others;
+ * `following` such a notice; or `cutOff` from it, and so with only what this device holds.
+ */
+export type Departure = 'first' | 'following' | 'cutOff'
+
 /** What a store holds, and the way to start syncing with it. */
 export type StoreOffer = {
+  storeName: string
   /**
    * Accepting uploads this vault (`nothing`), carries on with it (`thisVault`), or adds this
    * device's projects and history to the vault there (`otherVault`).
    */
   holds: 'nothing' | 'thisVault' | 'otherVault'
+  /** Accepting moves the vault out of another store, after fetching all that is in it. */
+  leaving: { from: string; as: Departure } | null
+  /** The vault has moved on from the offered store, so accepting parts from the devices that went. */
+  abandonedFor: string | null
   /** The other vault's key hasn't reached this device: show "Waiting for your keychain to sync". */
   waitingForKey: boolean
   /**
@@ -25,4 +39,11 @@ export type StoreOffer = {
    * when the store no longer holds what was offered.
    */
   accept(job?: JobOptions): Promise<void>
+}
+
+export type ServerOffer = StoreOffer & {
+  /** False when accepting does no more than the user has asked for already. */
+  needsConsent: boolean
+  /** Gives the access back, and leaves this device as it was. Does nothing once accepted. */
+  decline(): Promise<void>
 }

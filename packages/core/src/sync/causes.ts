@@ -1,5 +1,6 @@
 import { hasCode, MortiseError } from '../lib/errors'
 import { StoreError, type StoreFailure } from '../ports/syncStore'
+import { storeName, type StorePlace } from './places'
 import type { StopCause, SyncCause } from './status'
 
 /** The store no longer holds this vault for this account. */
@@ -25,13 +26,28 @@ export function causeOf(error: unknown): SyncCause {
 }
 
 export function isStop(cause: SyncCause | null): cause is StopCause {
-  return cause === 'erased' || cause === 'otherVault' || cause === 'accountChanged'
+  return ['erased', 'otherVault', 'accountChanged', 'moved'].includes(cause ?? '')
 }
 
 const KEPT = 'Your changes are kept on this device.'
 
-/** `store` is the store's name as it stands in a sentence. */
-export function wordsFor(cause: SyncCause, store: string): { label: string; advice: string } {
+/** Where a server's trouble has another remedy than iCloud's. */
+function serverAdvice(store: string): Partial<Record<SyncCause, string>> {
+  return {
+    offline: `Mortise can’t reach ${store}. Check your connection, and that the server is running.`,
+    quota: `This vault has used up its storage on ${store}. Remove some files’ contents, or have the server’s operator raise the limit.`,
+    signedOut: `This device is no longer known to ${store}. Pair it again, or sign in with a token from the server’s operator.`,
+    accountUnavailable: `This device’s access token for ${store} can’t be read right now. Unlock the device.`,
+    rejected: `A request was refused by ${store}. Check that the server and Mortise are up to date, and that its proxy allows large requests.`,
+  }
+}
+
+export function wordsFor(
+  cause: SyncCause,
+  place: StorePlace | null,
+  movedTo: StorePlace | null = null,
+): { label: string; advice: string } {
+  const store = place ? storeName(place) : 'the store'
   const words: Record<SyncCause, [label: string, advice: string]> = {
     offline: ['Offline', `Mortise can’t reach ${store}. Check your connection.`],
     busy: [
@@ -49,7 +65,7 @@ export function wordsFor(cause: SyncCause, store: string): { label: string; advi
     ],
     revoked: [
       'Access revoked',
-      `This device’s access to ${store} was revoked. Pair it again from another device.`,
+      `This device’s access to ${store} was revoked. Pair it again, or sign in with a token from the server’s operator.`,
     ],
     rejected: [
       'Sync refused',
@@ -69,21 +85,32 @@ export function wordsFor(cause: SyncCause, store: string): { label: string; advi
       'Sync stopped',
       `There is now a different vault in ${store}. Add this device’s projects to it, or keep them on this device only.`,
     ],
+    moved: [
+      'Vault moved',
+      `Another device moved this vault from ${store} to ${movedTo ? storeName(movedTo) : 'another store'}. Follow it there to carry on syncing.`,
+    ],
     accountChanged: [
       'Sync stopped',
       `This device now uses a different account for ${store}. Switch back, sync with this account, or keep the vault on this device only.`,
     ],
   }
   const [label, advice] = words[cause]
-  return { label, advice }
+  return { label, advice: (place?.kind === 'server' && serverAdvice(store)[cause]) || advice }
 }
 
-export function explain(cause: SyncCause, store: string): string {
-  return `${wordsFor(cause, store).advice} ${KEPT}`
+export function explain(
+  cause: SyncCause,
+  place: StorePlace | null,
+  movedTo: StorePlace | null,
+): string {
+  return `${wordsFor(cause, place, movedTo).advice} ${KEPT}`
 }
 
 /** For a call that a screen waits for: a store's failure becomes a sentence, under its cause. */
-export async function inWords<Result>(store: string, work: () => Promise<Result>): Promise<Result> {
+export async function inWords<Result>(
+  store: StorePlace,
+  work: () => Promise<Result>,
+): Promise<Result> {
   try {
     return await work()
   } catch (error) {

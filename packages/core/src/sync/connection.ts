@@ -3,8 +3,10 @@ import type { Platform } from '../ports/platform'
 import type { SyncStore, VaultHeader } from '../ports/syncStore'
 import { SyncStopped } from './causes'
 import { createExchange } from './exchange'
+import { fetchNotice } from './moveNotice'
+import type { StoreLink } from './places'
 import { doubtStore, readProgress } from './progress'
-import { openStore, requireVault, type StoreLink } from './stores'
+import { openStore, requireVault } from './stores'
 import type { Lane } from './types'
 import { checkLastRecord, notingLastRecord } from './witness'
 import { createWorker, type Worker } from './worker'
@@ -15,6 +17,8 @@ export type Connection = {
   /** The commit loop first, since its trouble says the most. */
   workers: readonly Worker[]
   verifiedStore(): SyncStore | null
+  /** Sealed. What the last check found, if the vault has left this store. */
+  moveNotice(): string | null
   request(): void
   hurry(): Promise<void>
   close(): void
@@ -45,12 +49,20 @@ export function connect(parts: Parts): Connection {
   const commits = createWorker(platform, syncCommits, onChange)
   const transfers = createWorker(platform, stepLanes, onChange)
   let verified = false
+  let notice: string | null = null
   let away = presence.current() === 'background'
   let cancelPoll = clock.after(POLL_MS, poll)
 
-  async function verify(): Promise<void> {
+  async function requireNotMoved(): Promise<void> {
+    notice = await fetchNotice(platform.crypto, store, parts.header)
+    if (notice !== null) throw new SyncStopped('moved')
+  }
+
+  const requireHeld = (): Promise<void> => requireVault(store, link, parts.header)
+
+  async function verify(checks = [requireHeld, requireNotMoved]): Promise<void> {
     try {
-      await requireVault(store, link, parts.header)
+      for (const check of checks) await check()
       verified = true
     } catch (error) {
       verified = false
@@ -61,9 +73,12 @@ export function connect(parts: Parts): Connection {
 
   async function syncCommits(): Promise<void> {
     const recovering = commits.cause() !== null
-    await verify()
+    // While all is well, an edit doesn't wait for the question whether the vault has moved.
+    const steady = verified && !recovering
+    await (steady ? verify([requireHeld]) : verify())
     try {
       const { moreQueued, returnedSeq } = await exchange()
+      if (steady) await verify([requireNotMoved])
       if (moreQueued) void commits.wake()
       await checkLastRecord(store, db, returnedSeq)
       await parts.digest(store)
@@ -109,6 +124,7 @@ export function connect(parts: Parts): Connection {
     link,
     workers: [commits, transfers],
     verifiedStore: () => (verified ? store : null),
+    moveNotice: () => notice,
     request: () => void commits.wake(),
     hurry,
     close() {

@@ -9,7 +9,8 @@ export type SyncFacts = Omit<SyncStatus, 'state' | 'label' | 'problem' | 'notice
 }
 
 export const NOTHING_TO_SYNC: SyncFacts = {
-  storeName: null,
+  store: null,
+  movedTo: null,
   pending: 0,
   pendingFiles: 0,
   lastSyncAt: null,
@@ -20,13 +21,14 @@ export const NOTHING_TO_SYNC: SyncFacts = {
 }
 
 export function describeSync(facts: SyncFacts): SyncStatus {
-  const { storeName, pending, pendingFiles, lastSyncAt, firstSync, health, cause } = facts
+  const { store, movedTo, pending, pendingFiles, lastSyncAt, firstSync, health, cause } = facts
   return {
     state: stateOf(facts),
     label: labelOf(facts),
-    problem: cause && { cause, explanation: explain(cause, storeName ?? 'the store') },
+    problem: cause && { cause, explanation: explain(cause, store, movedTo) },
     notices: noticesOf(health),
-    storeName,
+    store,
+    movedTo,
     pending,
     pendingFiles,
     lastSyncAt,
@@ -35,20 +37,20 @@ export function describeSync(facts: SyncFacts): SyncStatus {
   }
 }
 
-function stateOf({ storeName, cause, busy, pending }: SyncFacts): SyncStatus['state'] {
-  if (storeName === null) return 'off'
+function stateOf({ store, cause, busy, pending }: SyncFacts): SyncStatus['state'] {
+  if (store === null) return 'off'
   if (cause === null) return busy || pending > 0 ? 'syncing' : 'idle'
   if (cause === 'offline') return 'offline'
   return isStop(cause) ? 'stopped' : 'error'
 }
 
 function labelOf(facts: SyncFacts): string {
-  const { storeName, cause, pending, pendingFiles, firstSync } = facts
-  if (storeName === null) return 'On this device only'
+  const { store, cause, pending, pendingFiles, firstSync } = facts
+  if (store === null) return 'On this device only'
   const waiting = pending > 0 ? countOf(pending, 'change') : countOf(pendingFiles, 'file')
   const anyWaiting = pending + pendingFiles > 0
   if (cause) {
-    const { label } = wordsFor(cause, storeName)
+    const { label } = wordsFor(cause, store)
     return anyWaiting && !isStop(cause) ? `${label} – ${waiting} pending` : label
   }
   if (stateOf(facts) === 'idle') return anyWaiting ? `${waiting} pending` : 'Up to date'

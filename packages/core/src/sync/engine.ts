@@ -1,3 +1,4 @@
+import type { VaultKey } from '../crypto/vaultKey'
 import { countUnsentFiles } from '../db/chunks'
 import { lastSeq } from '../db/commits'
 import { outboxSize } from '../db/outbox'
@@ -9,9 +10,10 @@ import type { Platform } from '../ports/platform'
 import type { SyncStore, VaultHeader } from '../ports/syncStore'
 import { connect, type Connection } from './connection'
 import { describeSync, NOTHING_TO_SYNC, type SyncFacts } from './describe'
+import { openNotice } from './moveNotice'
+import { placeOf, type StoreLink } from './places'
 import { readProgress, updateProgress } from './progress'
 import type { SyncStatus } from './status'
-import { storeName, type StoreLink } from './stores'
 import type { Lane, VaultSync } from './types'
 import { createWorker, type Worker } from './worker'
 
@@ -22,7 +24,7 @@ export type SyncEngine = VaultSync & {
   /** Stops all traffic until the next `setLink`, and leaves the status as it is. */
   pause(): void
   now(): Promise<void>
-  attach(log: Log): void
+  attach(log: Log, key: VaultKey): void
   /** Until `detach`, the work is retried with backoff and its trouble shows in the status. */
   addChore(work: () => Promise<void>): Worker
   detach(): void
@@ -42,7 +44,7 @@ export function createEngine({ platform, db, header, joined, status }: Parts): S
   const lanes = new Set<Lane>()
   let chores: Worker[] = []
   let connection: Connection | null = null
-  let unlocked: { log: Log; indexing: Worker; unsubscribe(): void } | null = null
+  let unlocked: { log: Log; key: VaultKey; indexing: Worker; unsubscribe(): void } | null = null
   let health = NOTHING_TO_SYNC.health
   let closed = false
 
@@ -56,8 +58,10 @@ export function createEngine({ platform, db, header, joined, status }: Parts): S
     if (!connection) return { ...NOTHING_TO_SYNC, health, busy, cause }
     const { lastSyncAt, hadAll } = readProgress(db)
     const received = joined && !hadAll ? lastSeq(db) : null
+    const notice = cause === 'moved' ? connection.moveNotice() : null
     return {
-      storeName: storeName(connection.link.choice),
+      store: placeOf(connection.link.choice),
+      movedTo: notice !== null && unlocked ? openNotice(unlocked.key, header, notice) : null,
       pending: outboxSize(db),
       pendingFiles: countUnsentFiles(db),
       lastSyncAt,
@@ -139,12 +143,12 @@ export function createEngine({ platform, db, header, joined, status }: Parts): S
       const failed = chores.filter((chore) => chore.cause())
       await Promise.all([connection?.hurry(), ...failed.map((chore) => chore.hurry())])
     },
-    attach(log) {
+    attach(log, key) {
       const indexing = addChore(() => index(log))
       const unsubscribe = log.subscribe(({ local }) =>
         local ? request() : publish({ recount: true }),
       )
-      unlocked = { log, indexing, unsubscribe }
+      unlocked = { log, key, indexing, unsubscribe }
       onPage()
       void connection?.hurry()
     },

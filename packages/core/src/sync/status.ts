@@ -1,7 +1,8 @@
 import type { LogHealth } from '../log/indexer'
+import type { StorePlace } from './places'
 
 /** Why sync has stopped to ask. Answer with `sync.examine`, `sync.turnOff` or `erase.run`. */
-export type StopCause = 'erased' | 'otherVault' | 'accountChanged'
+export type StopCause = 'erased' | 'otherVault' | 'accountChanged' | 'moved'
 
 export type SyncCause =
   | StopCause
@@ -19,8 +20,10 @@ export type SyncCause =
 export type SyncStatus = {
   /** `off` is a local-only vault. `error` keeps trying by itself; `stopped` waits for the user. */
   state: 'off' | 'idle' | 'syncing' | 'offline' | 'error' | 'stopped'
-  /** "iCloud". Null when sync is off. */
-  storeName: string | null
+  /** Null when sync is off. */
+  store: StorePlace | null
+  /** Where another device took the vault, when the cause is `moved`. Null while locked. */
+  movedTo: StorePlace | null
   /** One short line: "Up to date", "Offline – 3 changes pending". */
   label: string
   /** `explanation` gives the cause and what to do, for Settings. */

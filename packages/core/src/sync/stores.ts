@@ -2,24 +2,11 @@ import { MortiseError } from '../lib/errors'
 import { FORMAT } from '../log/commit'
 import type { Platform } from '../ports/platform'
 import type { SyncStore, VaultHeader } from '../ports/syncStore'
-import { SyncStopped } from './causes'
+import { createServerStore } from '../server/store'
+import { loadToken } from '../server/tokens'
+import { causeOf, SyncStopped } from './causes'
 import { withLimits, type LimitedStore } from './limits'
-
-/** Saved in the clear, so it names a store and holds no secret. */
-export type StoreChoice = { kind: 'cloud' }
-
-/** A vault's place in a store. A vault without one is local-only. */
-export type StoreLink = { choice: StoreChoice; account: string }
-
-export const ICLOUD: StoreChoice = { kind: 'cloud' }
-
-/** As it stands in a sentence. */
-export function storeName(choice: StoreChoice): string {
-  switch (choice.kind) {
-    case 'cloud':
-      return 'iCloud'
-  }
-}
+import type { StoreChoice, StoreLink } from './places'
 
 export function openStore(platform: Platform, choice: StoreChoice): LimitedStore {
   switch (choice.kind) {
@@ -27,6 +14,10 @@ export function openStore(platform: Platform, choice: StoreChoice): LimitedStore
       if (!platform.cloud)
         throw new MortiseError<'noCloud'>('noCloud', 'This device has no sync service of its own.')
       return withLimits(platform.cloud, platform.clock)
+    case 'server': {
+      const store = createServerStore(platform, () => loadToken(platform.keyStore, choice))
+      return withLimits(store, platform.clock)
+    }
   }
 }
 
@@ -54,4 +45,19 @@ export async function requireVault(
   if (!header) throw new SyncStopped('erased')
   if (!isSameVault(header, own)) throw new SyncStopped('otherVault')
   requireKnownFormat(header)
+}
+
+/** False for a store that is empty or holds another vault. Throws when there is no telling. */
+export async function stillHolds(
+  store: SyncStore,
+  link: StoreLink,
+  own: VaultHeader,
+): Promise<boolean> {
+  try {
+    await requireVault(store, link, own)
+    return true
+  } catch (error) {
+    if (['erased', 'otherVault'].includes(causeOf(error))) return false
+    throw error
+  }
 }

@@ -1,4 +1,5 @@
 import type { StoreOffer } from '@mortise/core/setup/types'
+import { storeName } from '@mortise/core/sync/places'
 import type { SyncStatus } from '@mortise/core/sync/status'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
@@ -20,7 +21,7 @@ export function SyncActions({ status }: { status: SyncStatus }): ReactNode {
   const change = useAction()
   const joining = useJob()
   const [keyMissing, setKeyMissing] = useState(false)
-  const store = status.storeName ?? (device.system === 'ios' ? 'iCloud' : null)
+  const store = status.store ? storeName(status.store) : device.system === 'ios' ? 'iCloud' : null
   if (store === null) return null
 
   const ask = (offer: StoreOffer): void =>

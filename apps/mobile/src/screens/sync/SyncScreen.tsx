@@ -1,4 +1,5 @@
 import { countOf } from '@mortise/core/lib/words'
+import { storeName } from '@mortise/core/sync/places'
 import type { SyncStatus } from '@mortise/core/sync/status'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -21,7 +22,7 @@ import { LOCAL_ONLY_RISK } from './wording'
 export function SyncScreen(): ReactNode {
   const status = useObserved(useApp().sync.status)
   const now = useNow()
-  const { storeName, lastSyncAt, pending, pendingFiles } = status
+  const { store, lastSyncAt, pending, pendingFiles } = status
   return (
     <Screen title="Sync">
       <ScrollBody>
@@ -31,9 +32,9 @@ export function SyncScreen(): ReactNode {
           <Notice key={notice} tone="warning" title={notice} />
         ))}
         <SyncActions status={status} />
-        {storeName !== null && (
+        {store && (
           <Group title="Details">
-            <Row label="Syncs through" value={storeName} />
+            <Row label="Syncs through" value={storeName(store)} />
             <Row
               label="Last synced"
               value={lastSyncAt === null ? 'not yet' : relativeTime(lastSyncAt, now)}
