@@ -1,24 +1,41 @@
-import { liveRows, tallies, troubledRows } from '../db/items'
-import { entityRule, type ItemRef } from '../entities/entities'
+import { troubledRows } from '../db/items'
+import { entityRule, fieldRule, type ItemRef } from '../entities/entities'
 import { refOf, titleOf, toItem, type Item } from '../log/item'
 import type { VaultContext } from '../vault/context'
+import { nameItem, type NamedItem } from './describe'
+import { lastReadable, type ReadableVersion } from './lastReadable'
+import { createTwins, twinRows, type Twins } from './twins'
 
 export type Concern = 'conflict' | 'duplicate' | 'editedAfterDelete' | 'unreadable'
 
-export type AttentionItem = ItemRef & { title: string; projectName: string; concern: Concern }
+export type AttentionItem = NamedItem & {
+  concern: Concern
+  /** The same for items that one decision settles together. */
+  matter: string
+}
+
+export type ItemConcerns = NamedItem & {
+  concerns: Concern[]
+  /** Its merged text holds both devices' lines, to be settled in its editor. */
+  inText: boolean
+}
 
 /** What the user has to settle, across the vault. It reads only the projects that have something. */
-export type Attention = { list(): AttentionItem[] }
+export type Attention = {
+  list(): AttentionItem[]
+  of(item: ItemRef): ItemConcerns
+  /** What an Unreadable item can go back to. */
+  lastReadable(item: ItemRef): ReadableVersion | null
+  twins: Twins
+}
 
-export function createAttention({ db, log }: VaultContext): Attention {
+export function createAttention(context: VaultContext): Attention {
+  const { db, log } = context
   return {
     list() {
-      const twins = tallies(db)
-        .filter((tally) => tally.twins > 0)
-        .flatMap((tally) => liveRows(db, tally.entity, tally.project).filter((row) => row.twin))
       const rows = new Map(
         troubledRows(db)
-          .concat(twins)
+          .concat(twinRows(context))
           .map((row) => [row.id, row]),
       )
       return Array.from(rows.values()).flatMap((row) => {
@@ -31,9 +48,22 @@ export function createAttention({ db, log }: VaultContext): Attention {
           title: titleOf(item),
           projectName: titleOf(project),
           concern,
+          matter: `${concern} ${concern === 'duplicate' ? row.identity : row.id}`,
         }))
       })
     },
+
+    of({ entity, id }) {
+      const item = log.items.get(entity, id)
+      return {
+        ...nameItem(context, id),
+        concerns: concernsOf(item),
+        inText: item.conflicts.some((field) => fieldRule(entity, field)?.lines),
+      }
+    },
+
+    lastReadable: (item) => lastReadable(context, item),
+    twins: createTwins(context),
   }
 }
 

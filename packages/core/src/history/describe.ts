@@ -1,7 +1,8 @@
 import { shownRows } from '../db/items'
 import { entityRule, fieldRule, TOMBSTONE, type ItemRef } from '../entities/entities'
 import type { ItemChange } from '../log/commit'
-import { titleOf, toItem } from '../log/item'
+import { refOf, titleOf, toItem } from '../log/item'
+import { requireRow } from '../log/items'
 import { UNREADABLE } from '../log/values'
 import type { VaultContext } from '../vault/context'
 
@@ -45,6 +46,17 @@ export function currentTitles(
 ): Map<string, string> {
   const rows = shownRows(db, Array.from(new Set(ids)))
   return new Map(rows.map((row) => [row.id, titleOf(toItem(log.values, row, false))]))
+}
+
+export type NamedItem = ItemRef & { title: string; projectName: string }
+
+export function nameItem({ db, log }: VaultContext, id: string): NamedItem {
+  const row = requireRow(db, id)
+  return {
+    ...refOf(row),
+    title: titleOf(toItem(log.values, row, false)),
+    projectName: titleOf(log.items.get('project', row.project)),
+  }
 }
 
 export type ItemAction = 'created' | 'changed' | 'deleted' | 'restored'

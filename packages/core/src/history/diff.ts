@@ -20,7 +20,6 @@ export type FieldDiff = {
   masked: boolean
   /** Text to show as a line diff. */
   lines: boolean
-  restorable: boolean
   before: Stamp[]
   after: Stamp
 }
@@ -33,10 +32,14 @@ export type CommitDiff = {
   deviceName: string
   summary: string
   items: ItemDiff[]
+  /** How many more items it changed, outside the project or item that was asked for. */
+  otherItems: number
 }
 
+export type Side = 'before' | 'after'
+
 /** Empty where there was no value, and null where it is unreadable. */
-export type FieldTexts = { before: string | null; after: string | null }
+export type FieldTexts = Record<Side, string | null>
 
 export function commitDiff(
   context: VaultContext,
@@ -53,7 +56,7 @@ export function commitDiff(
     const item = { entity: change.entity, id: change.id, projectId: change.projectId }
     const versions = versionsIn(stamp, change.fields)
     const fields = visibleFields(change).map((field): FieldDiff => {
-      const { label, masked = false, lines = false, permanent } = fieldRule(item.entity, field)!
+      const { label, masked = false, lines = false } = fieldRule(item.entity, field)!
       const version = versions.findLast((each) => each.field === field)!
       return {
         item,
@@ -61,7 +64,6 @@ export function commitDiff(
         label,
         masked,
         lines,
-        restorable: !permanent,
         before: version.before,
         after: version.stamp,
       }
@@ -73,7 +75,15 @@ export function commitDiff(
       fields,
     }
   })
-  return { commitId, at: body.at, deviceName: body.deviceName, summary: body.summary, items }
+  const otherItems = namedChanges(body.items, {}).length - items.length
+  return {
+    commitId,
+    at: body.at,
+    deviceName: body.deviceName,
+    summary: body.summary,
+    items,
+    otherItems,
+  }
 }
 
 export function fieldTexts(

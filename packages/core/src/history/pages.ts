@@ -8,10 +8,12 @@ import { commitIdOf, commitStamp, END_OF_TIME, type Stamp } from '../log/stamp'
 import type { VaultContext } from '../vault/context'
 import { readCommits } from './commits'
 import {
+  actionOf,
   currentTitles,
   fieldLabel,
   namedChanges,
   visibleFields,
+  type ItemAction,
   type KnownChange,
 } from './describe'
 
@@ -21,6 +23,8 @@ export type HistoryEntry = {
   at: number
   deviceName: string
   summary: string
+  /** What it did to the first few items, or `changed` where that differs. */
+  action: ItemAction
   /** For the first few items, such as "STRIPE_KEY › Value, Expiry". */
   paths: string[]
   moreItems: number
@@ -72,6 +76,16 @@ export function itemPage(
   }
 }
 
+/** Newest first, read a page at a time. */
+export function* itemEntries(context: VaultContext, itemId: string): Generator<HistoryEntry> {
+  let cursor: HistoryCursor | undefined
+  do {
+    const { entries, next } = itemPage(context, itemId, cursor)
+    yield* entries
+    cursor = next ?? undefined
+  } while (cursor)
+}
+
 function toEntries(
   context: VaultContext,
   stamps: readonly Stamp[],
@@ -89,14 +103,19 @@ function toEntries(
     context,
     commits.flatMap(({ first }) => first.map((change) => change.id)),
   )
-  return commits.map(({ header, body, first, moreItems }) => ({
+  return commits.map(({ header, body, stamp, first, moreItems }) => ({
     commitId: header.id,
     at: body.at,
     deviceName: body.deviceName,
     summary: body.summary,
+    action: commonAction(first.map((change) => actionOf(context, stamp, change))),
     paths: first.map((change) => pathOf(change, titles.get(change.id)!)),
     moreItems,
   }))
+}
+
+function commonAction([first = 'changed', ...rest]: readonly ItemAction[]): ItemAction {
+  return rest.every((action) => action === first) ? first : 'changed'
 }
 
 function pathOf(change: KnownChange, title: string): string {

@@ -12,14 +12,12 @@ import {
 import type { JobOptions } from '../lib/job'
 import type { Edit, FieldWrite } from '../log/edits'
 import { sameStamps, stampsOf, type Heads } from '../log/heads'
-import { isSpoiled, refOf, titleOf, toItem } from '../log/item'
-import { requireRow } from '../log/items'
-import { sameValue, unreadable, UNREADABLE, type Values } from '../log/values'
+import { refOf, titleOf, toItem } from '../log/item'
+import { sameValue, UNREADABLE, type Values } from '../log/values'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
 import { requireCommit } from './commits'
 import { fieldLabel } from './describe'
-import type { FieldDiff } from './diff'
 import { headsAt, type PastHeads } from './past'
 
 export type RestoreStep = ItemRef & {
@@ -27,28 +25,6 @@ export type RestoreStep = ItemRef & {
   action: 'change' | 'delete' | 'bringBack'
   /** Labels of the fields that go back. */
   fields: string[]
-}
-
-/** Sets the field to what that commit made it, and brings its item back if it is deleted. */
-export async function restoreField(
-  { db, log }: VaultContext,
-  { item, field, after, label }: FieldDiff,
-): Promise<Receipt | null> {
-  const value = log.values.shownAt(item, field, [after])
-  if (value === UNREADABLE) throw unreadable()
-  const row = requireRow(db, item.id)
-  const heads = JSON.parse(row.heads) as Heads
-  const already =
-    sameValue(value, log.values.shown(item, field, heads[field])) && !isSpoiled(row, heads)
-  const edit = {
-    target: item,
-    fields: already ? [] : [{ field, value }],
-    deleted: row.deleted === null ? undefined : false,
-  }
-  return log.commit(
-    `Restored the ${label.toLowerCase()} of ${titleOf(toItem(log.values, row, false))}`,
-    [edit],
-  )
 }
 
 export function previewRestore(

@@ -1,18 +1,20 @@
 import { deletedRows } from '../db/items'
 import { entityRule, type ItemRef } from '../entities/entities'
 import { countOf } from '../lib/words'
-import { setDeleted } from '../log/edits'
+import { setDeleted, type Edit } from '../log/edits'
 import { refOf, titleOf, toItem } from '../log/item'
 import { commitIdOf, END_OF_TIME } from '../log/stamp'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
 import { readCommits } from './commits'
+import type { NamedItem } from './describe'
 
-export type DeletedItem = ItemRef & {
-  title: string
-  projectName: string
+export type DeletedItem = NamedItem & {
   deletedAt: number
   editedAfterDelete: boolean
+  inDeletedProject: boolean
+  /** Null for an item that has no stored bytes. */
+  contents: 'stored' | 'removed' | null
 }
 
 export type TrashCursor = readonly [stamp: string, id: string]
@@ -29,6 +31,13 @@ export type Trash = {
 }
 
 const PAGE = 50
+
+/** Undeletes an item and its project, whichever of them is deleted. */
+export function bringBack({ log }: VaultContext, item: ItemRef): Edit[] {
+  return [log.items.get(item.entity, item.id), log.items.get('project', item.projectId)]
+    .filter((each) => each.deleted)
+    .map((each) => setDeleted(each, false))
+}
 
 export function createTrash(context: VaultContext): Trash {
   const { db, log } = context
@@ -60,23 +69,23 @@ export function createTrash(context: VaultContext): Trash {
         .filter((row) => entityRule(row.entity)?.title !== undefined)
         .map((row): DeletedItem => {
           const item = toItem(log.values, row, false)
+          const project = log.items.get('project', row.project)
+          const { removed } = item.values as { removed?: boolean }
           return {
             ...refOf(row),
             title: titleOf(item),
-            projectName: titleOf(log.items.get('project', row.project)),
+            projectName: titleOf(project),
             deletedAt: times.get(row.deleted!) ?? row.at,
             editedAfterDelete: item.editedAfterDelete,
+            inDeletedProject: project.deleted,
+            contents: removed === undefined ? null : removed ? 'removed' : 'stored',
           }
         })
       const last = rows.at(-1)
       return { items, next: last && found.length > PAGE ? [last.deleted!, last.id] : null }
     },
 
-    async restore(item) {
-      const wanted = [log.items.get(item.entity, item.id), log.items.get('project', item.projectId)]
-      const edits = wanted.filter((each) => each.deleted).map((each) => setDeleted(each, false))
-      return log.commit(`Restored ${nameOf(item)}`, edits)
-    },
+    restore: async (item) => log.commit(`Restored ${nameOf(item)}`, bringBack(context, item)),
 
     keepDeleted: async (item) =>
       log.commit(`Kept ${nameOf(item)} deleted`, [setDeleted(item, true)]),
