@@ -5,6 +5,8 @@ import { CONCERN_LABELS } from '../../components/ConcernPills'
 import { LinkRow } from '../../components/rows'
 import { Screen } from '../../components/Screen'
 import { EmptyState } from '../../components/states'
+import { ENTITY_LOOKS } from '../history/looks'
+import { ExactCopies } from './ExactCopies'
 import { useAttention } from './useAttention'
 
 export function AttentionScreen(): ReactNode {
@@ -13,15 +15,17 @@ export function AttentionScreen(): ReactNode {
     <Screen title="Needs attention">
       <CardList
         items={useAttention()}
-        keyOf={({ id, concern }) => id + concern}
+        keyOf={(item) => item.matter}
         sectionOf={(item) => item.projectName}
         renderRow={({ projectId, entity, id, title, concern }) => (
           <LinkRow
+            {...ENTITY_LOOKS[entity]}
             label={title}
             detail={CONCERN_LABELS[concern]}
             onPress={() => navigation.navigate('Settle', { projectId, entity, id })}
           />
         )}
+        header={<ExactCopies />}
         empty={
           <EmptyState
             pose="joined"

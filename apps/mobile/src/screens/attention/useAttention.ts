@@ -2,8 +2,15 @@ import type { AttentionItem } from '@mortise/core/history/attention'
 import { useMemo } from 'react'
 import { useQuery } from '../../hooks/useQuery'
 
+/** One entry for each decision, so two items of the same name count once. */
 export function useAttention(): AttentionItem[] {
-  return useQuery((vault) => vault.attention.list(), [])
+  return useQuery(
+    (vault) =>
+      Array.from(new Map(vault.attention.list().map((item) => [item.matter, item])).values()).sort(
+        (a, b) => a.projectName.localeCompare(b.projectName),
+      ),
+    [],
+  )
 }
 
 /** How many things each project has to settle, by project id. Call it once a list, not once a row. */
