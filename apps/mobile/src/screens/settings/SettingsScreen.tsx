@@ -4,6 +4,7 @@ import { Screen } from '../../components/Screen'
 import { ScrollBody } from '../../components/ScrollBody'
 import { Text } from '../../components/Text'
 import { SyncRow } from '../sync/SyncRow'
+import { RecentlyDeletedRow } from '../trash/RecentlyDeletedRow'
 import { ClipboardGroup } from './ClipboardGroup'
 import { LockGroup } from './LockGroup'
 
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
       <ScrollBody>
         <Group title="Vault">
           <SyncRow />
+          <RecentlyDeletedRow />
         </Group>
         <LockGroup />
         <ClipboardGroup />
