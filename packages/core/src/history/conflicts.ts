@@ -2,7 +2,7 @@ import { fieldRule, type ItemRef } from '../entities/entities'
 import { stampsOf, type Heads } from '../log/heads'
 import { refOf, titleOf } from '../log/item'
 import { requireRow } from '../log/items'
-import { commitIdOf, type Stamp } from '../log/stamp'
+import { commitIdOf, commitStamp, versionStamp, type Stamp } from '../log/stamp'
 import { isChosen, sameValue, unreadable, UNREADABLE } from '../log/values'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
@@ -35,6 +35,17 @@ export function createConflicts(context: VaultContext): Conflicts {
   const valueOf = ({ item, field }: Conflict, rival: Rival): unknown =>
     log.values.shownAt(item, field, [rival.stamp])
 
+  /** Undoing a pick writes every rival again, and each should still name the edit that it came from. */
+  function originOf(item: ItemRef, field: string, stamp: Stamp): Stamp {
+    const { version, shownAt } = log.values
+    if (!version(item, field, versionStamp(commitStamp(stamp), 1))) return stamp
+    const value = shownAt(item, field, [stamp])
+    const origin = version(item, field, stamp)!
+      .replaces.flatMap((pick) => version(item, field, pick)?.before ?? [])
+      .findLast((rival) => sameValue(shownAt(item, field, [rival]), value))
+    return origin === undefined ? stamp : originOf(item, field, origin)
+  }
+
   function conflictIn(item: ItemRef, field: string, heads: Heads): Conflict {
     const newestFirst = heads[field]!.map((head) => ({
       stamp: head[0],
@@ -46,7 +57,7 @@ export function createConflicts(context: VaultContext): Conflicts {
           !newestFirst.slice(0, index).some((later) => sameValue(later.value, value)),
       )
       .map(({ stamp }, index): Rival => {
-        const body = readCommits(context, [commitIdOf(stamp)])[0]?.body
+        const body = readCommits(context, [commitIdOf(originOf(item, field, stamp))])[0]?.body
         return {
           stamp,
           deviceName: body?.deviceName ?? 'Unknown device',

@@ -48,10 +48,6 @@ export function commitDiff(
 ): CommitDiff {
   const { body, stamp } = requireCommit(context, commitId)
   const changes = namedChanges(body.items, within)
-  const titles = currentTitles(
-    context,
-    changes.map((change) => change.id),
-  )
   const items = changes.map((change): ItemDiff => {
     const item = { entity: change.entity, id: change.id, projectId: change.projectId }
     const versions = versionsIn(stamp, change.fields)
@@ -70,7 +66,10 @@ export function commitDiff(
     })
     return {
       ...item,
-      title: titles.get(item.id)!,
+      // An import can hold 10,000 items, and only a screenful is drawn.
+      get title() {
+        return currentTitles(context, [item.id]).get(item.id)!
+      },
       action: actionOf(context, stamp, change),
       fields,
     }

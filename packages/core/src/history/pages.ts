@@ -37,6 +37,8 @@ export type HistoryPage = { entries: HistoryEntry[]; next: HistoryCursor | null 
 
 const PAGE = 40
 const PATHS = 3
+/** An undo or a restore is an ordinary commit, so only its summary tells it apart. */
+const GOES_BACK = /^(Undo:|Restored) /
 
 export function projectPage(
   context: VaultContext,
@@ -108,7 +110,9 @@ function toEntries(
     at: body.at,
     deviceName: body.deviceName,
     summary: body.summary,
-    action: commonAction(first.map((change) => actionOf(context, stamp, change))),
+    action: GOES_BACK.test(body.summary)
+      ? 'restored'
+      : commonAction(first.map((change) => actionOf(context, stamp, change))),
     paths: first.map((change) => pathOf(change, titles.get(change.id)!)),
     moreItems,
   }))

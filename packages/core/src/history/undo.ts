@@ -39,8 +39,10 @@ function undoItem(values: Values, stamp: Stamp, change: KnownChange, row: ItemRo
     if (!rule || rule.permanent || !isShowing(values, change, last, heads)) continue
     const before = values.shownAt(change, field, last.before)
     if (before === UNREADABLE) continue
-    if (field === TOMBSTONE) edit.deleted = before !== null
-    else edit.fields.push(...takeBack(values, change, written, before))
+    if (field !== TOMBSTONE) edit.fields.push(...takeBack(values, change, written, before))
+    else if (before === null || row.deleted === null) edit.deleted = before !== null
+    // "Keep deleted" only acknowledged an edit. The earlier tombstone doesn't, so the user is asked again.
+    else if (versions.length === 1) edit.fields.push({ field, value: before })
   }
   return edit
 }

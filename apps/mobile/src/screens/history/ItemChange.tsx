@@ -1,3 +1,4 @@
+import { entityRule } from '@mortise/core/entities/entities'
 import type { ItemDiff } from '@mortise/core/history/diff'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
@@ -18,7 +19,11 @@ type Props = {
 }
 
 export const ItemChange = memo(function ItemChange({ item, open, onToggle }: Props): ReactNode {
-  const { id, entity, title, action, fields } = item
+  const { id, entity, title, action } = item
+  const { substance } = entityRule(entity)
+  const fields = [...item.fields].sort(
+    (a, b) => Number(b.field === substance) - Number(a.field === substance),
+  )
   const { label, tone } = ACTION_LOOKS[action]
   const folds = onToggle !== undefined && fields.length > 0
   return (
