@@ -42,17 +42,40 @@ test('tags filter and are suggested', async () => {
   expect(projects.addMembers('tags', [], 'x'.repeat(41)).error).toMatch('40')
 })
 
-test('a cover is scaled and set in one commit', async () => {
+test('a picked cover stores nothing until it is saved, in one commit with the rest', async () => {
   const { phone, projectId } = await shopOnTwoDevices()
-  const [picked, scaled] = [photo(), { ...photo(), name: 'small.jpg' }]
+  const { projects } = phone
+  const [picked, scaled] = [photo(), photo()]
   phone.platform.images.toJpeg = async () => scaled
-  await phone.projects.setCover(projectId, picked)
-  const { cover } = phone.projects.get(projectId).values
-  expect(phone.log.items.get('attachment', cover).values.content.name).toBe('small.jpg')
-  expect(phone.commits()).toHaveLength(2)
+  const picture = await projects.scaleCover(picked)
   expect(picked.release).toHaveBeenCalled()
-  await phone.projects.removeCover(projectId)
-  expect(phone.projects.get(projectId).values.cover).toBeNull()
+  expect(scaled.release).toHaveBeenCalled()
+  expect(phone.commits()).toHaveLength(1)
+
+  const details = { picture, tags: ['web'], repos: ['o/r'] }
+  const { summary } = await projects.save(projectId, projects.open(projectId), details)
+  expect(summary).toBe('Changed the tags, repositories and cover of Shop')
+  expect(phone.commits()).toHaveLength(2)
+  const { cover } = projects.get(projectId).values
+  expect(phone.log.items.get('attachment', cover).values.content.size).toBe(scaled.size)
+
+  expect(await projects.save(projectId, projects.open(projectId), { cover })).toBeNull()
+  await projects.save(projectId, projects.open(projectId), { cover: null })
+  expect(projects.get(projectId).values).toMatchObject({ cover: null, tags: ['web'] })
+})
+
+test('what is still typed in the editor counts, and each field has its own error', async () => {
+  const { projects } = (await shopOnTwoDevices()).phone
+  const details = { name: 'Shop', tags: ['web'], repos: [], cover: null, picture: null }
+  expect(projects.review(details, { tags: 'API', repos: 'github.com/o/r' })).toEqual({
+    details: { ...details, tags: ['web', 'api'], repos: ['o/r'] },
+    errors: {},
+  })
+  const { errors } = projects.review({ ...details, name: ' ' }, { tags: '', repos: 'nonsense' })
+  expect(errors).toEqual({
+    name: 'Give the project a name.',
+    repos: expect.stringContaining('owner/name'),
+  })
 })
 
 test('a link’s title follows its address until the user writes one, and only the web opens', async () => {

@@ -3,17 +3,20 @@ import { randomUuid } from '../crypto/ids'
 import type { FieldValues, ItemRef } from '../entities/entities'
 import { MortiseError } from '../lib/errors'
 import { changeFields, createItem, type Base } from '../log/edits'
-import type { FullItem, Item } from '../log/item'
+import { titleOf, type FullItem, type Item } from '../log/item'
 import type { Receipt } from '../log/writer'
 import { editSummary, shorten } from '../notes/wording'
+import { sortByName } from '../projects/order'
 import type { VaultContext } from '../vault/context'
 
 export type LinkValues = FieldValues<'link'>
 
-export type LinkRow = Item<'link'> & LinkTarget
+export type LinkRow = Item<'link'> & LinkTarget & { title: string }
 
 export type Links = {
+  /** Repositories, then App Store links, then the rest, each by title. */
   list(projectId: string): LinkRow[]
+  get(id: string): LinkRow
   open(id: string): FullItem<'link'> & { base: Base }
   /** For an editor: what the address is, the title that an empty one becomes, and advice. */
   review(url: string): LinkTarget & { defaultTitle: string; hint: string | null }
@@ -30,15 +33,18 @@ export type Links = {
   visit(address: string): Promise<void>
 }
 
+const KINDS = ['repo', 'appStore', 'web'] as const
+
 const WONT_OPEN = 'Only http and https addresses open. This one can be copied.'
 
 export function createLinks({ log, platform }: VaultContext): Links {
   return {
-    list: (projectId) =>
-      log.items
-        .list('link', projectId)
-        .map((link) => ({ ...link, ...recogniseLink(link.values.url) })),
+    list(projectId) {
+      const links = sortByName(log.items.list('link', projectId), titleOf).map(toRow)
+      return KINDS.flatMap((kind) => links.filter((link) => link.kind === kind))
+    },
 
+    get: (id) => toRow(log.items.get('link', id)),
     open: (id) => log.items.open('link', id),
 
     review(url) {
@@ -70,6 +76,10 @@ export function createLinks({ log, platform }: VaultContext): Links {
       await platform.sharing.openUrl(href)
     },
   }
+}
+
+function toRow(link: Item<'link'>): LinkRow {
+  return { ...link, ...recogniseLink(link.values.url), title: titleOf(link) }
 }
 
 function defaultTitle(url: string): string {

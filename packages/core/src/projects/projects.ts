@@ -1,12 +1,13 @@
 import { randomUuid } from '../crypto/ids'
 import type { Entity, ItemRef } from '../entities/entities'
-import type { JobOptions } from '../lib/job'
-import { changeFields, createItem, setFields, type Base, type Baseline } from '../log/edits'
+import { addAttachments } from '../files/attachments'
+import { changeFields, createItem, type Base, type Baseline, type Edit } from '../log/edits'
 import { titleOf, type FullItem, type Item } from '../log/item'
 import type { Receipt } from '../log/writer'
-import { addScaled } from '../notes/images'
 import type { OutsideFile } from '../ports/disk'
 import type { VaultContext } from '../vault/context'
+import { coverImage, scaleCover } from './cover'
+import { reviewDetails, saveSummary, type ProjectDetails } from './details'
 import { addMembers, memberEdits, tagName } from './members'
 import { sortByName } from './order'
 import { suggestTags, tagsInUse, type TagUse } from './tags'
@@ -17,15 +18,17 @@ export type ProjectSummary = Project & { counts: Partial<Record<Entity, number>>
 
 export type ProjectSort = 'name' | 'updated'
 
-/** What the project editor holds. A repository is owner/name. */
-export type ProjectDetails = { name: string; tags: string[]; repos: string[] }
-
 export type Projects = {
   /** With `tags`, only the projects that have all of them. */
   list(sort?: ProjectSort, tags?: readonly string[]): ProjectSummary[]
+  count(): number
   get(id: string): Project
   open(id: string): FullItem<'project'> & { base: Base }
-  create(values: { name: string } & Partial<ProjectDetails>): Promise<Receipt & { id: string }>
+  create(values: {
+    name: string
+    tags?: string[]
+    repos?: string[]
+  }): Promise<Receipt & { id: string }>
   rename(id: string, from: Baseline<'project'>, name: string): Promise<Receipt | null>
   save(
     id: string,
@@ -36,12 +39,10 @@ export type Projects = {
   tags(): TagUse[]
   suggestTags(typed: string, chosen: readonly string[]): string[]
   addMembers: typeof addMembers
-  /** Stores a small copy and releases the file. `values.cover` is then an attachment's id. */
-  setCover(id: string, file: OutsideFile, job?: JobOptions): Promise<Receipt | null>
-  removeCover(id: string): Promise<Receipt | null>
+  review: typeof reviewDetails
+  /** A small copy to show in the editor and to save as `picture`. The file is released either way. */
+  scaleCover(file: OutsideFile): Promise<string>
 }
-
-const COVER_SIDE = 800
 
 export function projectRef(id: string): ItemRef<'project'> {
   return { entity: 'project', id, projectId: id }
@@ -52,19 +53,24 @@ export function createProjects(context: VaultContext): Projects {
   const get = (id: string): Project => log.items.get('project', id)
   const tags = (): TagUse[] => tagsInUse(log.items.list('project', null))
 
-  const save: Projects['save'] = async (id, from, values) => {
+  const save: Projects['save'] = async (id, from, { name, cover, picture, ...sets }) => {
     const ref = projectRef(id)
-    const naming = changeFields(ref, from, { name: values.name })
-    const tagging = memberEdits(ref, 'tags', from.values.tags ?? [], values.tags)
-    const linking = memberEdits(ref, 'repos', from.values.repos ?? [], values.repos)
-    const name = from.values.name ?? titleOf(get(id))
-    const sets = [tagging.length && 'tags', linking.length && 'repositories']
-      .filter(Boolean)
-      .join(' and ')
-    const summary = naming.fields[0]
-      ? `Renamed ${name} to ${naming.fields[0].value}${sets && ` and changed its ${sets}`}`
-      : `Changed the ${sets} of ${name}`
-    return log.commit(summary, [naming, ...tagging, ...linking])
+    const naming = changeFields(ref, from, { name })
+    const tagging = memberEdits(ref, 'tags', from.values.tags ?? [], sets.tags)
+    const linking = memberEdits(ref, 'repos', from.values.repos ?? [], sets.repos)
+    const summary = saveSummary(from.values.name ?? titleOf(get(id)), naming.fields[0]?.value, {
+      tags: tagging.length > 0,
+      repositories: linking.length > 0,
+      cover: Boolean(picture) || changeFields(ref, from, { cover }).fields.length > 0,
+    })
+    const edits = ([added]: string[]): Edit[] => [
+      changeFields(ref, from, { name, cover: added ?? cover }),
+      ...tagging,
+      ...linking,
+    ]
+    if (!picture) return log.commit(summary, edits([]))
+    const image = coverImage(platform, picture)
+    return (await addAttachments(context, id, [image], { alongside: { summary, edits } })).receipt
   }
 
   return {
@@ -79,6 +85,7 @@ export function createProjects(context: VaultContext): Projects {
         ? sortByName(projects, titleOf)
         : projects.sort((a, b) => b.updatedAt - a.updatedAt)
     },
+    count: () => log.items.ids('project').length,
     get,
     open: (id) => log.items.open('project', id),
 
@@ -97,25 +104,7 @@ export function createProjects(context: VaultContext): Projects {
     tags,
     suggestTags: (typed, chosen) => suggestTags(tags(), typed, chosen),
     addMembers,
-
-    async setCover(id, file, job) {
-      const { receipt } = await addScaled(context, id, [{ file }], {
-        ...job,
-        maxSide: COVER_SIDE,
-        alongside: {
-          summary: `Changed the cover of ${titleOf(get(id))}`,
-          edits: ([cover]) => [setFields(projectRef(id), { cover })],
-        },
-      })
-      return receipt
-    },
-
-    async removeCover(id) {
-      const project = get(id)
-      if (project.values.cover === null) return null
-      return log.commit(`Removed the cover of ${titleOf(project)}`, [
-        setFields(projectRef(id), { cover: null }),
-      ])
-    },
+    review: reviewDetails,
+    scaleCover: (file) => scaleCover(platform, file),
   }
 }

@@ -4,15 +4,21 @@ import { TextField } from '../../components/TextField'
 import { useEditor, type Editor } from '../../hooks/useEditor'
 import { useOpenFromProjects } from '../../hooks/useOpenFromProjects'
 import type { ScreenProps } from '../../stacks/routeTypes'
+import { useTagFilter } from '../projects/useTagFilter'
 
 export function NewProjectScreen(): ReactNode {
   const open = useOpenFromProjects()
+  const filter = useTagFilter()
   const editor = useEditor({
     entity: 'project',
     draftId: 'new',
     open: () => ({ values: {} }),
     save: (vault, { name }) => vault.projects.create({ name }),
-    onSaved: ({ id }) => open('Project', { projectId: id }),
+    onSaved({ id }) {
+      // It has no tags yet, so a filter would hide it.
+      filter.clear()
+      open('Project', { projectId: id })
+    },
   })
   return (
     <EditorFrame title="New project" {...editor.frame}>

@@ -1,4 +1,5 @@
 import type { Routes } from '../../stacks/routeTypes'
+import { EditProjectScreen } from './EditProjectScreen'
 import { NewProjectScreen, RenameProjectScreen } from './ProjectEditors'
 import { ProjectScreen } from './ProjectScreen'
 import type { TabName } from './tabs'
@@ -9,6 +10,7 @@ declare global {
       Project: { projectId: string; screen?: TabName }
       NewProject: undefined
       RenameProject: { projectId: string }
+      EditProject: { projectId: string }
     }
   }
 }
@@ -17,4 +19,5 @@ export const projectRoutes: Routes = {
   Project: { screen: ProjectScreen, as: 'page' },
   NewProject: { screen: NewProjectScreen, as: 'smallModal' },
   RenameProject: { screen: RenameProjectScreen, as: 'smallModal' },
+  EditProject: { screen: EditProjectScreen, as: 'modal' },
 }

@@ -2,6 +2,7 @@ import type { Project } from '@mortise/core/projects/projects'
 import { useNavigation } from '@react-navigation/native'
 import Pencil from 'lucide-react-native/icons/pencil'
 import History from 'lucide-react-native/icons/rotate-ccw-clock'
+import Tags from 'lucide-react-native/icons/tags'
 import Trash from 'lucide-react-native/icons/trash'
 import type { SheetAction } from '../../components/overlays/sheetBodies'
 import { useSheets } from '../../hooks/useSheets'
@@ -38,6 +39,13 @@ export function useProjectActions(project: Project): SheetAction[] {
       label: 'History',
       icon: History,
       onPress: () => navigation.navigate('History', { projectId }),
+    },
+    {
+      label: 'Edit project',
+      detail: 'Cover, tags and repositories',
+      icon: Tags,
+      disabled: project.unreadable,
+      onPress: () => navigation.navigate('EditProject', { projectId }),
     },
     {
       label: 'Rename',

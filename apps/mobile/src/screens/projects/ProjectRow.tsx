@@ -1,28 +1,23 @@
-import type { ProjectSummary } from '@mortise/core/projects/projects'
-import type { ReactNode } from 'react'
-import { ConcernPills } from '../../components/ConcernPills'
+import { memo, type ReactNode } from 'react'
 import { ProjectCover } from '../../components/ProjectCover'
-import { LinkRow } from '../../components/rows'
+import { Row } from '../../components/Row'
 import { Text } from '../../components/Text'
+import { useOpenFromProjects } from '../../hooks/useOpenFromProjects'
 import { nameOf } from '../../lib/titles'
-import { countsLine } from './counts'
+import { ProjectFacts } from './ProjectFacts'
+import { isSameCard, type ProjectCard } from './useProjectCards'
 
-type Props = { project: ProjectSummary; current: boolean; onPress: () => void }
-
-export function ProjectRow({ project, ...row }: Props): ReactNode {
+export const ProjectRow = memo(function ProjectRow(card: ProjectCard): ReactNode {
+  const open = useOpenFromProjects()
+  const { project, current } = card
   return (
-    <LinkRow
-      {...row}
-      leading={<ProjectCover project={project} size={44} />}
+    <Row
+      leading={<ProjectCover project={project} size={52} />}
       label={nameOf(project)}
-      detail={
-        <>
-          <Text variant="caption" tone="secondary">
-            {countsLine(project)}
-          </Text>
-          <ConcernPills item={project} />
-        </>
-      }
+      richLabel={<Text variant="strong">{nameOf(project)}</Text>}
+      detail={<ProjectFacts {...card} />}
+      current={current}
+      onPress={() => open('Project', { projectId: project.id })}
     />
   )
-}
+}, isSameCard)

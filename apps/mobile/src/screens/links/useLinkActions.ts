@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native'
+import Copy from 'lucide-react-native/icons/copy'
+import ExternalLink from 'lucide-react-native/icons/external-link'
+import Pencil from 'lucide-react-native/icons/pencil'
+import History from 'lucide-react-native/icons/rotate-ccw-clock'
+import Trash from 'lucide-react-native/icons/trash'
+import type { SheetAction } from '../../components/overlays/sheetBodies'
+import { useCopy } from '../../hooks/useCopy'
+import { useSheets } from '../../hooks/useSheets'
+import { useVault } from '../../hooks/useVault'
+import { useWrite } from '../../hooks/useWrite'
+import { useVisit } from './useVisit'
+
+type LinkActions = {
+  /** For a link that can't open, this shows the menu, which says why. */
+  open(): void
+  openMenu(): void
+}
+
+export function useLinkActions(linkId: string): LinkActions {
+  const { links, trash } = useVault()
+  const { navigate } = useNavigation()
+  const sheets = useSheets()
+  const visit = useVisit()
+  const copy = useCopy()
+  const { write } = useWrite()
+
+  function openMenu(): void {
+    const link = links.get(linkId)
+    const {
+      projectId,
+      title,
+      href,
+      values: { url },
+    } = link
+    const whenReadable: SheetAction[] = [
+      ...(href ? [{ label: 'Open', icon: ExternalLink, onPress: () => visit(url) }] : []),
+      {
+        label: 'Copy address',
+        detail: links.review(url).hint ?? undefined,
+        icon: Copy,
+        onPress: () => copy('the address', url),
+      },
+      { label: 'Edit', icon: Pencil, onPress: () => navigate('LinkEditor', { projectId, linkId }) },
+    ]
+    sheets.actions({
+      title,
+      actions: [
+        ...(link.unreadable ? [] : whenReadable),
+        {
+          label: 'History',
+          icon: History,
+          onPress: () => navigate('History', { projectId, itemId: linkId }),
+        },
+        {
+          label: 'Delete',
+          icon: Trash,
+          destructive: true,
+          onPress: () => write(() => trash.delete([link])),
+        },
+      ],
+    })
+  }
+
+  return {
+    openMenu,
+    open() {
+      const { href, unreadable } = links.get(linkId)
+      if (href && !unreadable) visit(href)
+      else openMenu()
+    },
+  }
+}
