@@ -43,6 +43,10 @@ describe('in a filled vault', () => {
       title: '手順',
       text: `本番環境の鍵 🚀\n![Photo](attachment:${'dead-'.repeat(7)}0)`,
     })
+    await notes.create(projectId, {
+      title: 'Hosts',
+      text: '| Dublin | first |\n| Virginia | second |\n\nWait for\nquiet.\n\n## Then',
+    })
     decrypted = jest.spyOn(phone.key, 'openText')
     search = createSearch(phone)
     await search.ready()
@@ -62,6 +66,8 @@ describe('in a filled vault', () => {
     ['증서 ガイ', ['인‹증서› ‹ガイ›ド.jpg'.normalize('NFD')]],
     ['環境の', ['手順 | 本番‹環境の›鍵 🚀 Photo']],
     ['鍵 🚀', ['手順 | 本番環境の‹鍵› ‹🚀› Photo']],
+    ['dublin', ['Hosts | | ‹Dublin› | first |']],
+    ['wait', ['Hosts | ‹Wait› for quiet.']],
     ['zanzibar', ['Long | Ask for ‹zanzibar›']],
     ...['hunter2', 'dead', 'stripe zanzibar', '', ' .*( '].map((query) => [query, []]),
   ])('%j finds %j', (query, expected) => {

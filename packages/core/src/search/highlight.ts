@@ -11,6 +11,8 @@ export type Snippet = Highlighted & { at: number }
 
 const BEFORE = 24
 const AFTER = 96
+/** A blank line, or one that starts with markup. Run together, blocks read as noise. */
+const NEXT_BLOCK = /\n[ \t\r]*(?:[\n#>|*+-]|```|\d+\. )/
 
 export function highlight(text: string, terms: readonly string[]): Highlighted {
   const folded = foldTracked(text)
@@ -56,13 +58,9 @@ export function snippetOf(text: string, folded: Folded, terms: readonly string[]
   const cut = line === near && at > BEFORE
   const before = cut ? `…${line.replace(/^\S* |^[\udc00-\udfff]/, '')}` : line.trimStart()
   const end = at + Math.max(AFTER, longest)
-  const after =
-    end < text.length
-      ? `${text
-          .slice(at, end)
-          .replace(/[\ud800-\udbff]$/, '')
-          .trimEnd()}…`
-      : text.slice(at).trimEnd()
+  const rest = text.slice(at, end).replace(/[\ud800-\udbff]$/, '')
+  const [block = ''] = rest.split(NEXT_BLOCK, 1)
+  const after = block.trimEnd() + (block === rest && end < text.length ? '…' : '')
   const shown = highlight((before + after).replace(/\s\s+|\n/g, ' '), terms)
   return { text: shown.text, ranges: shown.ranges, at }
 }
