@@ -1,3 +1,4 @@
+import { MortiseError } from '@mortise/core/lib/errors'
 import type { CropBox, Images } from '@mortise/core/ports/device'
 import type { BrowserFiles } from './files'
 
@@ -16,7 +17,9 @@ export async function drawJpeg(
 export function createBrowserImages(files: BrowserFiles): Images {
   return {
     async toJpeg(file, { maxSide, crop = WHOLE }) {
-      const image = await createImageBitmap(await files.open(file.uri))
+      const image = await createImageBitmap(await files.open(file.uri)).catch(() => {
+        throw new MortiseError('unreadable', 'Can’t read this image.')
+      })
       const [left, across] = [crop.x * image.width, crop.width * image.width]
       const [top, down] = [crop.y * image.height, crop.height * image.height]
       const scale = Math.min(1, maxSide / Math.max(across, down))

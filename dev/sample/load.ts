@@ -6,12 +6,13 @@ import type { BrowserFiles } from '../browser/files'
 import type { StandInClock } from '../standIns/clock'
 import { addFiles } from './files'
 import { addHistory } from './history'
+import { addLinks } from './links'
 import { addNotes } from './notes'
 import { addProjects, PROJECT_NAMES } from './projects'
 import type { Sample } from './sample'
 import { addSecrets } from './secrets'
 
-const SUBJECTS = [addSecrets, addNotes, addFiles, addHistory]
+const SUBJECTS = [addSecrets, addNotes, addFiles, addLinks, addHistory]
 
 export async function loadSample(
   app: App,

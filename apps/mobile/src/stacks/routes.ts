@@ -1,9 +1,12 @@
+import { expiringRoutes } from '../screens/expiring/routes'
 import { filesRoutes } from '../screens/files/routes'
 import { firstRunRoutes } from '../screens/firstRun/routes'
 import { historyRoutes } from '../screens/history/routes'
+import { linksRoutes } from '../screens/links/routes'
 import { notesRoutes } from '../screens/notes/routes'
 import { projectRoutes } from '../screens/project/routes'
 import { projectsRoutes } from '../screens/projects/routes'
+import { searchRoutes } from '../screens/search/routes'
 import { secretsRoutes } from '../screens/secrets/routes'
 import { settingsRoutes } from '../screens/settings/routes'
 import { syncRoutes } from '../screens/sync/routes'
@@ -15,6 +18,9 @@ export const ROUTES_WITHOUT_VAULT: Routes = {
 }
 
 export const ROUTES_IN_VAULT: Routes = {
+  ...expiringRoutes,
+  ...searchRoutes,
+  ...linksRoutes,
   ...filesRoutes,
   ...historyRoutes,
   ...notesRoutes,

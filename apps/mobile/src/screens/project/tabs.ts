@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native'
 import KeyRound from 'lucide-react-native/icons/key-round'
+import Link from 'lucide-react-native/icons/link'
 import NotebookText from 'lucide-react-native/icons/notebook-text'
 import Paperclip from 'lucide-react-native/icons/paperclip'
 import type { ComponentType } from 'react'
 import { FilesTab } from '../files/FilesTab'
+import { LinksTab } from '../links/LinksTab'
 import { NotesTab } from '../notes/NotesTab'
 import { SecretsTab } from '../secrets/SecretsTab'
 
@@ -16,4 +18,5 @@ export const TABS: readonly Tab[] = [
   { name: 'Secrets', icon: KeyRound, Body: SecretsTab },
   { name: 'Notes', icon: NotebookText, Body: NotesTab },
   { name: 'Files', icon: Paperclip, Body: FilesTab },
+  { name: 'Links', icon: Link, Body: LinksTab },
 ]

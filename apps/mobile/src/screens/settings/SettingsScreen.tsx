@@ -3,6 +3,7 @@ import { Group } from '../../components/Group'
 import { Screen } from '../../components/Screen'
 import { ScrollBody } from '../../components/ScrollBody'
 import { Text } from '../../components/Text'
+import { RemindersGroup } from '../expiring/RemindersGroup'
 import { SyncRow } from '../sync/SyncRow'
 import { RecentlyDeletedRow } from '../trash/RecentlyDeletedRow'
 import { ClipboardGroup } from './ClipboardGroup'
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactNode {
         </Group>
         <LockGroup />
         <ClipboardGroup />
+        <RemindersGroup title="Reminders" />
         <Text variant="caption" tone="secondary" centered>
           Mortise encrypts everything on this device with AES-256-GCM. It has no account, tracking
           or analytics.
