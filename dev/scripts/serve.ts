@@ -6,6 +6,7 @@ import { getRequestListener } from '@hono/node-server'
 import { serveStatic } from '@hono/node-server/serve-static'
 import { Hono } from 'hono'
 import { VENDOR_PATHS } from '../browser/vendor'
+import { SYNC_SERVER_PATH } from '../page/syncServer'
 
 export type PreviewServer = { port: number; close(): void }
 
@@ -15,6 +16,7 @@ type Options = {
   port: number
   /** Awaited before the page itself is served. */
   refresh?: () => Promise<void>
+  syncAddress?: () => string | null
 }
 
 const VENDOR_FOLDERS = {
@@ -22,7 +24,8 @@ const VENDOR_FOLDERS = {
   [VENDOR_PATHS['pdfjs-dist']]: dirname(require.resolve('pdfjs-dist/package.json')),
 }
 
-export async function servePreview({ folder, port, refresh }: Options): Promise<PreviewServer> {
+export async function servePreview(options: Options): Promise<PreviewServer> {
+  const { folder, port, refresh, syncAddress } = options
   const app = new Hono()
   app.onError((error, context) => context.text(error.message, 500))
   app.use(async (context, next) => {
@@ -35,6 +38,7 @@ export async function servePreview({ folder, port, refresh }: Options): Promise<
     const rewriteRequestPath = (path: string): string => path.slice(prefix.length)
     app.use(`${prefix}/*`, serveStatic({ root, rewriteRequestPath }))
   }
+  app.get(SYNC_SERVER_PATH, (context) => context.json(syncAddress?.() ?? null))
   app.use(serveStatic({ root: folder }))
 
   const server = createServer(getRequestListener(app.fetch)).listen(port, '127.0.0.1')
