@@ -2,7 +2,7 @@ import { revokeDevice } from '@mortise/core/server/devices'
 import { offerPairing, redeemPairing } from '@mortise/core/server/pairing'
 import { readPairingCode, readPairingQr } from '@mortise/core/server/pairingCode'
 import { firstDevice, ports } from './clients'
-import { describeServer } from './harness'
+import { describeServer, until } from './harness'
 
 describeServer('pairing', (site) => {
   async function offered(through = ports) {
@@ -13,11 +13,17 @@ describeServer('pairing', (site) => {
 
   test('gives the key, the header and a token of its own', async () => {
     const { first, offer, redeem } = await offered()
-    expect(await offer.state()).toBe('waiting')
+    const ends = []
+    offer.watch((end) => ends.push(end))
+    ports.clock.advance(1000)
     const { key, header, link } = await redeem()
     expect([Buffer.compare(key, first.key), header]).toEqual([0, first.header])
     expect(link.token).not.toBe(first.link.token)
-    expect(await offer.state()).toBe('used')
+    await until(() => {
+      ports.clock.advance(1000)
+      return ends.length > 0
+    })
+    expect(ends).toEqual(['used'])
   })
 
   test('works once, however many devices try at the same moment', async () => {

@@ -17,16 +17,16 @@ export function createRestore(session: Session, launch: Launch): App['restore'] 
   let checked: OpenedBackup | null = null
   let running: { aborted: boolean } | null = null
 
-  function begin(step: 'checking' | 'adding'): JobOptions {
+  function begin(step: Extract<RestoreState, { fraction: number }>): JobOptions {
     const signal = (running = { aborted: false })
     let shown = 0
-    state.set({ step, fraction: 0 })
+    state.set(step)
     return {
       signal,
       onProgress(done) {
         // Whole percents, so that a backup of any size is drawn at most a hundred times.
         const fraction = Math.floor(done * 100) / 100
-        if (fraction > shown) state.set({ step, fraction: (shown = fraction) })
+        if (fraction > shown) state.set({ ...step, fraction: (shown = fraction) })
       },
     }
   }
@@ -47,7 +47,7 @@ export function createRestore(session: Session, launch: Launch): App['restore'] 
   }
 
   async function check(file: OutsideFile, passphrase: string): Promise<void> {
-    const job = begin('checking')
+    const job = begin({ step: 'checking', name: file.name, size: file.size, fraction: 0 })
     try {
       checked = await takeInBackup(platform, file, passphrase, job)
       checkpoint(job, 1)
@@ -64,7 +64,7 @@ export function createRestore(session: Session, launch: Launch): App['restore'] 
     const [vault, context] = [session.opened(), session.context()]
     const { restoring } = registry.get()
     if (running || !context || !restoring) return
-    const job = begin('adding')
+    const job = begin({ step: 'adding', fraction: 0 })
     const opened = checked
     checked = null
     try {

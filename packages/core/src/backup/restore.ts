@@ -16,7 +16,7 @@ export type RestoreState =
   /** Waiting for its passphrase. */
   | { step: 'chosen'; name: string; size: number }
   /** Nothing has changed yet. */
-  | { step: 'checking'; fraction: number }
+  | { step: 'checking'; name: string; size: number; fraction: number }
   /** From here on it finishes by itself, after a kill too. */
   | { step: 'adding'; fraction: number }
   | { step: 'stalled'; message: string }
@@ -26,6 +26,8 @@ export type Restored = {
   report: AbsorbReport
   madeAt: number
   deviceName: string
+  /** Files that the backup was made without. */
+  lacking: number
   /** `report` then leaves out what was added before the interruption. */
   resumed: boolean
 }
@@ -62,7 +64,8 @@ export function addBackup(
     try {
       const report = await absorbVault(backup.source, vault, job)
       await reviewContents(vault)
-      return { report, madeAt: backup.madeAt, deviceName: backup.deviceName, resumed: !opened }
+      const { madeAt, deviceName, totals } = backup
+      return { report, madeAt, deviceName, lacking: totals.lacking.length, resumed: !opened }
     } finally {
       backup.close()
       vault.sync.request()

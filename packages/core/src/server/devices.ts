@@ -1,6 +1,6 @@
 import type { VaultKey } from '../crypto/vaultKey'
 import { deviceList } from '../wire/access'
-import { ServerError } from './errors'
+import { ifPossible } from './errors'
 import { request, type ServerLink, type ServerPorts } from './request'
 
 export type ServerDevice = {
@@ -54,8 +54,6 @@ export async function revokeDevice(
 }
 
 /** For a token that is being thrown away, which is harmless to leave behind if the server is down. */
-export async function signOut(ports: ServerPorts, link: ServerLink): Promise<void> {
-  await revokeDevice(ports, link, link.deviceId).catch((error: unknown) => {
-    if (!(error instanceof ServerError)) throw error
-  })
+export function signOut(ports: ServerPorts, link: ServerLink): Promise<void> {
+  return ifPossible(revokeDevice(ports, link, link.deviceId))
 }

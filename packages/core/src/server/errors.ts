@@ -29,3 +29,10 @@ export class ServerError extends MortiseError<ServerCode> {
     super(code, messages[code])
   }
 }
+
+/** For tidying up on a server, which nothing depends on. */
+export async function ifPossible(call: Promise<unknown>): Promise<void> {
+  await call.catch((error: unknown) => {
+    if (!(error instanceof ServerError)) throw error
+  })
+}

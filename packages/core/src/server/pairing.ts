@@ -8,7 +8,7 @@ import {
   type PairingState,
 } from '../wire/access'
 import { checkServer } from './enrol'
-import { ServerError } from './errors'
+import { ifPossible, ServerError } from './errors'
 import {
   randomPairingSecret,
   readPairingCode,
@@ -18,14 +18,19 @@ import {
 import { request, type ServerLink, type ServerPorts } from './request'
 
 export type PairingOffer = {
+  address: string
   code: string
   /** The text for a QR code: the code and the server's address. */
   qr: string
   /** By this device's clock. */
   expiresAt: number
-  state(): Promise<PairingState>
+  /** Reports once that the code was used or has expired. Returns the function that stops it. */
+  watch(onEnd: (end: Exclude<PairingState, 'waiting'>) => void): () => void
+  /** If the server can't be reached, the code still expires by itself. */
   cancel(): Promise<void>
 }
+
+const POLL_MS = 1000
 
 type KeyedVault = { header: VaultHeader; key: Uint8Array }
 
@@ -48,16 +53,26 @@ export async function offerPairing(
   const json = { wrappedKey: crypto.toBase64(wrapped) }
   await request(ports, link, { method: 'PUT', path, json })
   return {
+    address: link.address,
     code,
     qr: writePairingQr({ address: link.address, code }),
     expiresAt,
-    async state() {
-      const answer = await request(ports, link, { method: 'GET', path })
-      return answer.as(pairingProgress).state
+    watch(onEnd) {
+      let cancelPoll: (() => void) | null = clock.after(POLL_MS, poll)
+      async function poll(): Promise<void> {
+        const state = await request(ports, link, { method: 'GET', path })
+          .then((answer) => answer.as(pairingProgress).state)
+          .catch((): PairingState => (clock.now() < expiresAt ? 'waiting' : 'expired'))
+        if (!cancelPoll) return
+        if (state === 'waiting') cancelPoll = clock.after(POLL_MS, poll)
+        else onEnd(state)
+      }
+      return () => {
+        cancelPoll?.()
+        cancelPoll = null
+      }
     },
-    async cancel() {
-      await request(ports, link, { method: 'DELETE', path })
-    },
+    cancel: () => ifPossible(request(ports, link, { method: 'DELETE', path })),
   }
 }
 

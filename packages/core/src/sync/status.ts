@@ -39,3 +39,10 @@ export type SyncStatus = {
   /** `health` in words: "Update Mortise to see 2 changes". */
   notices: string[]
 }
+
+/** Only pairing or signing in again ends this. */
+export function hasLostAccess({ store, problem }: SyncStatus): boolean {
+  return (
+    store?.kind === 'server' && (problem?.cause === 'revoked' || problem?.cause === 'signedOut')
+  )
+}

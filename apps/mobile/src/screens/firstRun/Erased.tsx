@@ -2,7 +2,9 @@ import type { ReactNode } from 'react'
 import { Drawing } from '../../components/Drawing'
 import { Interstitial } from '../../components/Interstitial'
 import { useApp } from '../../hooks/useApp'
+import { EraseShortfall } from '../erase/EraseShortfall'
 import { LOCAL_ONLY_RISK } from '../sync/wording'
+import { OtherWays } from './OtherWays'
 import { SetupButton } from './SetupButton'
 
 export function Erased(): ReactNode {
@@ -27,6 +29,9 @@ export function Erased(): ReactNode {
           />
         </>
       }
-    />
+    >
+      <EraseShortfall />
+      <OtherWays />
+    </Interstitial>
   )
 }

@@ -1,5 +1,7 @@
 import type { FailureCause } from '@mortise/core/app/types'
+import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
+import { Button } from '../../components/Button'
 import { Drawing } from '../../components/Drawing'
 import { Interstitial } from '../../components/Interstitial'
 import { SetupButton } from './SetupButton'
@@ -13,6 +15,7 @@ const TITLES: Record<FailureCause, string> = {
 }
 
 export function Failed({ cause, message }: { cause: FailureCause; message: string }): ReactNode {
+  const navigation = useNavigation()
   const damaged = cause === 'databaseDamaged'
   return (
     <Interstitial
@@ -28,9 +31,16 @@ export function Failed({ cause, message }: { cause: FailureCause; message: strin
               askFirst={{
                 title: 'Rebuild from sync?',
                 message:
-                  'The damaged copy is set aside, not deleted. Changes that never synced won’t be in the rebuilt vault.',
+                  'The damaged copy is set aside, not deleted. Mortise saves what it can from it, and fetches the rest from sync.',
                 confirmLabel: 'Rebuild',
               }}
+            />
+          )}
+          {damaged && (
+            <Button
+              kind="secondary"
+              label="Restore a backup"
+              onPress={() => navigation.navigate('RestoreBackup')}
             />
           )}
           <SetupButton step="retry" label="Try again" kind={damaged ? 'plain' : 'primary'} />

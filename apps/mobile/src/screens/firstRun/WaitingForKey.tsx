@@ -5,6 +5,7 @@ import { Interstitial } from '../../components/Interstitial'
 import { Progress } from '../../components/Progress'
 import { useApp } from '../../hooks/useApp'
 import { KEYCHAIN_ADVICE, LOCAL_ONLY_RISK, WAITING_FOR_KEY } from '../sync/wording'
+import { OtherWays } from './OtherWays'
 import { SetupButton } from './SetupButton'
 
 const WHERE = {
@@ -38,6 +39,7 @@ export function WaitingForKey({ vaultIn }: { vaultIn: keyof typeof WHERE }): Rea
       }
     >
       {keysSync && <Progress label="Looking for the key" detail={KEYCHAIN_ADVICE} />}
+      <OtherWays />
     </Interstitial>
   )
 }

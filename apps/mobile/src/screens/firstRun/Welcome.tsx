@@ -3,6 +3,7 @@ import { Interstitial } from '../../components/Interstitial'
 import { Shield } from '../../components/Mark'
 import { Notice } from '../../components/Notice'
 import { LOCAL_ONLY_RISK } from '../sync/wording'
+import { OtherWays } from './OtherWays'
 import { SetupButton } from './SetupButton'
 
 /** A first run with nothing to sync through. */
@@ -19,6 +20,7 @@ export function Welcome({ canRetry, reason }: { canRetry: boolean; reason: strin
         </>
       }
     >
+      <OtherWays />
       <Notice
         tone="warning"
         title="Only on this device"

@@ -1,6 +1,9 @@
+import { hasLostAccess } from '@mortise/core/sync/status'
 import type { ReactNode } from 'react'
 import { Notice } from '../../components/Notice'
 import { useApp, useObserved } from '../../hooks/useApp'
+import { RestoreProgress } from '../backup/RestoreProgress'
+import { EraseShortfall } from '../erase/EraseShortfall'
 import { FirstSyncProgress } from './FirstSyncProgress'
 
 /** For Projects: whatever means that the list may not be the whole vault. */
@@ -8,8 +11,10 @@ export function SyncAlerts({ onDetails }: { onDetails: () => void }): ReactNode 
   const status = useObserved(useApp().sync.status)
   return (
     <>
+      <EraseShortfall />
+      <RestoreProgress />
       <FirstSyncProgress status={status} />
-      {status.state === 'stopped' && (
+      {(status.state === 'stopped' || hasLostAccess(status)) && (
         <Notice
           tone="warning"
           title="Sync needs your decision"

@@ -20,7 +20,9 @@ import { SyncActions } from './SyncActions'
 import { LOCAL_ONLY_RISK } from './wording'
 
 export function SyncScreen(): ReactNode {
-  const status = useObserved(useApp().sync.status)
+  const { sync } = useApp()
+  const status = useObserved(sync.status)
+  const untold = useObserved(sync.untold)
   const now = useNow()
   const { store, lastSyncAt, pending, pendingFiles } = status
   return (
@@ -31,6 +33,12 @@ export function SyncScreen(): ReactNode {
         {status.notices.map((notice) => (
           <Notice key={notice} tone="warning" title={notice} />
         ))}
+        {untold !== null && (
+          <Notice
+            title="Your other devices haven’t been told of the move"
+            message={`Mortise keeps trying to leave word in ${untold}. Meanwhile, move them yourself.`}
+          />
+        )}
         <SyncActions status={status} />
         {store && (
           <Group title="Details">

@@ -1,0 +1,48 @@
+import Copy from 'lucide-react-native/icons/copy'
+import { useState, type ReactNode } from 'react'
+import { Button } from '../../components/Button'
+import { Buttons } from '../../components/Buttons'
+import { Group } from '../../components/Group'
+import { IconButton } from '../../components/IconButton'
+import { Row } from '../../components/Row'
+import { CheckRow } from '../../components/rows'
+import { useCopy } from '../../hooks/useCopy'
+
+type Props = { passphrase: string; progress: ReactNode; onAccept: () => void; onReject: () => void }
+
+export function GeneratedPassphrase({
+  passphrase,
+  progress,
+  onAccept,
+  onReject,
+}: Props): ReactNode {
+  const copy = useCopy()
+  const [saved, setSaved] = useState(false)
+  return (
+    <>
+      <Group
+        title="Your passphrase"
+        footer="Keep it outside Mortise, exactly as shown: lower case, with the dashes."
+      >
+        <Row
+          mono
+          label={passphrase}
+          actions={
+            <IconButton
+              icon={Copy}
+              label="Copy the passphrase"
+              onPress={() => copy('the passphrase', passphrase)}
+            />
+          }
+        />
+        <CheckRow label="I have saved it somewhere safe" checked={saved} onChange={setSaved} />
+      </Group>
+      {progress ?? (
+        <Buttons>
+          <Button label="Create backup" disabled={!saved} onPress={onAccept} />
+          <Button kind="plain" label="Choose my own instead" onPress={onReject} />
+        </Buttons>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,16 @@
+import { countOf } from '@mortise/core/lib/words'
+import { useIsFocused } from '@react-navigation/native'
+import { useNow } from '../../hooks/useNow'
+import { useVault } from '../../hooks/useVault'
+import { relativeTime } from '../../lib/wording'
+
+/** In words. */
+export function useLastBackup(): string {
+  // A backup is no commit, so only the return from its screen says that there may be a new one.
+  useIsFocused()
+  const now = useNow()
+  const last = useVault().backups.last()
+  if (!last) return 'No backup has been made on this device'
+  const lacking = last.lacking > 0 ? `, without ${countOf(last.lacking, 'file')}` : ''
+  return `Last backup ${relativeTime(last.at, now)}${lacking}`
+}

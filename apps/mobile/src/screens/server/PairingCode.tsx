@@ -1,0 +1,53 @@
+import type { PairingOffer } from '@mortise/core/server/pairing'
+import { storeName } from '@mortise/core/sync/places'
+import Copy from 'lucide-react-native/icons/copy'
+import { useEffect, useState, type ReactNode } from 'react'
+import { Group } from '../../components/Group'
+import { IconButton } from '../../components/IconButton'
+import { Row } from '../../components/Row'
+import { SecretText } from '../../components/SecretText'
+import { Text } from '../../components/Text'
+import { useApp } from '../../hooks/useApp'
+import { useCopy } from '../../hooks/useCopy'
+import { QrCode } from './QrCode'
+
+type Props = { offer: PairingOffer; onEnd: Parameters<PairingOffer['watch']>[0] }
+
+export function PairingCode({ offer, onEnd }: Props): ReactNode {
+  const copy = useCopy()
+  const { address, code } = offer
+  const inTwoLines = code.replace(/^(.{19})-/, '$1\n')
+  useEffect(() => offer.watch(onEnd), [offer, onEnd])
+  return (
+    <>
+      <Text variant="body" tone="secondary" centered>
+        On your other device, choose “Use your own server”, then scan this or type it in.
+      </Text>
+      <QrCode text={offer.qr} label="Pairing QR code" />
+      <Group footer="It works once, and stops working when you leave this screen.">
+        <Row label="Server" value={storeName({ kind: 'server', address })} />
+        <Row
+          label="Pairing code"
+          detail={<SecretText value={inTwoLines} />}
+          actions={
+            <IconButton
+              icon={Copy}
+              label="Copy the pairing code"
+              onPress={() => copy('the pairing code', code)}
+            />
+          }
+        />
+        <TimeLeft until={offer.expiresAt} />
+      </Group>
+    </>
+  )
+}
+
+function TimeLeft({ until }: { until: number }): ReactNode {
+  const { clock } = useApp().device
+  const [now, setNow] = useState(() => clock.now())
+  useEffect(() => clock.after(1000, () => setNow(clock.now())), [clock, now])
+  const seconds = Math.max(0, Math.ceil((until - now) / 1000))
+  const left = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
+  return <Row label="Time left" value={left} />
+}
