@@ -86,6 +86,7 @@ test.each([
 test.each([
   ['decimal commas', 'a;b\n1,5;2,5\n3,5;4', { delimiter: ';' }],
   ['tabs', 'a, x\tb\n1, 2\t3', { columns: ['a, x', 'b'] }],
+  ['semicolons only inside quotes', 'a,"b;c"\n1,"2;3"', { columns: ['a', 'b;c'] }],
   ['a separator line', 'sep=^\r\na^b\r\n1^2', { columns: ['a', 'b'] }],
   ['a title', 'Report,\n\na,b\n1,2\n,\n', { titles: ['Report'], rows: [['1', '2']] }],
   ['spaces after commas', 'a, b\n1, "x, ""y"""', { columns: ['a', 'b'], rows: [['1', 'x, "y"']] }],

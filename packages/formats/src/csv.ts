@@ -57,7 +57,8 @@ function parseRows(
 /** The one that splits the most rows to one width. Papa's own guess fails on a title or decimal commas. */
 function likeliestDelimiter(sample: string): string {
   let best = { delimiter: ',', rows: 0 }
-  for (const delimiter of DELIMITERS) {
+  const unquoted = sample.replace(/"[^"]*"/g, '')
+  for (const delimiter of DELIMITERS.filter((one) => unquoted.includes(one))) {
     const { data, errors } = parseRows(sample, delimiter, 50)
     const byWidth = new Map<number, number>()
     for (const { length } of data)
