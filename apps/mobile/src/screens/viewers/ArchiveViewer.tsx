@@ -14,6 +14,8 @@ import { Problem } from './unopened'
 
 const ICONS = { file: File, folder: Folder, link: FileSymlink }
 
+const LONGEST_FOLDER = 1000
+
 const pathOf = (entry: ArchiveEntry): string => entry.path
 
 export function ArchiveViewer({ archive: { entries } }: { archive: Archive }): ReactNode {
@@ -36,11 +38,13 @@ export function ArchiveViewer({ archive: { entries } }: { archive: Archive }): R
 function EntryRow({ entry: { path, kind, size, modifiedAt } }: { entry: ArchiveEntry }): ReactNode {
   const copy = useCopy()
   const what = { file: fileSize(size), folder: 'Folder', link: 'Link' }[kind]
+  const nameAt = path.lastIndexOf('/', path.length - 2) + 1
+  const facts = modifiedAt === null ? what : `${what} · ${shortDate(modifiedAt)}`
   return (
     <Row
       icon={ICONS[kind]}
-      label={path}
-      detail={modifiedAt === null ? what : `${what} · ${shortDate(modifiedAt)}`}
+      label={path.slice(nameAt) || path}
+      detail={nameAt > 0 ? `${path.slice(0, Math.min(nameAt, LONGEST_FOLDER))}\n${facts}` : facts}
       accessibilityHint="Copies its path"
       onPress={() => copy('the path', path)}
     />

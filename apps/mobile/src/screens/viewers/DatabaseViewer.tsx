@@ -26,6 +26,8 @@ export function DatabaseViewer({ database, onShare }: Props): ReactNode {
   return (
     <>
       <FlatList
+        aria-label="Tables"
+        role="group"
         horizontal
         data={[null, ...tables]}
         extraData={table}

@@ -16,15 +16,18 @@ const EDGE = 24
 export function ImageViewer(file: FileViewProps): ReactNode {
   const { Image } = useDeviceViews()
   const frame = useSharedValue({ width: 0, height: 0 })
+  const shape = useSharedValue(1)
   const place = useSharedValue({ scale: 1, x: 0, y: 0 })
 
-  /** Zooms about the middle of the frame, and keeps the frame covered. */
+  /** Zooms about the middle of the frame, and stops at the picture's edges. */
   const move = (zoom: number, right: number, down: number): void => {
     'worklet'
     const from = place.get()
     const scale = clamp(from.scale * zoom, 1, MOST_ZOOM)
-    const spareX = (frame.get().width * (scale - 1)) / 2
-    const spareY = (frame.get().height * (scale - 1)) / 2
+    const { width, height } = frame.get()
+    const across = Math.min(width, height * shape.get()) * scale
+    const spareX = Math.max(0, across - width) / 2
+    const spareY = Math.max(0, across / shape.get() - height) / 2
     place.set({
       scale,
       x: clamp((from.x * scale) / from.scale + right, -spareX, spareX),
@@ -58,7 +61,7 @@ export function ImageViewer(file: FileViewProps): ReactNode {
           style={styles.frame}
         >
           <Animated.View style={[styles.frame, placed]}>
-            <Image {...file} fit="contain" />
+            <Image {...file} fit="contain" onShape={(ratio) => shape.set(ratio)} />
           </Animated.View>
         </View>
       </GestureDetector>

@@ -80,7 +80,8 @@ export function signingSections({ profile, check, now }: Checked): Section[] {
       ],
     }
   })
-  const unopened = verdictOf(profile, check, now) === 'ready' ? [] : check.unopened
+  const settled = ['ready', 'profileExpired'].includes(verdictOf(profile, check, now))
+  const unopened = settled ? [] : check.unopened
   return [
     ...certificates,
     {
