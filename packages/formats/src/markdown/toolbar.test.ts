@@ -18,6 +18,7 @@ const addPhoto = (editing) => insertAttachments(editing, [{ id: '1', label: 'Pho
 
 test.each([
   ['‹›', '# ‹›', cycleHeading],
+  ['a\n‹›b', 'a\n\n![Photo](attachment:1)\n\n‹›b', addPhoto],
   ['‹›\nb', '# ‹›\nb', cycleHeading],
   ['# Ti‹›tle', '## Ti‹›tle', cycleHeading],
   ['#‹›## Title', '‹›Title', cycleHeading],

@@ -87,11 +87,16 @@ export function insertTable(editing: Editing): Editing {
   return { text: placed.text, selection: { start, end: start + TABLE_HEADING.length } }
 }
 
-/** Below the line that the selection ends on. */
+/** No line is split: they go below the one that the selection ends in, or above it from its very start. */
 export function insertAttachments(editing: Editing, images: readonly Attached[]): Editing {
   if (images.length === 0) return editing
-  const { end } = selectedLines(editing)
-  return placeBlock(editing.text, { start: end, end }, images.map(attachmentMarkdown).join('\n\n'))
+  const { start, end } = selectedLines(editing)
+  const at = Math.max(editing.selection.start, editing.selection.end) === start ? start : end
+  return placeBlock(
+    editing.text,
+    { start: at, end: at },
+    images.map(attachmentMarkdown).join('\n\n'),
+  )
 }
 
 function tableMarkdown([heading = [], ...rows]: string[][]): string {
