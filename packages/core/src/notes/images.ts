@@ -4,6 +4,7 @@ import { sketchSvg } from '@mortise/formats/markdown/sketchSvg'
 import { addAttachments, type Alongside } from '../files/attachments'
 import { partOf } from '../files/progress'
 import { spareFromSweep } from '../files/scratch'
+import { cancelled } from '../lib/errors'
 import { checkpoint, type JobOptions } from '../lib/job'
 import type { CropBox } from '../ports/device'
 import type { OutsideFile } from '../ports/disk'
@@ -37,14 +38,28 @@ export type NoteImages = {
 const LONGEST_SIDE = { photo: 1600, scan: 2400 }
 
 export function createNoteImages(context: VaultContext): NoteImages {
+  let locked = false
+  context.onLock(() => {
+    locked = true
+  })
+
+  async function sourceFor(kind: PictureKind): Promise<PictureSource> {
+    const { camera, pickers } = context.platform
+    if (!(await camera.request()))
+      return { from: 'picker', files: await pickers.photos({ multiple: true }) }
+    if (kind === 'scan' && camera.scanPages)
+      return { from: 'scanner', files: await camera.scanPages() }
+    return { from: 'viewfinder' }
+  }
+
   return {
     async acquire(kind) {
-      const { camera, pickers } = context.platform
-      if (!(await camera.request()))
-        return { from: 'picker', files: await pickers.photos({ multiple: true }) }
-      if (kind === 'scan' && camera.scanPages)
-        return { from: 'scanner', files: await camera.scanPages() }
-      return { from: 'viewfinder' }
+      const source = await sourceFor(kind)
+      if (!locked) return source
+      // The lock's sweep came too early for these, and no screen is left to take them.
+      if (source.from !== 'viewfinder')
+        await Promise.all(source.files.map((file) => file.release()))
+      throw cancelled()
     },
 
     async addPictures(projectId, kind, pictures, job) {
