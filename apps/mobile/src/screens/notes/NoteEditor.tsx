@@ -8,7 +8,7 @@ import { Chip } from '../../components/Pill'
 import { ErrorState } from '../../components/states'
 import type { ScreenProps } from '../../stacks/routeTypes'
 import { useIsWide } from '../../styles/layout'
-import { color, size } from '../../styles/tokens'
+import { color } from '../../styles/tokens'
 import { BodyInput, TitleRow } from './fields'
 import { NoteNotices } from './NoteNotices'
 import { NotePreview } from './NotePreview'
@@ -17,6 +17,9 @@ import { useAttaching } from './useAttaching'
 import { useMarkdownField } from './useMarkdownField'
 import { useNote } from './useNote'
 
+/** With less than this above the keyboard, as on a phone on its side, the text takes it all. */
+const ROOM_FOR_TITLE = 360
+
 export function NoteEditor(screen: ScreenProps<'NoteEditor'>): ReactNode {
   const { navigation, route } = screen
   const { projectId, noteId } = route.params
@@ -24,13 +27,15 @@ export function NoteEditor(screen: ScreenProps<'NoteEditor'>): ReactNode {
   const field = useMarkdownField(note.values.text, (text) => note.set({ text }))
   const attaching = useAttaching(screen, field)
   const body = useRef<TextInput>(null)
+  const previewScroll = useRef(0)
   // After a lock, there may be unsaved text, or a sketch or the camera on top.
   const untouched = !note.dirty && navigation.isFocused()
   const [previewing, setPreviewing] = useState(noteId !== undefined && untouched)
   const [inBody, setInBody] = useState(false)
   const wide = useIsWide()
-  const short = useWindowDimensions().height < size.tallFrom
-  const keyboardUp = useKeyboardState((keyboard) => keyboard.isVisible)
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
+  const room = useWindowDimensions().height - keyboardHeight
+  const textOnly = inBody && keyboardHeight > 0 && room < ROOM_FOR_TITLE
   const editing = wide || !previewing
   const busy = attaching.progress !== null
 
@@ -77,8 +82,7 @@ export function NoteEditor(screen: ScreenProps<'NoteEditor'>): ReactNode {
     >
       <View style={[styles.fill, wide && styles.beside]}>
         <View style={[editing && styles.fill, wide && styles.source]}>
-          {/* On a phone on its side, the keyboard leaves room for the text alone. */}
-          <View style={short && keyboardUp && inBody && styles.hidden}>
+          <View style={textOnly && styles.hidden}>
             <TitleRow
               title={note.values.title}
               editable={editing}
@@ -115,14 +119,14 @@ export function NoteEditor(screen: ScreenProps<'NoteEditor'>): ReactNode {
         </View>
         {(wide || previewing) && (
           <View style={styles.fill}>
-            <NotePreview note={note} typing={editing && note.dirty} />
+            <NotePreview note={note} scrollRef={previewScroll} typing={editing && note.dirty} />
           </View>
         )}
       </View>
       {editing && (
         <Toolbar
           attaching={attaching}
-          canHideKeyboard={wide && keyboardUp}
+          canHideKeyboard={textOnly || (wide && keyboardHeight > 0)}
           onFormat={(action) => {
             body.current?.focus()
             field.apply(action)

@@ -53,7 +53,7 @@ export const NoteListRow = memo(function NoteListRow({ note, now }: Props): Reac
       detail={
         <>
           {note.excerpt !== '' && (
-            <Text variant="body" tone="secondary" numberOfLines={2}>
+            <Text variant="body" tone="secondary" numberOfLines={1}>
               {note.excerpt}
             </Text>
           )}

@@ -35,8 +35,7 @@ export function NoteNotices({ note, progress, onReview, onChooseTitle }: Props):
       return {
         tone: 'warning',
         title: `${countOf(conflicts, 'passage')} changed on two devices`,
-        message: 'Both versions are kept until you choose in the preview.',
-        actions: onReview && [{ label: 'Choose', onPress: onReview }],
+        actions: onReview && [{ label: 'Choose what to keep', onPress: onReview }],
       }
     }
     if (note.overtaken)

@@ -1,6 +1,6 @@
 import { tickItem } from '@mortise/formats/markdown/checklist'
 import { readPreviewMessage } from '@mortise/formats/markdown/messages'
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useState, type ReactNode, type RefObject } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { ErrorState, LoadingState } from '../../components/states'
 import { useApp, useDeviceViews } from '../../hooks/useApp'
@@ -8,6 +8,9 @@ import { useCopy } from '../../hooks/useCopy'
 import { useFailure } from '../../hooks/useToast'
 import { useVault } from '../../hooks/useVault'
 import type { Note } from './useNote'
+
+/** `scrollRef` outlives the preview, so that it comes back where it was after an edit. */
+type Props = { note: Note; typing: boolean; scrollRef: RefObject<number> }
 
 /** `shows` is `text` with the ticks made in the page since, which need no new page. */
 type Page = { html: string; text: string; shows: string; edition: string }
@@ -17,7 +20,7 @@ function pauseMs(text: string): number {
   return Math.min(250 + text.length / 50, 3000)
 }
 
-export function NotePreview({ note, typing }: { note: Note; typing: boolean }): ReactNode {
+export function NotePreview({ note, typing, scrollRef }: Props): ReactNode {
   const { text } = note.values
   const vault = useVault()
   const { Html } = useDeviceViews()
@@ -25,7 +28,6 @@ export function NotePreview({ note, typing }: { note: Note; typing: boolean }): 
   const copy = useCopy()
   const showFailure = useFailure()
   const textScale = useWindowDimensions().fontScale
-  const scrollY = useRef(0)
   const [page, setPage] = useState<Page | null>(null)
   const [failed, setFailed] = useState(false)
   const [redraws, setRedraws] = useState(0)
@@ -42,7 +44,7 @@ export function NotePreview({ note, typing }: { note: Note; typing: boolean }): 
     if (current) return
     let wanted = true
     const cancel = clock.after(wait, () => {
-      vault.notes.preview(text, { scrollY: scrollY.current, textScale }).then(
+      vault.notes.preview(text, { scrollY: scrollRef.current, textScale }).then(
         (html) => {
           if (!wanted) return
           setPage({ html, text, shows: text, edition })
@@ -55,7 +57,7 @@ export function NotePreview({ note, typing }: { note: Note; typing: boolean }): 
       wanted = false
       cancel()
     }
-  }, [vault, clock, current, wait, text, textScale, edition])
+  }, [vault, clock, current, wait, text, textScale, edition, scrollRef])
 
   const arrived = useEffectEvent((id: string) => text.includes(id) && redraw())
   useEffect(() => vault.files.onArrival((id) => arrived(id)), [vault])
@@ -64,7 +66,7 @@ export function NotePreview({ note, typing }: { note: Note; typing: boolean }): 
     const message = readPreviewMessage(json)
     switch (message?.type) {
       case 'scroll':
-        scrollY.current = message.y
+        scrollRef.current = message.y
         return
       case 'loaded':
         return setPage((now) => now && { ...now, shows: now.text })

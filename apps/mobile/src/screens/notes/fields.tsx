@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
     borderColor: color.hairline,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  title: { ...font.title, fontSize: 20, flex: 1, paddingHorizontal: 0, paddingVertical: space.sm },
+  title: { ...font.title, fontSize: 20, flex: 1, padding: 0 },
   body: { ...font.mono, flex: 1, padding: space.lg, lineHeight: 22, textAlignVertical: 'top' },
 })

@@ -20,7 +20,7 @@ const leaveBlank = (): void => {}
 export function Thumbnails({ pictures, each, position, onSelect }: Props): ReactNode {
   const { Image } = useDeviceViews()
   const strip = useRef<ScrollView>(null)
-  if (pictures.length === 0) return null
+  if (pictures.every((_, index) => index === position)) return null
   return (
     <View role="radiogroup" aria-label={`${each}s`}>
       <ScrollView
