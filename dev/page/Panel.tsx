@@ -3,11 +3,13 @@ import type { Simulator } from '../simulator/simulator'
 import { ClockControls } from './ClockControls'
 import { CloudPanel } from './CloudPanel'
 import { DevicePanel } from './DevicePanel'
+import { ServerPanel } from './ServerPanel'
 
 const TABS = [
   ['phone', 'Phone'],
   ['tablet', 'Tablet'],
   ['cloud', 'Cloud'],
+  ['server', 'Server'],
 ] as const
 
 export function Panel({ simulator }: { simulator: Simulator }): ReactNode {
@@ -24,6 +26,8 @@ export function Panel({ simulator }: { simulator: Simulator }): ReactNode {
       <div role="tabpanel" key={shown}>
         {shown === 'cloud' ? (
           <CloudPanel cloud={simulator.cloud} />
+        ) : shown === 'server' ? (
+          <ServerPanel />
         ) : (
           <DevicePanel device={simulator.devices[shown]} />
         )}
