@@ -1,41 +1,23 @@
-import { createVaultKey } from '@mortise/core/crypto/vaultKey'
-import { nameThisDevice } from '@mortise/core/server/devices'
-import { createServerVault } from '@mortise/core/server/enrol'
-import { offerPairing } from '@mortise/core/server/pairing'
-import { createServerStore } from '@mortise/core/server/store'
-import { addProjects, createWorld, projectNames } from '../support/world'
-import { pairedDevice, ports, pullAll, setupToken } from './clients'
+import { addProjects, projectNames } from '../support/world'
+import { accessOf, android, killAfterEach, pair, setUp } from './apps'
+import { pullAll, setupToken } from './clients'
 import { describeServer, until } from './harness'
 
 describeServer('real apps on the server', (site) => {
-  const running = []
-  afterEach(() => {
-    for (const device of running.splice(0)) device.kill()
-  })
-
-  /** Each device has a keychain of its own, so the key can reach it only by pairing. */
-  async function launch(name, { store, header, key }) {
-    const device = createWorld().device(name, { cloud: store })
-    running.push(device)
-    if (key) await device.platform.keyStore.create(header.keyId, key)
-    await relaunch(device)
-    return device
-  }
+  killAfterEach()
 
   async function relaunch(device) {
     await device.launch()
-    await until(() => device.state.phase === 'unlocked')
     await device.app.sync.now()
   }
 
   async function createPair() {
-    const link = await createServerVault(ports, { address: site.address, setupToken })
-    const store = createServerStore(ports, link)
-    const phone = await launch('Quayside phone', { store })
-    const { header } = await store.status()
-    const first = { link, store, header, key: await phone.platform.keyStore.get(header.keyId) }
-    const pair = async (name) => launch(name, await pairedDevice(first, site.address))
-    return { first, phone, tablet: await pair('Tablet'), pair }
+    const phone = await setUp(await android('Quayside phone'), site.address)
+    return {
+      first: await accessOf(phone),
+      phone,
+      tablet: await pair(await android('Tablet'), phone),
+    }
   }
 
   const untilShown = (device, count) => until(() => projectNames(device).length === count)
@@ -47,9 +29,8 @@ describeServer('real apps on the server', (site) => {
     const { id } = await phone.vault.secrets.create(project.id, secret)
     await until(() => tablet.vault.secrets.list(project.id).length === 1)
     expect(tablet.vault.secrets.reveal(id).value).toBe(secret.value)
-    const key = createVaultKey(ports.crypto, first.header.keyId, first.key)
-    await nameThisDevice(ports, first.link, key, 'Quayside phone')
-    const { code } = await offerPairing(ports, first.link, first)
+    await until(async () => (await phone.app.server.devices())[0].name === 'Quayside phone')
+    const { code } = await phone.app.server.offerCode()
 
     const cells = Object.values(await site.database.dump())
       .flat()
@@ -67,7 +48,7 @@ describeServer('real apps on the server', (site) => {
   })
 
   test('devices heal a database that was restored from an old dump', async () => {
-    const { first, phone, tablet, pair } = await createPair()
+    const { first, phone, tablet } = await createPair()
     await addProjects(phone, 'A')
     await untilShown(tablet, 1)
     const dump = await site.database.dump()
@@ -82,7 +63,7 @@ describeServer('real apps on the server', (site) => {
 
     // The phone stays away, so the tablet has to bring back the phone's commit too.
     await relaunch(tablet)
-    const fresh = await pair('New')
+    const fresh = await pair(await android('New'), tablet)
     await untilShown(fresh, 3)
     await addProjects(fresh, 'D')
     await relaunch(phone)
@@ -91,14 +72,15 @@ describeServer('real apps on the server', (site) => {
   })
 
   test('after an erase, another device keeps its data and can upload it again', async () => {
-    const { first, phone, tablet } = await createPair()
+    const { phone, tablet } = await createPair()
+    const { store } = await accessOf(tablet)
     await addProjects(phone, 'A')
     await untilShown(tablet, 1)
     await phone.app.erase.run('everywhere')
     await until(() => tablet.status.problem?.cause === 'erased')
 
     await (await tablet.app.sync.examine()).accept()
-    await until(async () => (await pullAll(first.store)).ids.length === 1)
+    await until(async () => (await pullAll(store)).ids.length === 1)
     expect(projectNames(tablet)).toEqual(['A'])
   })
 })

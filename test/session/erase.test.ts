@@ -111,3 +111,17 @@ test('an interrupted erase says so while offline, and then finishes', async () =
   await world.settle()
   expect([phone.state.phase, world.cloud.raw().header]).toEqual(['erased', null])
 })
+
+test('an interrupted erase that has to be called off says so until that is dismissed', async () => {
+  const { world, phone } = await withProject()
+  phone.faults.cloud.hang = true
+  phone.app.erase.run('everywhere').catch(() => {})
+  await world.settle()
+  Object.assign(phone.faults.cloud, { hang: false, account: null })
+  await phone.launch()
+  await phone.launch()
+  expect(projectNames(phone)).toEqual(['Harbour'])
+  expect(phone.app.erase.shortfall.get().message).toMatch(/called off.*isn’t signed in to iCloud/)
+  await phone.app.erase.dismissShortfall()
+  expect(phone.app.erase.shortfall.get()).toBeNull()
+})

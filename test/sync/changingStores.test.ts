@@ -169,3 +169,16 @@ describe('sync stops and asks', () => {
     expect(projectNames(phone)).toEqual(['A'])
   })
 })
+
+test('a move notice that the vault’s key didn’t seal names no store, and can be overruled', async () => {
+  const { world, phone, tablet } = await createPair()
+  const bytes = Buffer.from(JSON.stringify({ kind: 'server', address: 'https://example.com' }))
+  await phone.platform.cloud.push([], [{ entityId: phone.state.vaultId, index: 0, bytes }])
+  await world.settle()
+  expect(tablet.status).toMatchObject({ state: 'stopped', movedTo: null })
+  const offer = await tablet.app.sync.examine()
+  expect(offer.abandonedFor).toBe('another store')
+  await offer.accept()
+  await addProjects(tablet, 'A')
+  expect(projectNames(phone)).toEqual(['A'])
+})
