@@ -63,6 +63,20 @@ describe('the last record pushed', () => {
     expect(countUnsentFiles(replica.db)).toBe(1)
   })
 
+  test('does not vouch for one that was lost before it was pushed', async () => {
+    const { world, replica, engine } = await engineWith(pushOnce())
+    addChunks(replica.db, [record], 'synced')
+    const step = jest
+      .fn()
+      .mockImplementationOnce((store) => store.push([], [{ ...record, index: 1 }]))
+    engine.addLane({ step })
+    await engine.now()
+    await world.settle()
+    await world.cloud.connect().deleteRecords([record])
+    await world.settle()
+    expect(countUnsentFiles(replica.db)).toBe(1)
+  })
+
   test('is no longer asked for once the token covers a later commit', async () => {
     const { world, replica, engine } = await engineWith(pushOnce())
     await replica.projects.create({ name: 'A' })

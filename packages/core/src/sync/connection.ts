@@ -8,7 +8,7 @@ import type { StoreLink } from './places'
 import { doubtStore, readProgress } from './progress'
 import { openStore, requireVault } from './stores'
 import type { Lane } from './types'
-import { checkLastRecord, notingLastRecord } from './witness'
+import { checkLastRecords, notingLastRecords } from './witness'
 import { createWorker, type Worker } from './worker'
 
 /** One vault's traffic with one store. */
@@ -80,7 +80,7 @@ export function connect(parts: Parts): Connection {
       const { moreQueued, returnedSeq } = await exchange()
       if (steady) await verify([requireNotMoved])
       if (moreQueued) void commits.wake()
-      await checkLastRecord(store, db, returnedSeq)
+      await checkLastRecords(store, db, returnedSeq)
       await parts.digest(store)
     } finally {
       if (lanes.size > 0) void (recovering ? transfers.hurry() : transfers.wake())
@@ -90,10 +90,10 @@ export function connect(parts: Parts): Connection {
   async function stepLanes(): Promise<void> {
     if (transfers.cause()) {
       await verify()
-      await checkLastRecord(store, db, 0)
+      await checkLastRecords(store, db, 0)
     }
     for (const lane of lanes) {
-      if (verified && (await lane.step(notingLastRecord(store, db)))) void transfers.wake()
+      if (verified && (await lane.step(notingLastRecords(store, db)))) void transfers.wake()
       await clock.breathe()
     }
   }

@@ -5,39 +5,60 @@ import type { Database } from '../ports/database'
 import type { RecordKey, SyncStore } from '../ports/syncStore'
 
 /**
- * A token covers commits only, so it survives a rollback that loses just the records pushed after
- * the last commit. The last of those records bears witness for them all.
+ * A token covers commits only, so it survives a rollback that undoes just what was done to records
+ * after the last commit. Those records bear witness until the token covers a later one.
  */
-type Witness = { key: RecordKey; seq: number }
+type Witness = RecordKey & { stored: boolean; seq: number; serial: number }
 
-const NAME = 'witness'
+const NAME = 'witnesses'
 
-export function notingLastRecord(store: SyncStore, db: Database): SyncStore {
+/** Once all have been found as they were left, the latest vouch for the rest, in one call. */
+const KEPT = 200
+
+const nameOf = ({ entityId, index }: RecordKey): string => `${entityId} ${index}`
+const readWitnesses = (db: Database): Witness[] => readMeta<Witness[]>(db, NAME) ?? []
+
+export function notingLastRecords(store: SyncStore, db: Database): SyncStore {
+  function note(keys: readonly RecordKey[], stored: boolean): void {
+    const known = readWitnesses(db)
+    const names = new Set(keys.map(nameOf))
+    const facts = { stored, seq: lastSeq(db), serial: (known.at(-1)?.serial ?? 0) + 1 }
+    writeMeta(db, NAME, [
+      ...known.filter((witness) => !names.has(nameOf(witness))),
+      ...keys.map(({ entityId, index }) => ({ entityId, index, ...facts })),
+    ])
+  }
+
   return {
     ...store,
     async push(commits, records) {
       await store.push(commits, records)
-      const last = records.at(-1)
-      if (!last) return
-      const witness: Witness = {
-        key: { entityId: last.entityId, index: last.index },
-        seq: lastSeq(db),
-      }
-      writeMeta(db, NAME, witness)
+      note(records, true)
+    },
+    async deleteRecords(keys) {
+      await store.deleteRecords(keys)
+      note(keys, false)
     },
   }
 }
 
 /** `returnedSeq` is a commit written here that a pull has returned, which the token now covers. */
-export async function checkLastRecord(
+export async function checkLastRecords(
   store: SyncStore,
   db: Database,
   returnedSeq: number,
 ): Promise<void> {
-  const witness = readMeta<Witness>(db, NAME)
-  if (!witness) return
-  const lost = (await store.missingRecords([witness.key])).length > 0
-  if (lost) doubtStoredChunks(db)
-  const replaced = JSON.stringify(readMeta(db, NAME)) !== JSON.stringify(witness)
-  if (!replaced && (lost || returnedSeq > witness.seq)) writeMeta(db, NAME, null)
+  const asked = readWitnesses(db)
+  const last = asked.at(-1)
+  if (!last) return
+  const missing = new Set((await store.missingRecords(asked)).map(nameOf))
+  const holds = (witness: Witness): boolean => witness.stored !== missing.has(nameOf(witness))
+  if (!asked.every(holds)) doubtStoredChunks(db)
+
+  const now = readWitnesses(db)
+  const kept = now
+    .filter((each) => each.serial <= last.serial && holds(each) && each.seq >= returnedSeq)
+    .slice(-KEPT)
+    .concat(now.filter((each) => each.serial > last.serial))
+  if (kept.length < now.length) writeMeta(db, NAME, kept)
 }
