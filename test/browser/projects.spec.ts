@@ -78,6 +78,7 @@ test('deleting a project asks first, and Undo brings it back with its secrets', 
   expect(await phone.accessibilityViolations()).toEqual([])
   await button(phone, 'Delete project').click()
   await expect(heading(phone, 'No projects yet')).toBeVisible()
+  await expect(button(phone, 'Recently Deleted')).toBeVisible()
 
   await button(phone, 'Undo').click()
   await expect(row(phone, 'Harbour')).toContainText('2 secrets')
@@ -159,4 +160,20 @@ test('a screen that crashes shows a way back and none of the error', async ({
 
   await button(phone, 'Go back').click()
   await expect(heading(phone, 'Projects')).toBeVisible()
+})
+
+test('only the project with something to settle is marked', async ({ phone, tablet }) => {
+  await addProject(phone, 'Shop')
+  const id = await addProject(phone, 'Harbour', { TOKEN: '1' })
+  await expect(row(tablet, 'Harbour')).toContainText('1 secret')
+  await tablet.set({ offline: true })
+  for (const [value, device] of Object.entries({ phone, tablet })) {
+    await device.withVault(
+      ({ secrets }, { id, value }) => secrets.save(secrets.open(secrets.list(id)[0].id), { value }),
+      { id, value },
+    )
+  }
+  await tablet.set({ offline: false })
+  await expect(row(phone, 'Harbour')).toContainText('Needs attention')
+  await expect(row(phone, 'Shop')).not.toContainText('Needs attention')
 })
