@@ -103,6 +103,7 @@ test('a 200-line .env pasted on the phone is copied out on the tablet with every
   await expect(heading(tablet, 'What will read this file?')).toBeVisible()
   await expect(button(tablet, 'Copy')).toBeHidden()
   await row(tablet, 'Python').click()
+  await button(tablet, 'Dismiss').click()
   await row(tablet, 'Read by').click()
   await radio(tablet, /^Node dotenv/).click()
   await expect(row(tablet, 'Read by')).toContainText('Node')
@@ -191,8 +192,10 @@ test('three files become three environments, and production is shared once its g
   expect(await shared('.env.example', '.env.example')).toBe('APP=\nDB=\nLOG=\nMAIL_KEY=\n')
 })
 
-test('an environment is added, renamed and deleted', async ({ phone }) => {
-  await openNewProject(phone)
+test('an environment is added, renamed, given a value of its own and deleted', async ({
+  phone,
+}) => {
+  const projectId = await openNewProject(phone)
   await projectAction(phone, 'Environments')
   await button(phone, 'New environment').click()
   await field(phone, 'Name').fill('Shared')
@@ -206,6 +209,39 @@ test('an environment is added, renamed and deleted', async ({ phone }) => {
   await button(phone, 'Save').click()
   await expect(button(phone, 'Rename qa')).toBeVisible()
   expect(await phone.accessibilityViolations()).toEqual([])
+
+  await phone.withVault(
+    ({ secrets }, id) =>
+      secrets.create(id, { name: 'DB', value: 'pg-live', environment: 'production' }),
+    projectId,
+  )
+  await row(phone, 'Compare environments').click()
+  await button(phone, 'DB in qa: Missing').click()
+  await row(phone, 'Enter a value of its own').click()
+  await field(phone, 'Value').fill('pg-qa')
+  await button(phone, 'Save').click()
+  await expect(button(phone, 'DB in qa: Different, Value A')).toBeVisible()
+  await button(phone, 'Back').click()
   await button(phone, 'Delete qa').click()
-  await expect(heading(phone, 'No environments yet')).toBeVisible()
+  await button(phone, 'Delete environment').click()
+  await expect(text(phone, 'Deleted the environment qa and its 1 secret')).toBeVisible()
+})
+
+test('a name that is held twice has to be settled before an export', async ({ phone }) => {
+  await phone.withVault(
+    async ({ secrets, trash }, projectId) => {
+      const [first] = secrets.list(projectId)
+      await trash.delete([first])
+      await secrets.create(projectId, { name: 'KEY', value: '2' })
+      await trash.restore(first)
+    },
+    await openNewProject(phone, { KEY: '1' }),
+  )
+  await projectAction(phone, 'Copy as .env')
+  await expect(phone.getByText('More than one secret is named KEY.')).toBeVisible()
+  await expect(button(phone, 'Copy')).toBeHidden()
+  await button(phone, 'Settle').click()
+  await expect(heading(phone, 'Copy as .env')).toBeHidden()
+  await button(phone, 'Back').click()
+  await expect(row(phone, 'KEY')).toHaveText([/Same name twice/, /Same name twice/])
 })
