@@ -26,7 +26,7 @@ export function readBlocks(file: Uint8Array, crypto: FormatCrypto): PemBlock[] {
 }
 
 /** A sequence starts with the character "0", so the bytes after it decide. */
-export function isDer([tag, length = 0, next = 0xff]: Uint8Array): boolean {
+function isDer([tag, length = 0, next = 0xff]: Uint8Array): boolean {
   return tag === 0x30 && (length >= 0x80 || next === 0x02 || next === 0x30)
 }
 
