@@ -97,6 +97,19 @@ describeServer('moving a vault', (site) => {
     expect(await digestOf(pixel, file)).toBe(sha256(contents))
   })
 
+  test('into another vault keeps the old server’s token until the notice is there', async () => {
+    const phone = await setUp(await android('Phone'), site.address)
+    const tablet = await pair(await android('Tablet'), phone)
+    const pixel = await setUp(await android('Pixel'), (await site.start()).address)
+    phone.platform.fetch = (url, init) =>
+      url.startsWith(`${site.address}/`) ? Promise.reject(new TypeError()) : fetch(url, init)
+    await pair(phone, pixel)
+    phone.platform.fetch = fetch
+    await phone.launch()
+    await untilMoved(tablet)
+    expect(tablet.status.movedTo).toEqual(pixel.status.store)
+  })
+
   test('pairing again at another address of the same server is no move', async () => {
     const phone = await setUp(await android('Phone'), site.address)
     const tablet = await pair(await android('Tablet'), phone)

@@ -1,4 +1,4 @@
-import { serversOf } from '../setup/registry'
+import { allLinks } from '../setup/registry'
 import { ICLOUD } from '../sync/places'
 import type { Errands } from './errands'
 import { relink } from './relink'
@@ -16,7 +16,8 @@ export function createSyncControls(session: Session, errands: Errands): App['syn
       const { current } = registry.get()
       const own = current?.link?.choice
       const cloud = platform.cloud && own?.kind !== 'cloud' ? [ICLOUD] : []
-      return [...cloud, ...serversOf(current).filter((server) => server !== own)]
+      const known = current ? allLinks(current).map(({ choice }) => choice) : []
+      return [...cloud, ...known.filter((choice) => choice.kind === 'server' && choice !== own)]
     },
     examine: async (choice = registry.get().current?.link?.choice ?? ICLOUD) =>
       examineStore(session, choice),

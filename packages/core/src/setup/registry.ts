@@ -86,6 +86,7 @@ export function allLinks({ link, formerLinks = [] }: VaultRecord): StoreLink[] {
 
 /** The servers whose tokens the vault has a use for. */
 export function serversOf(vault: VaultRecord | null): ServerChoice[] {
-  const choices = vault ? allLinks(vault).map((link) => link.choice) : []
-  return choices.filter((choice) => choice.kind === 'server')
+  if (!vault) return []
+  const links = [...allLinks(vault), ...(vault.farewells ?? []).map(({ link }) => link)]
+  return links.map(({ choice }) => choice).filter((choice) => choice.kind === 'server')
 }

@@ -26,14 +26,18 @@ export function EraseScreen(): ReactNode {
   const [scope, setScope] = useState<EraseScope>('device')
   const { where } = SCOPES[scope]
 
-  const ask = (): void =>
+  function ask(): void {
+    const onlyHere = listOnlyHere(erase.onlyHere())
+    const loss =
+      onlyHere && stores.length > 0 ? ` You lose ${onlyHere} that only this device has.` : ''
     sheets.confirm({
       title: `Erase the vault ${where}?`,
-      message: `${eraseEffect(scope, stores)} This can’t be undone.`,
+      message: `${eraseEffect(scope, stores)}${loss} This can’t be undone.`,
       confirmLabel: 'Erase now',
       destructive: true,
       onConfirm: () => attempt(() => erase.run(scope)),
     })
+  }
 
   return (
     <Screen title="Erase vault">

@@ -3,6 +3,7 @@ import { storeName } from '@mortise/core/sync/places'
 import QrIcon from 'lucide-react-native/icons/qr-code'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import { useEffect, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import useSWR from 'swr'
 import { Group } from '../../components/Group'
 import { Chip } from '../../components/Pill'
@@ -18,6 +19,10 @@ import { useSheets } from '../../hooks/useSheets'
 import { useToast } from '../../hooks/useToast'
 import { failureMessage, relativeTime, shortDate } from '../../lib/wording'
 import type { ScreenProps } from '../../stacks/routeTypes'
+import { space } from '../../styles/tokens'
+
+/** A device that has just paired gives its name a moment later. */
+const REFRESH_MS = 3000
 
 const KEEPS =
   'A revoked device stops syncing, but keeps what it already has, the vault’s key included. If it is lost or stolen, rotate the secrets that matter.'
@@ -27,6 +32,7 @@ export function DevicesScreen({ navigation, route }: ScreenProps<'Devices'>): Re
   const { store } = useObserved(sync.status)
   const now = useNow()
   const { data, error, isValidating, mutate } = useSWR(route.key, server.devices, {
+    refreshInterval: REFRESH_MS,
     shouldRetryOnError: false,
   })
   useEffect(() => navigation.addListener('focus', () => mutate()), [navigation, mutate])
@@ -95,9 +101,13 @@ function DeviceRow({ device, now, onRevoked }: RowProps): ReactNode {
       detail={`${seen} · added ${shortDate(device.addedAt)}`}
       actions={
         device.isThisDevice ? undefined : (
-          <Chip label="Revoke" aria-label={`Revoke ${name}`} onPress={ask} />
+          <View style={styles.revoke}>
+            <Chip label="Revoke" aria-label={`Revoke ${name}`} onPress={ask} />
+          </View>
         )
       }
     />
   )
 }
+
+const styles = StyleSheet.create({ revoke: { marginRight: space.sm } })

@@ -90,7 +90,11 @@ export function SyncActions({ status }: { status: SyncStatus }): ReactNode {
               onPress={() => examine(other)}
             />
           ))}
-        <ActionRow icon={Server} label="Use your own server" onPress={openConnect} />
+        <ActionRow
+          icon={Server}
+          label={store?.kind === 'server' ? 'Use another server' : 'Use your own server'}
+          onPress={openConnect}
+        />
       </Group>
       {status.state === 'stopped' && <EraseGroup />}
     </>
