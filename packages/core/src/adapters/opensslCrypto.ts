@@ -92,7 +92,7 @@ export function createOpensslCrypto(openssl: OpensslModule, buffers: BufferClass
 
   return {
     cipher,
-    randomBytes: (length) => openssl.randomBytes(length),
+    randomBytes: pooledRandom(openssl),
     hasher: (hash) => openssl.createHash(hash),
     hmac(hash, key, message) {
       const mac = openssl.createHmac(hash, key)
@@ -121,6 +121,24 @@ export function createOpensslCrypto(openssl: OpensslModule, buffers: BufferClass
     toHex: (bytes) => view(bytes).toString('hex'),
     encodeUtf8: (text) => buffers.from(text, 'utf8'),
     decodeUtf8: (bytes) => view(bytes).toString('utf8'),
+  }
+}
+
+/** A call for each nonce and id costs as much as sealing a value. Keys are never drawn ahead. */
+function pooledRandom(openssl: OpensslModule): Crypto['randomBytes'] {
+  const pool = new Uint8Array(2048)
+  let used = pool.length
+  return (length) => {
+    if (length > 16) return openssl.randomBytes(length)
+    if (used + length > pool.length) {
+      const fresh = openssl.randomBytes(pool.length)
+      pool.set(fresh)
+      fresh.fill(0)
+      used = 0
+    }
+    const bytes = pool.slice(used, used + length)
+    pool.fill(0, used, (used += length))
+    return bytes
   }
 }
 

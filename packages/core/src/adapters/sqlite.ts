@@ -15,8 +15,12 @@ export type SqliteDriver = {
   close(): void
 }
 
-/** `FULL`, since a save that the user saw succeed must survive a power cut. */
-export const DURABLE_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL'
+/**
+ * `FULL`, since a save that the user saw succeed must survive a power cut. Temporary storage holds
+ * only each statement's own undo, which a large commit would otherwise write to a file many times over.
+ */
+const DURABLE_PRAGMAS =
+  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY'
 
 /** The first statement on a file, so this is where a damaged one shows, and is closed again. */
 export function madeDurable(database: Database): Database {
