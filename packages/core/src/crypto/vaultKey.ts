@@ -14,6 +14,8 @@ export type VaultKey = {
   openText(place: string, sealed: string): string | null
   /** A keyed hash, for the few names that are stored in the clear. */
   blind(text: string): string
+  /** Throws `locked` after `release`, for work that would go on with what it had decrypted. */
+  requireHeld(): void
   /** A second handle, for work that must finish even if the vault locks. */
   retain(): VaultKey
   /** Wipes this handle. Using it afterwards throws `locked`. */
@@ -55,6 +57,7 @@ export function createVaultKey(crypto: Crypto, id: string, key: Uint8Array): Vau
         crypto.hmac('sha256', keys.blinding, crypto.encodeUtf8(text)).subarray(0, 12),
       )
     },
+    requireHeld: () => void held(),
     retain: () => createVaultKey(crypto, id, held().bytes),
     release() {
       material?.bytes.fill(0)

@@ -1,10 +1,14 @@
 import type { Database } from '../ports/database'
 import type { SealedCommit } from '../ports/syncStore'
+import { rowInserter } from './insertRows'
 
 /** `seq` is the order of arrival on this device, and means nothing elsewhere. */
 export type StoredCommit = SealedCommit & { seq: number }
 
-const INSERT = 'INSERT OR IGNORE INTO commits (id, data) VALUES (?, ?)'
+const insert = rowInserter(
+  2,
+  (values) => `INSERT OR IGNORE INTO commits (id, data) VALUES ${values}`,
+)
 
 /** Commits are never deleted, so this is their number too. */
 export function lastSeq(db: Database): number {
@@ -13,15 +17,15 @@ export function lastSeq(db: Database): number {
 
 /** For a commit that is indexed in the same transaction. */
 export function insertCommit(db: Database, commit: SealedCommit): void {
-  db.run(INSERT, [commit.id, commit.data])
+  insert(db, [[commit.id, commit.data]])
 }
 
 /** Saves commits still sealed, for the indexer to find. Needs no key. Returns how many were new. */
 export function receiveCommits(db: Database, commits: readonly SealedCommit[]): number {
   return db.transaction(() => {
     const before = lastSeq(db)
-    db.runEach(
-      INSERT,
+    insert(
+      db,
       commits.map((commit) => [commit.id, commit.data]),
     )
     const after = lastSeq(db)
@@ -49,15 +53,24 @@ export function replaceCommit(db: Database, commit: SealedCommit): void {
   db.run('UPDATE commits SET data = ? WHERE id = ?', [commit.data, commit.id])
 }
 
-export function takeBacklog(db: Database, limit: number): SealedCommit[] {
+/** Commits that were received and not yet indexed, from one range of them. */
+export function backlogAfter(db: Database, seq: number, limit: number): StoredCommit[] {
   const [range] = db.all<{ first: number; last: number }>(
-    'SELECT first, last FROM backlog ORDER BY first LIMIT 1',
+    'SELECT first, last FROM backlog WHERE last > ? ORDER BY first LIMIT 1',
+    [seq],
   )
   if (!range) return []
-  const end = Math.min(range.last, range.first + limit - 1)
-  if (end === range.last) db.run('DELETE FROM backlog WHERE first = ?', [range.first])
-  else db.run('UPDATE backlog SET first = ? WHERE first = ?', [end + 1, range.first])
-  return commitsAfter(db, range.first - 1, end - range.first + 1)
+  const after = Math.max(seq, range.first - 1)
+  return commitsAfter(db, after, Math.min(limit, range.last - after))
+}
+
+/** Takes these off the front of the backlog. False, and does nothing, when they are no longer there. */
+export function takeBacklog(db: Database, first: number, last: number): boolean {
+  const [front] = db.all<{ first: number | null }>('SELECT min(first) AS first FROM backlog')
+  if (front!.first !== first) return false
+  db.run('DELETE FROM backlog WHERE first <= ? AND last <= ?', [last, last])
+  db.run('UPDATE backlog SET first = ? WHERE first <= ?', [last + 1, last])
+  return true
 }
 
 export function backlogSize(db: Database): number {

@@ -1,4 +1,5 @@
 import type { Database } from '../ports/database'
+import { rowInserter } from './insertRows'
 
 export type ItemRow = {
   id: string
@@ -30,6 +31,8 @@ const SHOWN = `SELECT i.*,
   (SELECT max(stamp) FROM damage WHERE item = i.id) AS damagedAt,
   EXISTS (SELECT 1 FROM items other WHERE other.identity = i.identity AND other.rowid <> i.rowid) AS twin`
 
+const LIVE = `${SHOWN} FROM items i WHERE deleted IS NULL AND entity = ?`
+
 const BY_ID = 'FROM json_each(?) wanted CROSS JOIN items i ON i.id = wanted.value'
 
 export function itemRows(db: Database, ids: readonly string[]): (ItemRow & { rowid: number })[] {
@@ -41,10 +44,22 @@ export function shownRows(db: Database, ids: readonly string[]): ShownRow[] {
 }
 
 export function liveRows(db: Database, entity: string, project: string | null): ShownRow[] {
-  const live = `${SHOWN} FROM items i WHERE deleted IS NULL AND entity = ?`
   return project === null
-    ? db.all(live, [entity])
-    : db.all(`${live} AND project = ? ORDER BY place`, [entity, project])
+    ? db.all(LIVE, [entity])
+    : liveRowsFrom(db, { entity, project, place: '' }, -1)
+}
+
+export function liveRowsFrom(
+  db: Database,
+  { entity, project, place }: Pick<ItemRow, 'entity' | 'project' | 'place'>,
+  limit: number,
+): ShownRow[] {
+  return db.all(`${LIVE} AND project = ? AND place >= ? ORDER BY place LIMIT ?`, [
+    entity,
+    project,
+    place,
+    limit,
+  ])
 }
 
 export function liveIds(db: Database, entity: string): string[] {
@@ -76,12 +91,17 @@ export function tallies(db: Database): Tally[] {
   return db.all('SELECT * FROM tallies')
 }
 
+const upsert = rowInserter(
+  12,
+  (values) => `INSERT INTO items VALUES ${values} ON CONFLICT (id) DO UPDATE SET
+    place = excluded.place, latest = excluded.latest, at = excluded.at, edits = excluded.edits,
+    deleted = excluded.deleted, flags = excluded.flags, identity = excluded.identity,
+    awaited = excluded.awaited, heads = excluded.heads`,
+)
+
 export function saveItems(db: Database, rows: readonly ItemRow[]): void {
-  db.runEach(
-    `INSERT INTO items VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (id) DO UPDATE SET
-       place = excluded.place, latest = excluded.latest, at = excluded.at, edits = excluded.edits,
-       deleted = excluded.deleted, flags = excluded.flags, identity = excluded.identity,
-       awaited = excluded.awaited, heads = excluded.heads`,
+  upsert(
+    db,
     rows.map((row) => [
       row.id,
       row.entity,

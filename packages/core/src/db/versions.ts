@@ -1,13 +1,16 @@
 import type { Database } from '../ports/database'
+import { rowInserter } from './insertRows'
 
 /** What one commit did to one item. `fields` is JSON, with the values still sealed. */
 export type VersionRow = { stamp: string; item: string; entity: string; fields: string }
+
+const insert = rowInserter(5, (values) => `INSERT INTO versions VALUES ${values}`)
 
 export function insertVersions(
   db: Database,
   rows: readonly [project: string, stamp: string, item: string, entity: string, fields: string][],
 ): void {
-  db.runEach('INSERT INTO versions VALUES (?, ?, ?, ?, ?)', rows)
+  insert(db, rows)
 }
 
 export function versionFields(

@@ -44,7 +44,7 @@ export async function exportSecrets(
   job: JobOptions = {},
 ): Promise<EnvExport> {
   const project = context.log.items.get('project', request.projectId)
-  const all = context.log.items.list('secret', request.projectId)
+  const all = await context.log.items.listInSlices('secret', request.projectId, job)
   const ids = request.ids && new Set(request.ids)
   const listed = ids ? all.filter(({ id }) => ids.has(id)) : inEffect(all, request.environment)
   const warnings: ExportWarning[] = []

@@ -27,7 +27,8 @@ export async function importRows(
   const { log } = context
   const { projectId, environment } = scope
   const { receipt } = await commitFresh(context, [projectId], job, async (planning) => {
-    const saved = byName(inEffect(log.items.list('secret', projectId), environment))
+    const all = await log.items.listInSlices('secret', projectId, planning)
+    const saved = byName(inEffect(all, environment))
     const written = await inSlices(context, rows, planning, (slice) => {
       const ids = slice.flatMap(({ key }) => saved.get(key) ?? []).map(({ id }) => id)
       const holders = byName(log.items.manyFull('secret', ids))

@@ -49,6 +49,7 @@ export async function previewImport(
   job: JobOptions = {},
 ): Promise<ImportPreview> {
   const { log, platform } = context
+  await log.items.listInSlices('secret', target.projectId, job)
   const scope = resolveScope(log, target)
   const file = await readEnvText(platform.clock, text, stage(job, 0, 0.2))
   const saved = byName(inEffect(log.items.list('secret', scope.projectId), scope.environment))

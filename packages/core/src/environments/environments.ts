@@ -94,7 +94,8 @@ export function createEnvironments(context: VaultContext): Environments {
     },
 
     async compare(projectId, job = {}) {
-      const secrets = await openAll(context, log.items.list('secret', projectId), job)
+      const listed = await log.items.listInSlices('secret', projectId, job)
+      const secrets = await openAll(context, listed, job)
       return compareSecrets(environmentNames(log, projectId), secrets)
     },
 

@@ -5,10 +5,14 @@ import { entityRule, TOMBSTONE, type Tombstone } from '../entities/entities'
 import type { Database } from '../ports/database'
 import type { Commit, ItemChange } from './commit'
 import { dropReplaced, versionsIn, withVersion, type Heads, type Version } from './heads'
+import { identityOf } from './identity'
+import { noteChanged } from './lists'
 import { END_OF_TIME, placeOf } from './stamp'
 import { UNREADABLE, type Target, type Values } from './values'
 
 type Parts = { db: Database; key: VaultKey; values: Values }
+
+type Identities = ReadonlyMap<string, string | null>
 
 /** An item's row while a batch of commits is folded into it. */
 type Working = Target &
@@ -21,9 +25,14 @@ type Working = Target &
 
 /**
  * Adds commits to the index, and returns the items they touched. The result depends only on the
- * set of commits applied, never on their order or batching.
+ * set of commits applied, never on their order or batching. `identities` are those of new items
+ * that the writer has worked out beforehand, to keep its transaction short.
  */
-export function applyCommits(parts: Parts, commits: readonly Commit[]): Target[] {
+export function applyCommits(
+  parts: Parts,
+  commits: readonly Commit[],
+  identities?: Identities,
+): Target[] {
   const touched = new Map<string, Target>()
   const versions: Parameters<typeof insertVersions>[1][number][] = []
   for (const { body, stamp } of commits) {
@@ -48,8 +57,10 @@ export function applyCommits(parts: Parts, commits: readonly Commit[]): Target[]
       if (change.projectId !== change.id) noteActivity(items.get(change.projectId)!, commit, true)
     })
   }
-  save(parts, items.values())
-  return Array.from(items.values(), ({ entity, id, projectId }) => ({ entity, id, projectId }))
+  const changed = Array.from(items.values())
+  save(parts, changed, identities)
+  noteChanged(parts.db, changed)
+  return changed.map(({ entity, id, projectId }) => ({ entity, id, projectId }))
 }
 
 /** Deleting and restoring don't count, or two devices that delete one item would flag each other. */
@@ -101,12 +112,13 @@ function noteActivity(item: Working, commit: Commit, edited: boolean): void {
   item.at = commit.body.at
 }
 
-function save(parts: Parts, items: Iterable<Working>): void {
+function save({ db, key, values }: Parts, items: readonly Working[], known?: Identities): void {
   const reindexed: ItemRow[] = []
   const edited: (ItemRow & { rowid: number })[] = []
   for (const item of items) {
     const { stored } = item
-    const { deleted, flags } = assess(parts.values, item)
+    const { deleted, flags } = assess(values, item)
+    const shown = (field: string): unknown => values.shown(item, field, item.heads[field])
     const row = {
       rowid: stored?.rowid ?? 0,
       id: item.id,
@@ -121,7 +133,7 @@ function save(parts: Parts, items: Iterable<Working>): void {
       identity: deleted
         ? null
         : item.renamed
-          ? identityOf(parts, item)
+          ? (known?.get(item.id) ?? identityOf(key, item, shown))
           : (stored?.identity ?? null),
       awaited: item.awaited.length > 0 ? JSON.stringify(item.awaited.sort()) : null,
       heads: JSON.stringify(item.heads),
@@ -134,8 +146,8 @@ function save(parts: Parts, items: Iterable<Working>): void {
     if (sameIndexes) edited.push(row)
     else reindexed.push(row)
   }
-  saveItems(parts.db, reindexed)
-  saveHeads(parts.db, edited)
+  saveItems(db, reindexed)
+  saveHeads(db, edited)
 }
 
 function assess(values: Values, item: Working): { deleted: string | null; flags: string[] } {
@@ -151,21 +163,6 @@ function assess(values: Values, item: Working): { deleted: string | null; flags:
   for (const field in item.heads)
     if (values.needsChoice(item, field, item.heads[field]!)) flags.push(field)
   return { deleted: null, flags }
-}
-
-function identityOf({ key, values }: Parts, item: Working): string | null {
-  const shown = entityRule(item.entity)?.identity?.map((field) =>
-    values.shown(item, field, item.heads[field]),
-  )
-  return !shown || shown.includes(UNREADABLE) ? null : blindIdentity(key, item, shown)
-}
-
-export function blindIdentity(
-  key: VaultKey,
-  within: Omit<Target, 'id'>,
-  values: readonly unknown[],
-): string {
-  return key.blind(JSON.stringify([within.entity, within.projectId, values]))
 }
 
 function minOf(a: string, b: string): string {

@@ -12,20 +12,27 @@ import { itemRows } from '../db/items'
 import type { Database } from '../ports/database'
 import type { SealedCommit } from '../ports/syncStore'
 import { applyCommits } from './apply'
-import { openCommit, type Commit } from './commit'
+import { openCommit, type Commit, type Opened } from './commit'
 import { readFrontier, writeFrontier } from './frontier'
+import { noteChanged } from './lists'
 import { clockOf, type Stamp } from './stamp'
 import type { Target, Values } from './values'
 
 type Parts = { db: Database; key: VaultKey; values: Values }
 
+export type Arrival = { id: string; opened: Opened }
+
+export function openArrival(key: VaultKey, sealed: SealedCommit): Arrival {
+  return { id: sealed.id, opened: openCommit(key, sealed) }
+}
+
 /**
  * Applies the commits that can be applied and holds the rest, inside the caller's transaction.
  * With `force`, a commit no longer waits for its parents.
  */
-export function indexBatch(parts: Parts, batch: readonly SealedCommit[], force: boolean): Target[] {
+export function indexBatch(parts: Parts, batch: readonly Arrival[], force: boolean): Target[] {
   const { db } = parts
-  const { commits, holds, damaged, newest } = openAll(parts, batch)
+  const { commits, holds, damaged, newest } = sortOut(db, batch)
   const frontier = readFrontier(db)
   const tips = new Set(frontier.tips)
   const gaps = new Set(frontier.gaps)
@@ -60,29 +67,29 @@ export function indexBatch(parts: Parts, batch: readonly SealedCommit[], force: 
     id: row.id,
     projectId: row.project,
   }))
+  noteChanged(db, spoiled)
   return applyCommits(parts, applied).concat(spoiled)
 }
 
-function openAll(
-  { db, key }: Parts,
-  batch: readonly SealedCommit[],
+function sortOut(
+  db: Database,
+  batch: readonly Arrival[],
 ): { commits: Commit[]; holds: Hold[]; damaged: string[]; newest: Stamp } {
   const commits: Commit[] = []
   const holds: Hold[] = []
   let damaged: string[] = []
   let newest = ''
-  for (const sealed of batch) {
-    const opened = openCommit(key, sealed)
+  for (const { id, opened } of batch) {
     if (opened.state === 'open') {
       commits.push(opened.commit)
       continue
     }
     holds.push({
-      id: sealed.id,
+      id,
       reason: opened.state,
       format: opened.state === 'newer' ? opened.format : undefined,
     })
-    if (opened.state !== 'newer') wantRefetch(db, sealed.id)
+    if (opened.state !== 'newer') wantRefetch(db, id)
     if (opened.state !== 'damaged' || !opened.claims) continue
     recordDamage(db, opened.claims.stamp, opened.claims.touches)
     damaged = damaged.concat(opened.claims.touches)

@@ -1,8 +1,9 @@
 import type { VaultKey } from '../crypto/vaultKey'
-import { backlogSize, clearIndex, replaceCommit, takeBacklog } from '../db/commits'
+import { backlogAfter, backlogSize, clearIndex, replaceCommit, takeBacklog } from '../db/commits'
 import {
   finishRefetch,
   heldCounts,
+  holdsAny,
   takeHeld,
   wakeReadableFormats,
   wantedRefetches,
@@ -12,7 +13,9 @@ import type { Database } from '../ports/database'
 import type { SealedCommit } from '../ports/syncStore'
 import { FORMAT, openCommit } from './commit'
 import { readFrontier, writeFrontier } from './frontier'
-import { indexBatch } from './indexBatch'
+import { indexBatch, openArrival } from './indexBatch'
+import { forgetLists } from './lists'
+import { openBacklog } from './openBacklog'
 import type { Target, Values } from './values'
 
 /** Counts of commits that this device knows of but doesn't show. */
@@ -37,21 +40,50 @@ type Parts = {
 }
 
 const SLICE = 500
+const FEW = 25
+
+/** Long transactions rewrite each item and page less often, so they grow until one takes this long. */
+const TRANSACTION_MS = 60
+const CHANGES = { fewest: 400, first: 1000, most: 4000 }
 
 export function createIndexer(parts: Parts): Indexer {
-  const { db, key } = parts
+  const { db, key, clock } = parts
+  let changesAtOnce = CHANGES.first
+
+  /** Null for no commits. */
+  function index(commits: readonly SealedCommit[], force: boolean): Target[] | null {
+    const batch = commits.map((commit) => openArrival(key, commit))
+    return batch.length > 0 ? indexBatch(parts, batch, force) : null
+  }
 
   /** Null when nothing is left. */
   function indexSlice(pullFinished: boolean): Target[] | null {
-    let batch = takeHeld(db, 'ready', SLICE)
-    if (batch.length === 0) batch = takeBacklog(db, SLICE)
-    if (batch.length > 0) return indexBatch(parts, batch, false)
-    const overdue = pullFinished ? takeHeld(db, 'waiting', SLICE) : []
-    return overdue.length > 0 ? indexBatch(parts, overdue, true) : null
+    const woken = index(takeHeld(db, 'ready', SLICE), false)
+    if (woken) return woken
+    const received = backlogAfter(db, 0, SLICE)
+    if (received.length === 0)
+      return pullFinished ? index(takeHeld(db, 'waiting', SLICE), true) : null
+    takeBacklog(db, received[0]!.seq, received.at(-1)!.seq)
+    return index(received, false)
+  }
+
+  /** For a long backlog, which is decrypted before its transaction. */
+  async function indexMany(): Promise<void> {
+    const { batch, changes, first, last } = await openBacklog(parts, changesAtOnce)
+    key.requireHeld()
+    const start = clock.uptime()
+    const items = db.transaction(() =>
+      takeBacklog(db, first, last) ? indexBatch(parts, batch, false) : null,
+    )
+    if (!items) return
+    const fitting = (changes * TRANSACTION_MS) / Math.max(1, clock.uptime() - start)
+    changesAtOnce = Math.min(Math.max(CHANGES.fewest, fitting), CHANGES.most)
+    parts.announce(items)
   }
 
   function reindex(): Target[] {
     clearIndex(db)
+    forgetLists(db)
     writeFrontier(db, { ...readFrontier(db), tips: [], gaps: [] })
     const touched = new Map<string, Target>()
     for (let items = indexSlice(true); items; items = indexSlice(true)) {
@@ -64,10 +96,13 @@ export function createIndexer(parts: Parts): Indexer {
     async catchUp({ pullFinished }) {
       wakeReadableFormats(db, FORMAT)
       for (;;) {
-        const items = db.transaction(() => indexSlice(pullFinished))
-        if (!items) return
-        parts.announce(items)
-        await parts.clock.breathe()
+        if (backlogSize(db) > FEW && !holdsAny(db, 'ready')) await indexMany()
+        else {
+          const items = db.transaction(() => indexSlice(pullFinished))
+          if (!items) return
+          parts.announce(items)
+        }
+        await clock.breathe()
       }
     },
 

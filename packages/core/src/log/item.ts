@@ -42,6 +42,7 @@ export function readValues(
   ref: ItemRef,
   heads: Heads,
   full: boolean,
+  known?: Record<string, unknown>,
 ): { values: Record<string, unknown>; unreadable: boolean } {
   const rule = entityRule(ref.entity)
   const shown: Record<string, unknown> = {}
@@ -52,7 +53,7 @@ export function readValues(
       unreadable ||= required === true && !heads[field]
       continue
     }
-    const value = values.shown(ref, field, heads[field])
+    const value = known && !lazy ? known[field] : values.shown(ref, field, heads[field])
     unreadable ||= value === UNREADABLE
     shown[field] = value === UNREADABLE ? initial : value
   }
@@ -71,18 +72,22 @@ export function isSpoiled(row: ShownRow, heads: Heads): boolean {
   return row.damagedAt > (heads[entityRule(row.entity as Entity).substance]?.at(-1)?.[0] ?? '')
 }
 
+/** `known` are its listed values, where those have been decrypted already. */
 export function toItem<E extends Entity>(
   values: Values,
   row: ShownRow,
   full: boolean,
+  known?: Record<string, unknown>,
 ): FullItem<E> {
   const ref = refOf<E>(row)
   const heads = JSON.parse(row.heads) as Heads
   const flags = row.flags ? (JSON.parse(row.flags) as string[]) : []
-  const read = readValues(values, ref, heads, full)
+  const read = readValues(values, ref, heads, full, known)
   const deleted = row.deleted !== null
   return {
-    ...ref,
+    entity: ref.entity,
+    id: ref.id,
+    projectId: ref.projectId,
     values: read.values as AllValues<E>,
     updatedAt: row.at,
     deleted,

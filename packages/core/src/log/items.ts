@@ -1,19 +1,23 @@
 import type { VaultKey } from '../crypto/vaultKey'
 import { idsWithIdentity, liveIds, liveRows, shownRows, tallies, type ShownRow } from '../db/items'
-import { entityRule, type Entity, type FieldValues } from '../entities/entities'
+import { type Entity, type FieldValues } from '../entities/entities'
 import { MortiseError } from '../lib/errors'
+import { checkpoint, type JobOptions } from '../lib/job'
+import type { Clock } from '../ports/clock'
 import type { Database } from '../ports/database'
-import { blindIdentity } from './apply'
 import type { Base } from './edits'
 import type { Heads } from './heads'
+import { identityOf } from './identity'
 import { toItem, type FullItem, type Item } from './item'
+import { createLists } from './lists'
 import { unreadable, type Values } from './values'
 
 /** Lists hold what isn't deleted, in the order it was created. Items of a deleted project aren't marked. */
 export type Items = {
   /** A null project lists across the vault. An unchanged item is the same object as last time. */
   list<E extends Entity>(entity: E, projectId: string | null): Item<E>[]
-  listFull<E extends Entity>(entity: E, projectId: string): FullItem<E>[]
+  /** The same for work that may wait: what was never listed is decrypted in slices. */
+  listInSlices<E extends Entity>(entity: E, projectId: string, job: JobOptions): Promise<Item<E>[]>
   /** Across the vault and with nothing decrypted, for work that goes in slices. */
   ids(entity: Entity): string[]
   /** Deleted ones too; unknown ids are left out. */
@@ -33,7 +37,7 @@ export function requireRow(db: Database, id: string): ShownRow {
   return row
 }
 
-export function createItems(db: Database, key: VaultKey, values: Values): Items {
+export function createItems(db: Database, key: VaultKey, values: Values, clock: Clock): Items {
   const decrypted = new Map<string, { state: string; item: unknown }>()
 
   function listed<E extends Entity>(row: ShownRow): Item<E> {
@@ -46,16 +50,30 @@ export function createItems(db: Database, key: VaultKey, values: Values): Items 
     return item
   }
 
+  function full<E extends Entity>(row: ShownRow): FullItem<E> {
+    const { unreadable, values: known } = listed(row)
+    return toItem(values, row, true, unreadable ? undefined : known)
+  }
+
+  const lists = createLists(db, listed)
   const rowsOf = (entity: Entity, ids: readonly string[]): ShownRow[] =>
     shownRows(db, ids).filter((row) => row.entity === entity)
 
   return {
-    list: (entity, projectId) => liveRows(db, entity, projectId).map((row) => listed(row)),
-    listFull: (entity, projectId) =>
-      liveRows(db, entity, projectId).map((row) => toItem(values, row, true)),
+    list: <E extends Entity>(entity: E, projectId: string | null) =>
+      projectId === null
+        ? liveRows(db, entity, null).map((row) => listed<E>(row))
+        : (lists.all(entity, projectId) as Item<E>[]),
+    async listInSlices<E extends Entity>(entity: E, projectId: string, job: JobOptions) {
+      while (lists.readAhead(entity, projectId)) {
+        await clock.breathe()
+        checkpoint({ signal: job.signal }, 0)
+      }
+      return lists.all(entity, projectId) as Item<E>[]
+    },
     ids: (entity) => liveIds(db, entity),
     many: (entity, ids) => rowsOf(entity, ids).map((row) => listed(row)),
-    manyFull: (entity, ids) => rowsOf(entity, ids).map((row) => toItem(values, row, true)),
+    manyFull: (entity, ids) => rowsOf(entity, ids).map((row) => full(row)),
     get: (_entity, id) => listed(requireRow(db, id)),
 
     open<E extends Entity>(_entity: E, id: string) {
@@ -72,10 +90,9 @@ export function createItems(db: Database, key: VaultKey, values: Values): Items 
     },
 
     named(entity, projectId, identity) {
-      const wanted = (entityRule(entity).identity ?? []).map(
-        (field) => (identity as Record<string, unknown>)[field],
-      )
-      return idsWithIdentity(db, blindIdentity(key, { entity, projectId }, wanted))
+      const wanted: Record<string, unknown> = identity
+      const hash = identityOf(key, { entity, projectId }, (field) => wanted[field])
+      return hash === null ? [] : idsWithIdentity(db, hash)
     },
 
     counts() {

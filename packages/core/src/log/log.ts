@@ -32,7 +32,7 @@ export function openLog(parts: LogParts): Log {
   const values = createValues(parts.db, parts.key)
   return {
     values,
-    items: createItems(parts.db, parts.key, values),
+    items: createItems(parts.db, parts.key, values, parts.clock),
     commit: createWriter({
       ...parts,
       values,

@@ -58,13 +58,14 @@ export function createValues(db: Database, key: VaultKey): Values {
   }
 
   function merged(target: Target, field: string, heads: readonly Head[]): MergedText | null {
-    const readable = heads.filter((head) => open(target, field, head) !== UNREADABLE)
+    const texts = new Map(heads.map((head) => [head[0], open(target, field, head)]))
+    const readable = heads.filter(([stamp]) => texts.get(stamp) !== UNREADABLE)
     if (readable.at(-1) !== heads.at(-1)) return null
     return mergeHeads(
       {
         replaces: (stamp) => version(target, field, stamp)?.replaces ?? [],
         text(stamp) {
-          const text = shownAt(target, field, [stamp])
+          const text = texts.get(stamp) ?? shownAt(target, field, [stamp])
           return text === UNREADABLE ? '' : (text as string)
         },
       },

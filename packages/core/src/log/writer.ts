@@ -3,9 +3,10 @@ import type { VaultKey } from '../crypto/vaultKey'
 import { insertCommit } from '../db/commits'
 import { itemRows, type ItemRow } from '../db/items'
 import { enqueueCommit } from '../db/outbox'
-import { setOf, TOMBSTONE, type Member, type Tombstone } from '../entities/entities'
+import { fieldRule, setOf, TOMBSTONE, type Member, type Tombstone } from '../entities/entities'
 import { MortiseError } from '../lib/errors'
 import { checkpoint, type JobOptions } from '../lib/job'
+import { startTurn } from '../lib/turn'
 import type { Clock } from '../ports/clock'
 import type { Crypto } from '../ports/crypto'
 import type { Database } from '../ports/database'
@@ -15,6 +16,7 @@ import { FORMAT, sealCommit, valuePlace, type FieldChange, type ItemChange } fro
 import type { Edit } from './edits'
 import { readFrontier, writeFrontier } from './frontier'
 import { sameStamps, stampsOf, type Heads } from './heads'
+import { identityOf } from './identity'
 import { nextClock, stampOf, type Stamp } from './stamp'
 import type { Target, Values } from './values'
 
@@ -40,8 +42,6 @@ type Parts = {
 
 type SealedWrite = { field: string; sealed: string; replaces?: Stamp[] }
 type SealedEdit = Omit<Edit, 'fields'> & { fields: SealedWrite[] }
-
-const SLICE = 250
 
 /** The one function that writes commits, for every entity and action. */
 export function createWriter(parts: Parts): Writer {
@@ -83,6 +83,7 @@ export function createWriter(parts: Parts): Writer {
   function write(
     summary: string,
     edits: readonly SealedEdit[],
+    identities: ReadonlyMap<string, string | null>,
   ): { receipt: Receipt; touched: Target[] } {
     const touches = edits.map((edit) => edit.target.id)
     const rows = new Map(itemRows(db, touches).map((row) => [row.id, row]))
@@ -114,18 +115,22 @@ export function createWriter(parts: Parts): Writer {
     const stamp = stampOf(header)
     return {
       receipt: { commitId: id, stamp, summary },
-      touched: applyCommits(parts, [{ header, body, stamp }]),
+      touched: applyCommits(parts, [{ header, body, stamp }], identities),
     }
   }
 
   return async (summary, edits, job = {}) => {
     const byItem = new Map<string, SealedEdit>()
+    const identities = new Map<string, string | null>()
+    const turn = startTurn(clock)
     for (const [index, { target, fields, created, deleted }] of edits.entries()) {
-      if (index > 0 && index % SLICE === 0) {
-        await clock.breathe()
+      if (turn.isOver()) {
+        await turn.next()
         checkpoint(job, index / edits.length)
       }
       if (fields.length === 0 && deleted === undefined) continue
+      if (byItem.has(target.id)) identities.delete(target.id)
+      else if (created) identities.set(target.id, firstIdentity(key, target, fields))
       const edit = byItem.get(target.id) ?? { target, fields: [] }
       byItem.set(target.id, edit)
       edit.created ??= created
@@ -134,10 +139,19 @@ export function createWriter(parts: Parts): Writer {
         edit.fields.push({ ...sealValue(target, field, value), replaces })
     }
     if (byItem.size === 0) return null
-    const { receipt, touched } = db.transaction(() => write(summary, Array.from(byItem.values())))
+    const { receipt, touched } = db.transaction(() =>
+      write(summary, Array.from(byItem.values()), identities),
+    )
     parts.announce(touched)
     return receipt
   }
+}
+
+function firstIdentity(key: VaultKey, target: Target, writes: Edit['fields']): string | null {
+  return identityOf(key, target, (field) => {
+    const write = writes.findLast((each) => each.field === field)
+    return write ? write.value : fieldRule(target.entity, field)!.initial
+  })
 }
 
 /** A set's member is stored under a keyed hash of its text, since field names are in the clear on the device. */

@@ -5,7 +5,7 @@ import type { FullItem } from '../log/item'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
 
-const SLICE = 250
+const SLICE = 100
 
 export async function inSlices<From, To>(
   { platform }: VaultContext,

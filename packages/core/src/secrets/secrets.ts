@@ -9,7 +9,6 @@ import { titleOf, type FullItem, type Item } from '../log/item'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
 import { nameHint, rotationError, valueFacts, type NameHint, type ValueFacts } from './hints'
-import { keepListed } from './listed'
 import { secretRows, type SecretRow } from './rows'
 import { saveSummary } from './summary'
 import { transferSecrets, type Transfer, type TransferResult } from './transfer'
@@ -51,7 +50,6 @@ export type Secrets = {
 
 export function createSecrets(context: VaultContext): Secrets {
   const { log, platform } = context
-  const listed = keepListed(context)
 
   /** A secret that already shares its name, as two devices can make it, may still be edited. */
   function clash({ projectId, environment }: Scope, name: string, id?: string): string | null {
@@ -69,11 +67,12 @@ export function createSecrets(context: VaultContext): Secrets {
     list: (projectId) => log.items.list('secret', projectId),
 
     rows({ projectId, environment }) {
-      const all = listed(projectId)
+      const all = log.items.list('secret', projectId)
       return secretRows(all, environmentNames(log, projectId, all), environment)
     },
 
-    environmentNames: (projectId) => environmentNames(log, projectId, listed(projectId)),
+    environmentNames: (projectId) =>
+      environmentNames(log, projectId, log.items.list('secret', projectId)),
 
     get: (id) => log.items.get('secret', id),
 
