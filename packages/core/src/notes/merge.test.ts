@@ -69,6 +69,8 @@ const step = fc.record({
   keep: fc.constantFrom(null, null, 'both', 'this', 'that'),
 })
 
+const copies = (line, lines) => lines.filter((each) => each === line).length
+
 test('a line is lost only if someone who saw it took it out', () => {
   fc.assert(
     fc.property(fc.array(step, { minLength: 3, maxLength: 24, size: 'max' }), (steps) => {
@@ -78,6 +80,8 @@ test('a line is lost only if someone who saw it took it out', () => {
       const headsOf = (ids) =>
         ids.filter((id) => !ids.flatMap(versions.replaces).includes(id)).sort()
       const owed = new Set()
+      // Crossing merges can show a line twice, and two devices can then take out one copy each.
+      const thinned = new Set()
 
       for (const { device, hears, at, cut, move, padding, keep } of steps) {
         const heard = new Set(hears.map((back) => String(100 + Math.max(0, all.size - 1 - back))))
@@ -91,7 +95,12 @@ test('a line is lost only if someone who saw it took it out', () => {
         const id = String(100 + all.size)
         const taken = lines.splice(at % (lines.length + 1), cut, `line ${id}`, ...padding)
         if (move) lines.push(...taken)
-        for (const line of shown.split('\n')) if (!lines.includes(line)) owed.delete(line)
+        const seen = shown.split('\n')
+        for (const line of owed) {
+          if (copies(line, lines) === copies(line, seen)) continue
+          if (thinned.has(line) || !lines.includes(line)) owed.delete(line)
+          thinned.add(line)
+        }
         owed.add(`line ${id}`)
         all.set(id, { text: lines.join('\n'), replaces })
         held[device].add(id)
