@@ -1,7 +1,7 @@
 import type { Attached } from '@mortise/formats/markdown/attachments'
 import type { Sketch } from '@mortise/formats/markdown/sketch'
 import { sketchSvg } from '@mortise/formats/markdown/sketchSvg'
-import { addAttachments, type Alongside } from '../files/attachments'
+import { addAttachments } from '../files/attachments'
 import { partOf } from '../files/progress'
 import { spareFromSweep } from '../files/scratch'
 import { cancelled } from '../lib/errors'
@@ -82,11 +82,11 @@ export function createNoteImages(context: VaultContext): NoteImages {
 }
 
 /** Stores small copies without their metadata, in one commit, and leaves no plaintext behind. */
-export async function addScaled(
+async function addScaled(
   context: VaultContext,
   projectId: string,
   pictures: readonly Picture[],
-  { maxSide, alongside, ...job }: JobOptions & { maxSide: number; alongside?: Alongside },
+  { maxSide, ...job }: JobOptions & { maxSide: number },
 ): ReturnType<typeof addAttachments> {
   const { images, scratch, reportError } = context.platform
   const originals = pictures.map(({ file }) => file)
@@ -98,10 +98,7 @@ export async function addScaled(
       scaled.push(await images.toJpeg(file, { maxSide, crop }))
     }
     // The import releases the copies that it takes.
-    return await addAttachments(context, projectId, scaled.splice(0), {
-      ...partOf(job, 0.5, 1),
-      alongside,
-    })
+    return await addAttachments(context, projectId, scaled.splice(0), partOf(job, 0.5, 1))
   } finally {
     stopSparing()
     for (const file of [...originals, ...scaled]) await file.release().catch(reportError)

@@ -71,7 +71,7 @@ export function createNotes(context: VaultContext): Notes {
       for (const full of log.items.manyFull('note', Array.from(changed.keys()))) {
         const note = changed.get(full.id)!
         rows.set(note, {
-          ...withTextConflict(full),
+          ...full,
           values: note.values,
           excerpt: excerptOf(full.values),
         })
@@ -79,7 +79,7 @@ export function createNotes(context: VaultContext): Notes {
       return notes.map((note) => rows.get(note)!).sort((a, b) => b.updatedAt - a.updatedAt)
     },
 
-    open: (id) => withTextConflict(log.items.open('note', id)),
+    open: (id) => log.items.open('note', id),
 
     async create(projectId, { title = '', text = '' }) {
       log.items.get('project', projectId)
@@ -109,9 +109,4 @@ export function createNotes(context: VaultContext): Notes {
 
 function titled({ title, text }: NoteValues): NoteValues {
   return { title: title.trim() || titleFrom(text), text }
-}
-
-function withTextConflict<Note extends Item<'note', NoteValues>>(note: Note): Note {
-  const unmarked = !note.conflicts.includes('text') && findConflicts(note.values.text).length > 0
-  return unmarked ? { ...note, conflicts: [...note.conflicts, 'text'] } : note
 }
