@@ -32,6 +32,8 @@ export type TestDevice = Pick<StandIns, 'clipboard' | 'presence' | 'network' | '
   kill(): void
   /** Dies at the write after this many, in this launch or, when none is running, in the next. */
   killAfterWrites(count: number): void
+  /** Empties the disk, which fills up again at this launch's write after this many. */
+  leaveRoomFor(writes: number): void
 }
 
 export type DeviceOptions = Partial<Platform> & { clock?: StandInClock }
@@ -97,6 +99,10 @@ export function createDevice(account: Account, name: string, options: DeviceOpti
     killAfterWrites(count) {
       if (power.dead) nextWrites = count
       else power.writesLeft = count
+    },
+    leaveRoomFor(writes) {
+      faults.disk.full = false
+      power.roomLeft = writes
     },
   }
 }

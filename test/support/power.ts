@@ -7,6 +7,8 @@ export type Power = {
   dead: boolean
   /** The launch dies instead of making the write after this many. */
   writesLeft: number
+  /** The disk is full for the write after this many, and stays so. */
+  roomLeft?: number
 }
 
 const WRITES = new Set([
@@ -29,6 +31,7 @@ const WRITES = new Set([
 export function onPower(platform: Platform, power: Power, disk: { full: boolean }): Platform {
   function survives(isWrite: boolean): boolean {
     if (isWrite && power.writesLeft-- <= 0) power.dead = true
+    if (isWrite && power.roomLeft !== undefined && power.roomLeft-- === 0) disk.full = true
     return !power.dead
   }
 
