@@ -1,5 +1,5 @@
 import { tickItem, type Tick } from '@mortise/formats/markdown/checklist'
-import { findConflicts, settleConflict, type Keep } from '@mortise/formats/markdown/conflicts'
+import { settleConflict, type Keep } from '@mortise/formats/markdown/conflicts'
 import { randomUuid } from '../crypto/ids'
 import type { FieldValues, ItemRef } from '../entities/entities'
 import { afterSaving, changeFields, createItem, type Base, type Edit } from '../log/edits'
