@@ -1,18 +1,15 @@
 import type { LinkRow } from '@mortise/core/links/links'
 import { useNavigation } from '@react-navigation/native'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Link from 'lucide-react-native/icons/link'
 import type { ReactNode } from 'react'
 import { CardList } from '../../components/CardList'
 import { ConcernPills } from '../../components/ConcernPills'
-import { IconButton } from '../../components/IconButton'
-import { Row } from '../../components/Row'
 import { EmptyState } from '../../components/states'
 import { Text } from '../../components/Text'
 import { useQuery } from '../../hooks/useQuery'
 import { useTabBar } from '../project/useTabBar'
 import { LinkIcon } from './LinkIcon'
-import { useLinkActions } from './useLinkActions'
+import { SavedLinkRow } from './SavedLinkRow'
 import { destination, LINK_SECTIONS } from './wording'
 
 export function LinksTab({ projectId }: { projectId: string }): ReactNode {
@@ -29,7 +26,7 @@ export function LinksTab({ projectId }: { projectId: string }): ReactNode {
       items={links}
       keyOf={(link) => link.id}
       sectionOf={(link) => LINK_SECTIONS[link.kind]}
-      renderRow={(link) => <SavedLink link={link} />}
+      renderRow={renderLink}
       empty={
         <EmptyState
           icon={Link}
@@ -42,10 +39,10 @@ export function LinksTab({ projectId }: { projectId: string }): ReactNode {
   )
 }
 
-function SavedLink({ link }: { link: LinkRow }): ReactNode {
-  const { open, openMenu } = useLinkActions(link.id)
+function renderLink(link: LinkRow): ReactNode {
   return (
-    <Row
+    <SavedLinkRow
+      linkId={link.id}
       leading={<LinkIcon kind={link.kind} href={link.href} />}
       label={link.title}
       detail={
@@ -59,16 +56,6 @@ function SavedLink({ link }: { link: LinkRow }): ReactNode {
         </>
       }
       accessibilityHint={link.href ? 'Opens outside Mortise' : undefined}
-      onPress={open}
-      onLongPress={openMenu}
-      actions={
-        <IconButton
-          icon={Ellipsis}
-          tone="secondary"
-          label={`More for ${link.title}`}
-          onPress={openMenu}
-        />
-      }
     />
   )
 }

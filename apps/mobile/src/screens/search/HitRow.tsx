@@ -2,7 +2,6 @@ import { entityRule } from '@mortise/core/entities/entities'
 import type { Hit, HitDetails } from '@mortise/core/search/search'
 import { useNavigation } from '@react-navigation/native'
 import Copy from 'lucide-react-native/icons/copy'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { Fragment, memo, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
 import { IconButton } from '../../components/IconButton'
@@ -12,7 +11,7 @@ import { Text } from '../../components/Text'
 import { useCopy } from '../../hooks/useCopy'
 import { useVault } from '../../hooks/useVault'
 import { ENTITY_LOOKS } from '../history/looks'
-import { useLinkActions } from '../links/useLinkActions'
+import { SavedLinkRow } from '../links/SavedLinkRow'
 import { Marked } from './Marked'
 
 export const HitRow = memo(function HitRow({ hit }: { hit: Hit }): ReactNode {
@@ -29,7 +28,7 @@ export const HitRow = memo(function HitRow({ hit }: { hit: Hit }): ReactNode {
     else navigate('Project', { projectId })
   }
 
-  if (entity === 'link') return <LinkHit {...row} id={id} />
+  if (entity === 'link') return <SavedLinkRow {...row} linkId={id} />
   if (entity === 'secret')
     return <SecretHit {...row} id={id} environment={details.environment} onPress={open} />
   return <LinkRow {...row} onPress={open} />
@@ -67,25 +66,6 @@ function SecretHit({ id, environment, ...row }: SecretProps): ReactNode {
       {...row}
       onLongPress={copyValue}
       actions={<IconButton icon={Copy} tone="accent" label={`Copy ${name}`} onPress={copyValue} />}
-    />
-  )
-}
-
-function LinkHit({ id, ...row }: RowProps & { id: string }): ReactNode {
-  const { open, openMenu } = useLinkActions(id)
-  return (
-    <Row
-      {...row}
-      onPress={open}
-      onLongPress={openMenu}
-      actions={
-        <IconButton
-          icon={Ellipsis}
-          tone="secondary"
-          label={`More for ${row.label}`}
-          onPress={openMenu}
-        />
-      }
     />
   )
 }
