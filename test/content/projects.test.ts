@@ -93,3 +93,16 @@ test('a link’s title follows its address until the user writes one, and only t
   await expect(links.visit('tel:123')).rejects.toMatchObject({ code: 'invalid' })
   expect(phone.platform.sharing.openUrl.mock.calls).toEqual([['https://github.com/o/r']])
 })
+
+test('removing a tag leaves it if another device added it again after the editor opened', async () => {
+  const { phone, tablet, projectId } = await shopOnTwoDevices()
+  const retag = (tags) => tablet.projects.save(projectId, tablet.projects.open(projectId), { tags })
+  await retag(['web'])
+  await exchange(phone, tablet)
+  const opened = phone.projects.open(projectId)
+  await retag([])
+  await retag(['web'])
+  await exchange(phone, tablet)
+  await phone.projects.save(projectId, opened, { tags: [] })
+  expect(phone.projects.get(projectId).values.tags).toEqual(['web'])
+})

@@ -1,7 +1,7 @@
 import { repositoryName } from '@mortise/formats/links/recognise'
 import type { ItemRef } from '../entities/entities'
 import { MortiseError } from '../lib/errors'
-import { setMember, type Edit } from '../log/edits'
+import { setMember, type Base, type Edit } from '../log/edits'
 
 export type MemberSet = 'tags' | 'repos'
 
@@ -45,6 +45,7 @@ export function memberEdits(
   set: MemberSet,
   before: readonly string[],
   wanted: readonly string[] = before,
+  base?: Base,
 ): Edit[] {
   const kept = before.filter((text) => wanted.includes(text))
   const { members, error } = addMembers(
@@ -56,5 +57,5 @@ export function memberEdits(
   return [
     ...members.filter((text) => !before.includes(text)).map((text) => ({ text, present: true })),
     ...before.filter((text) => !members.includes(text)).map((text) => ({ text, present: false })),
-  ].map((member) => setMember(project, set, member))
+  ].map((member) => setMember(project, set, member, base))
 }

@@ -56,8 +56,8 @@ export function createProjects(context: VaultContext): Projects {
   const save: Projects['save'] = async (id, from, { name, cover, picture, ...sets }) => {
     const ref = projectRef(id)
     const naming = changeFields(ref, from, { name })
-    const tagging = memberEdits(ref, 'tags', from.values.tags ?? [], sets.tags)
-    const linking = memberEdits(ref, 'repos', from.values.repos ?? [], sets.repos)
+    const tagging = memberEdits(ref, 'tags', from.values.tags ?? [], sets.tags, from.base)
+    const linking = memberEdits(ref, 'repos', from.values.repos ?? [], sets.repos, from.base)
     const summary = saveSummary(from.values.name ?? titleOf(get(id)), naming.fields[0]?.value, {
       tags: tagging.length > 0,
       repositories: linking.length > 0,
