@@ -24,7 +24,7 @@ export async function converge(run: Run): Promise<void> {
   for (let waited = 0; ; waited += await passToNextTimer(run)) {
     for (const device of run.devices) {
       if (!isUnlocked(device)) await revive(run, device)
-      if (isUnlocked(device) && device.status.storeName === null) await act(run, device, turnSyncOn)
+      if (isUnlocked(device) && device.status.store === null) await act(run, device, turnSyncOn)
     }
     run.trace('Waiting for sync')
     await run.wire.deliver(5000)

@@ -8,11 +8,14 @@ import { nudge } from '../time'
 import type { Action } from '../turn'
 import { must } from '../violation'
 
+type Backup = { bytes: Uint8Array; saves: Save[] }
+
 const PASSPHRASE = 'six words on a paper slip'
 
 /** A function, since the two actions share the backups of one run. */
 export function backupActions(): Action[] {
-  const backups: { bytes: Uint8Array; saves: Save[] }[] = []
+  const backups: Backup[] = []
+  const lastChosen = new Map<string, Backup>()
 
   const backUp: Action = {
     name: 'back up',
@@ -37,15 +40,25 @@ export function backupActions(): Action[] {
     weight: 2,
     despiteGaps: true,
     async play(turn) {
-      const { device, vault, random } = turn
-      const backup = random.pick(backups)
+      const { device, random } = turn
+      const { choose, start, resume, state } = device.app.restore
+      const stalled = state.get().step === 'stalled'
+      const backup = stalled ? lastChosen.get(device.name) : random.pick(backups)
       if (!backup) return
-      const file = device.scratch.pickerCopy('vault.mortisebackup', backup.bytes)
-      const work = vault.backups.restore(file, PASSPHRASE).finally(file.release)
+      lastChosen.set(device.name, backup)
+      const work = stalled
+        ? resume()
+        : choose(device.scratch.pickerCopy('vault.mortisebackup', backup.bytes)).then(() =>
+            start(PASSPHRASE),
+          )
       if (random.chance(0.2)) void lockSoon(turn, device, 'locked mid-restore')
       const outcome = await outcomeOf(turn, work)
       if (isExplained(turn, outcome)) return turn.fault(`restore cut short: ${outcome}`)
       must(outcome === 'done', `It failed with “${outcome}”`)
+      if (state.get().step !== 'done') {
+        must(!isUnlocked(device) || device.faults.disk.full, `It is ${JSON.stringify(state.get())}`)
+        return turn.fault('restore left to resume')
+      }
       const held = indexedBy(device)
       must(
         backup.saves.every(({ order }) => held.includes(order)),

@@ -12,7 +12,8 @@ const undo: Action = {
     const save = random.chance(0.7)
       ? view.saves.findLast(({ deviceName }) => deviceName === device.name)
       : random.pick(view.saves.slice(-8))
-    if (!save) return
+    // Removing contents gives no receipt, so nothing offers to undo it.
+    if (!save || save.versions.some(({ field }) => field === 'removed')) return
     await expectSave(turn, undoing(view, save), (vault) => vault.history.undo(save.commitId))
   },
 }

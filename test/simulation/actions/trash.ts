@@ -1,5 +1,5 @@
 import { expectSave } from '../attempt'
-import { differences } from '../model/intents'
+import { bringingBack } from '../model/intents'
 import { set } from '../model/saves'
 import type { Action } from '../turn'
 
@@ -21,10 +21,7 @@ const restore: Action = {
     const { random, view } = turn
     const thing = random.pick(view.deleted())
     if (!thing) return
-    const wanted = Array.from(new Set([thing, view.projectOf(thing)])).flatMap((each) =>
-      set(each, { deleted: false }),
-    )
-    await expectSave(turn, differences(view, wanted), (vault) => vault.trash.restore(thing))
+    await expectSave(turn, bringingBack(view, thing), (vault) => vault.trash.restore(thing))
   },
 }
 

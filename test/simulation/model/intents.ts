@@ -1,15 +1,12 @@
 import { isChoice, set, type Intent, type Save, type Thing, type Version } from './saves'
-import type { View } from './view'
+import { deletionIn, type View } from './view'
 
 const isPermanent = (field: string): boolean => field === 'removed'
 
 export function undoing(view: View, save: Save): Intent[] {
   const untouched = save.created.filter((thing) => view.heads(thing, 'deleted').length === 0)
   const changed = save.versions.filter(
-    (version) =>
-      !save.created.includes(version.thing) &&
-      !isPermanent(version.field) &&
-      isShowing(view, version),
+    (version) => !save.created.includes(version.thing) && isShowing(view, version),
   )
   return [
     ...untouched.flatMap((thing) => set(thing, { deleted: true })),
@@ -24,7 +21,10 @@ function isShowing(view: View, version: Version): boolean {
 
 function takingBack(view: View, { thing, field, before, ...undone }: Version): Intent[] {
   const value = view.valueOf(field, before)
-  if (field === 'deleted') return [{ thing, field, value }]
+  if (field === 'deleted') {
+    const keptDeleted = value && undone.value
+    return [{ thing, field, value, reinstates: keptDeleted ? deletionIn(before) : undefined }]
+  }
   const replaces = undone.save.versions.filter((own) => own.thing === thing && own.field === field)
   const pickedAgainst = before
     .filter((head) => isChoice(field) && undone.replaces.includes(head) && head.value !== value)
@@ -33,7 +33,13 @@ function takingBack(view: View, { thing, field, before, ...undone }: Version): I
 }
 
 export function restoringField(view: View, { thing, field, value }: Version): Intent[] {
-  return differences(view, set(thing, { [field]: value, deleted: false }))
+  return [...differences(view, [{ thing, field, value }]), ...bringingBack(view, thing)]
+}
+
+export function bringingBack(view: View, thing: Thing): Intent[] {
+  return Array.from(new Set([thing, view.projectOf(thing)]))
+    .filter((each) => view.isDeleted(each))
+    .flatMap((each) => set(each, { deleted: false }))
 }
 
 export function restoringProject(view: View, project: Thing, save: Save): Intent[] {

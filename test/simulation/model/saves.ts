@@ -18,10 +18,17 @@ export type Thing = { entity: Kind; id: string; projectId: string; bytes?: Uint8
 export type Value = string | boolean | null
 
 /** `before` is the field's heads just before the save. A set's member is a field: `tags:web`. */
-export type Version = Required<Intent> & { before: Version[]; save: Save }
+export type Version = Intent & { replaces: Version[]; before: Version[]; save: Save }
 
 /** A value that an action should save. Without `replaces`, it replaces what its device shows. */
-export type Intent = { thing: Thing; field: string; value: Value; replaces?: Version[] }
+export type Intent = {
+  thing: Thing
+  field: string
+  value: Value
+  replaces?: Version[]
+  /** A delete that brings back an earlier one, and so knows only what that one did. */
+  reinstates?: Save
+}
 
 export const isMember = (field: string): boolean => field.includes(':')
 

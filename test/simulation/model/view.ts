@@ -12,6 +12,11 @@ import {
 /** The model has no line merge of its own: it takes the app's, and holds it to `lines.ts`. */
 export type MergeText = (heads: Version[]) => string
 
+export function deletionIn(heads: readonly Version[]): Save {
+  const { save, reinstates = save } = heads.at(-1)!
+  return reinstates
+}
+
 /** What a device that holds exactly these saves must show. Nothing here is incremental. */
 export class View {
   /** Oldest first. */
@@ -134,7 +139,7 @@ export class View {
   /** Whether its delete hides an edit or a restore that the deleting device didn't know of. */
   editedAfterDelete(thing: Thing): boolean {
     const heads = this.heads(thing, 'deleted')
-    const deletion = heads.at(-1)!.save
+    const deletion = deletionIn(heads)
     const isEdit = (version: Version): boolean =>
       version.thing === thing ? version.field !== 'deleted' : version.thing.projectId === thing.id
     return (
