@@ -1,6 +1,6 @@
 import { isExplained, outcomeOf } from '../attempt'
 import { mustBeSealed } from '../checks/plaintext'
-import { indexedBy } from '../device'
+import { indexedBy, isUnlocked } from '../device'
 import { lockSoon } from '../faults'
 import type { Save } from '../model/saves'
 import { count } from '../tally'
