@@ -37,6 +37,9 @@ const ios: ExpoConfig['ios'] = {
     UIBackgroundModes: ['remote-notification'],
     NSPhotoLibraryUsageDescription:
       'Mortise encrypts the photos that you choose for a note or a project’s cover.',
+    // Without it, “Save Image” in the share sheet ends the app.
+    NSPhotoLibraryAddUsageDescription:
+      'Mortise saves an unencrypted copy of a picture or video when you ask it to.',
     NSLocalNetworkUsageDescription:
       'Mortise connects to your own sync server, if you run one on this network.',
     NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -143,10 +146,13 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
         'expo-audio',
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
       ],
+      './plugins/shareExtension.ts',
       ['expo-sharing', shareTarget],
       [
         'expo-build-properties',
         {
+          // Built with Xcode 27, an app without scenes is stopped at launch.
+          ios: { enableSceneSupport: true },
           android: {
             // expo-camera still names the barcode classes that are left out above.
             extraProguardRules: [
@@ -161,6 +167,7 @@ export default function appConfig({ config }: ConfigContext): ExpoConfig {
       ],
       'react-native-quick-crypto',
       './plugins/androidPrivacy.ts',
+      './plugins/leftToRight.ts',
     ],
   }
 }

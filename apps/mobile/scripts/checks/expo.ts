@@ -13,6 +13,7 @@ async function run(script: string, args: string[], cwd: string): Promise<string>
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
+    MORTISE_APPLE_TEAM_ID: 'ABCDE12345',
   }
   const { stdout } = await promisify(execFile)(process.execPath, [script, ...args], {
     cwd,

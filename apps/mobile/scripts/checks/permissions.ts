@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs'
 import { cp, mkdir, mkdtemp, readFile, rm } from 'node:fs/promises'
 import { join } from 'node:path'
-import { AndroidConfig, type AndroidManifest, type InfoPlist } from 'expo/config-plugins'
+import { AndroidConfig, IOSConfig, type AndroidManifest, type InfoPlist } from 'expo/config-plugins'
 import { APP, autolinking, compare, expo } from './expo'
 import type { AndroidLinking } from './linking'
 
@@ -11,7 +11,7 @@ const ENTITLEMENTS = [
   'com.apple.developer.icloud-services',
   'com.apple.security.application-groups',
 ]
-const IOS_PERMISSIONS = ['Camera', 'FaceID', 'LocalNetwork', 'PhotoLibrary']
+const IOS_PERMISSIONS = ['Camera', 'FaceID', 'LocalNetwork', 'PhotoLibrary', 'PhotoLibraryAdd']
 const ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
   'CAMERA',
@@ -42,6 +42,7 @@ export async function checkPermissions(): Promise<string[]> {
     const { ios, android }: Projects = config._internal.modResults
     return [
       ...checkIos(ios),
+      ...(await checkShareExtension(copy)),
       ...(await checkAndroid(android, join(copy, 'android/app/src/main/res'))),
     ]
   } finally {
@@ -67,6 +68,23 @@ function checkIos({ infoPlist, entitlements }: Projects['ios']): string[] {
     ...compare('background mode', (infoPlist.UIBackgroundModes ?? []) as string[], [
       'remote-notification',
     ]),
+    ...unless(infoPlist.UIApplicationSceneManifest, 'Built with Xcode 27, the app wouldn’t launch'),
+  ]
+}
+
+async function checkShareExtension(root: string): Promise<string[]> {
+  const targetName = 'expo-sharing-extension'
+  const plist = await readFile(join(root, 'ios', targetName, 'Info.plist'), 'utf8')
+  const release = IOSConfig.Target.getXCBuildConfigurationFromPbxproj(
+    IOSConfig.XcodeUtils.getPbxproj(root),
+    { targetName },
+  )
+  return [
+    ...unless(
+      plist.includes('<string>Mortise</string>'),
+      'The share extension isn’t called Mortise',
+    ),
+    ...unless(release?.buildSettings.DEVELOPMENT_TEAM, 'The share extension has no signing team'),
   ]
 }
 
