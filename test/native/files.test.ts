@@ -3,7 +3,7 @@ import { createPresence } from '@mortise/dev/standIns/signals'
 import { createCamera } from '@mortise/mobile/src/native/files/camera'
 import { createDisk } from '@mortise/mobile/src/native/files/disk'
 import { createImages } from '@mortise/mobile/src/native/files/images'
-import { safeFileName } from '@mortise/mobile/src/native/files/paths'
+import { safeFileName, toPath, toPdfUri, toUri } from '@mortise/mobile/src/native/files/paths'
 import { createPickers } from '@mortise/mobile/src/native/files/pickers'
 import { createScratch } from '@mortise/mobile/src/native/files/scratch'
 import { createSharing } from '@mortise/mobile/src/native/files/sharing'
@@ -114,6 +114,14 @@ describe('scratch', () => {
     ])
   })
 
+  test('a picker that stays open spares no other file', async () => {
+    const { scratch, onDisk } = launch()
+    scratch.receive(() => new Promise(() => {}))
+    await scratch.create('open.pdf')
+    await scratch.sweep([])
+    expect(onDisk()).toEqual([])
+  })
+
   test('a pick that fails half way leaves nothing', async () => {
     const { scratch, leave, onDisk } = launch()
     const uris = [leave('tmp/a'), `${leave('tmp/b')}-gone`]
@@ -132,6 +140,11 @@ describe('scratch', () => {
   ])('keeps what it can of name %#', (name, safe) => {
     expect(safeFileName(name)).toBe(safe)
   })
+})
+
+test.each(['/50% off é.pdf', '/a%20b.pdf', '/%25.pdf'])('the PDF view finds %s', (path) => {
+  expect(decodeURIComponent(toPath(toPdfUri(toUri(path), 'ios')))).toBe(path)
+  expect(toPath(toPdfUri(toUri(path), 'android'))).toBe(path)
 })
 
 describe('pickers and the scanner', () => {

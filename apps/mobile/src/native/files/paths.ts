@@ -1,8 +1,14 @@
+import type { DeviceInfo } from '@mortise/core/ports/device'
+
 export const toUri = (path: string): string =>
   `file://${path.split('/').map(encodeURIComponent).join('/')}`
 
 /** Java writes `file:/path`, and everyone else `file:///path`. */
 export const toPath = (uri: string): string => decodeURIComponent(uri.replace(/^file:\/+/, '/'))
+
+/** On iOS react-native-pdf decodes an address twice, and a percent sign in the name then crashes it. */
+export const toPdfUri = (uri: string, system: DeviceInfo['system']): string =>
+  system === 'ios' ? uri.replaceAll('%25', '%2525') : uri
 
 const MAX_NAME_BYTES = 255
 

@@ -17,7 +17,7 @@ export function createScratch(
   const root = `${files.cache}/scratch`
   const launch = crypto.toHex(crypto.randomBytes(6))
   let nextSerial = 0
-  const receiving = new Set<{ firstSerial: number }>()
+  const receiving = new Set<OutsideFile[]>()
 
   /** A folder for each file, so that it can keep its own name. */
   function reserve(name: string): { file: ScratchFile; path: string } {
@@ -54,9 +54,8 @@ export function createScratch(
       return file
     },
     async receive(produce) {
-      const arrival = { firstSerial: nextSerial }
       const received: OutsideFile[] = []
-      receiving.add(arrival)
+      receiving.add(received)
       try {
         for (const copy of await produce()) {
           const { file, path } = reserve(copy.name)
@@ -70,19 +69,18 @@ export function createScratch(
         throw error
       } finally {
         await removeLeftovers(1).catch(reportError)
-        receiving.delete(arrival)
+        receiving.delete(received)
       }
     },
     async sweep(keepUris) {
       // The caller can't name a file that it hasn't been handed yet.
-      const firstUnknown = Math.min(
-        nextSerial,
-        ...Array.from(receiving, (arrival) => arrival.firstSerial),
-      )
+      const firstUnknown = nextSerial
+      const arriving = Array.from(receiving).flat()
+      const kept = [...keepUris, ...arriving.map(({ uri }) => uri)]
       function inUse(folder: string): boolean {
         const [madeBy, serial] = folder.split('-')
         if (madeBy === launch && Number(serial) >= firstUnknown) return true
-        return keepUris.some((uri) => uri.startsWith(toUri(`${root}/${folder}/`)))
+        return kept.some((uri) => uri.startsWith(toUri(`${root}/${folder}/`)))
       }
       const folders = (await files.list(root)).filter((folder) => !inUse(folder))
       await removeAll(folders.map((folder) => `${root}/${folder}`))

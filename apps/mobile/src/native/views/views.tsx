@@ -1,6 +1,7 @@
 import type { DeviceInfo } from '@mortise/core/ports/device'
 import { lazy, Suspense, type ComponentType, type ReactNode } from 'react'
 import type { DeviceViews } from '../../deviceViews'
+import { toPdfUri } from '../files/paths'
 import type { Receive } from '../files/scratch'
 import { ImageView } from './ImageView'
 
@@ -20,10 +21,11 @@ function onFirstUse<Props extends object>(
 
 export function createViews(system: DeviceInfo['system'], receive: Receive): DeviceViews {
   const Viewfinder = onFirstUse(async () => (await import('./Viewfinder')).Viewfinder)
+  const Pdf = onFirstUse(async () => (await import('./PdfView')).PdfView)
   return {
     Image: ImageView,
     Html: onFirstUse(async () => (await import('./HtmlView')).HtmlView),
-    Pdf: onFirstUse(async () => (await import('./PdfView')).PdfView),
+    Pdf: (props) => <Pdf {...props} uri={toPdfUri(props.uri, system)} />,
     Video: onFirstUse(async () => (await import('./VideoPlayer')).VideoPlayer),
     Audio: onFirstUse(async () => (await import('./AudioPlayer')).AudioPlayer),
     Document:
