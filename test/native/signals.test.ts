@@ -1,7 +1,9 @@
 import { setImmediate as settle } from 'node:timers/promises'
 import { createEmitter } from '@mortise/core/lib/emitter'
+import { createCell } from '@mortise/core/lib/observable'
 import { createManualClock } from '@mortise/dev/standIns/clock'
 import { createClock } from '@mortise/mobile/src/native/clock'
+import { dismissModalsWithNavigator } from '@mortise/mobile/src/native/modals'
 import { createNetwork } from '@mortise/mobile/src/native/network'
 import { createPreferences } from '@mortise/mobile/src/native/preferences'
 import {
@@ -74,6 +76,24 @@ test('the cover lifts only once the app has stayed active', async () => {
   clock.advance(1000)
   await settle()
   expect(lift).toHaveBeenCalledTimes(1)
+})
+
+test.each([
+  ['unlocked a', 'locked', 1],
+  ['unlocked a', 'erasing', 1],
+  ['unlocked a', 'unlocked b', 1],
+  ['noStore', 'unlocked a', 1],
+  ['unlocked a', 'unlocked a', 0],
+  ['noStore', 'waitingForKey', 0],
+  ['locked', 'unlocked a', 0],
+])('from %s to %s, modals are dismissed %i times', (from, to, times) => {
+  const [before, after] = [from, to]
+    .map((text) => text.split(' '))
+    .map(([phase, vaultId]) => ({ phase, vaultId }))
+  const [state, dismissModals] = [createCell(before), jest.fn()]
+  dismissModalsWithNavigator({ dismissModals }, state)
+  state.set(after)
+  expect(dismissModals).toHaveBeenCalledTimes(times)
 })
 
 describe('reminders', () => {
