@@ -18,12 +18,18 @@ export type ImageViewProps = FileViewProps & {
   onShape?: (aspectRatio: number) => void
 }
 
+export type PdfViewProps = FileViewProps & {
+  password?: string
+  /** Called instead of `onError` when the password is missing or wrong. */
+  onLocked?: () => void
+}
+
 export type CameraHandle = { capture(): Promise<OutsideFile> }
 
 /** The views that only a device can draw, handed in beside the platform. */
 export type DeviceViews = {
   Html: ComponentType<HtmlViewProps>
-  Pdf: ComponentType<FileViewProps>
+  Pdf: ComponentType<PdfViewProps>
   Image: ComponentType<ImageViewProps>
   Video: ComponentType<FileViewProps>
   Audio: ComponentType<FileViewProps>
