@@ -1,10 +1,13 @@
 import { useMemo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import Pdf from 'react-native-pdf'
-import type { FileViewProps } from '../../deviceViews'
+import type { PdfViewProps } from '../../deviceViews'
 import { fill } from './fill'
 
-export function PdfView({ uri, label, onError }: FileViewProps): ReactNode {
+// The library's errors have no code. Its README documents this message instead.
+const LOCKED = 'Password required or incorrect password.'
+
+export function PdfView({ uri, label, password, onLocked, onError }: PdfViewProps): ReactNode {
   const source = useMemo(() => ({ uri, cache: false }), [uri])
   return (
     <View aria-label={label} style={fill}>
@@ -13,7 +16,8 @@ export function PdfView({ uri, label, onError }: FileViewProps): ReactNode {
         style={fill}
         maxScale={6}
         trustAllCerts={false}
-        onError={() => onError()}
+        password={password}
+        onError={({ message }) => (message === LOCKED && onLocked ? onLocked() : onError())}
       />
     </View>
   )
