@@ -95,10 +95,9 @@ test('restoring a project changes, deletes and brings back items, as previewed',
   await edit(phone, ref, { value: 'second' })
   await phone.trash.delete([{ ...ref, id: gone.id }])
   await phone.secrets.create(projectId, { name: 'LATER', value: 'l' })
-  expect(phone.history.projectAt(projectId, gone.commitId).map((item) => item.values.name)).toEqual(
-    ['Shop', 'API_KEY', 'GONE'],
-  )
-  expect(phone.history.previewRestore(projectId, gone.commitId)).toMatchObject([
+  const then = await phone.history.projectAt(projectId, gone.commitId)
+  expect(then.map((item) => item.values.name)).toEqual(['Shop', 'API_KEY', 'GONE'])
+  expect(await phone.history.previewRestore(projectId, gone.commitId)).toMatchObject([
     { title: 'API_KEY', action: 'change', fields: ['Value'] },
     { title: 'GONE', action: 'bringBack' },
     { title: 'LATER', action: 'delete' },

@@ -44,7 +44,7 @@ const restoreProject: Action = {
     const { history } = turn.vault
     mustEqual(
       'The items in the preview',
-      history.previewRestore(project.id, save.commitId).map(({ id }) => id),
+      (await history.previewRestore(project.id, save.commitId)).map(({ id }) => id),
       Array.from(new Set(intents.map(({ thing }) => thing.id))),
     )
     await expectSave(turn, intents, () => history.restoreProject(project.id, save.commitId))

@@ -93,6 +93,6 @@ export function settledCommits(db: Database, ids: readonly string[]): string[] {
 
 export function clearIndex(db: Database): void {
   db.exec(`DELETE FROM backlog; DELETE FROM held; DELETE FROM damage; DELETE FROM versions;
-    DELETE FROM items; DELETE FROM tallies;
+    DELETE FROM items; DELETE FROM tallies; DELETE FROM captions;
     INSERT INTO backlog SELECT 1, seq FROM commits ORDER BY seq DESC LIMIT 1`)
 }

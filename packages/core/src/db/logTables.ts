@@ -15,6 +15,7 @@ export const LOG_TABLES = `
   CREATE TABLE held (id TEXT PRIMARY KEY, reason TEXT NOT NULL, stamp TEXT, needs TEXT, format INTEGER) WITHOUT ROWID;
   CREATE INDEX held_by_reason ON held (reason, stamp);
   CREATE INDEX held_by_need ON held (needs) WHERE needs IS NOT NULL;
+  CREATE TABLE captions (id TEXT PRIMARY KEY, sealed TEXT NOT NULL) WITHOUT ROWID;
   CREATE TABLE damage (item TEXT, stamp TEXT, PRIMARY KEY (item, stamp)) WITHOUT ROWID;
 
   CREATE TABLE versions (

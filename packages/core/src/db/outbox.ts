@@ -1,15 +1,18 @@
 import type { Database } from '../ports/database'
 import type { StoredCommit } from './commits'
+import { readMeta } from './meta'
 
-/** A row stays until a pull has returned its commit. The tally keeps counting them free of scans. */
+/**
+ * A row stays until a pull has returned its commit. Their count is in `meta`, whose page each save
+ * writes anyway.
+ */
 export const OUTBOX_TABLES = `
   CREATE TABLE outbox (seq INTEGER PRIMARY KEY);
-  CREATE TABLE outbox_tally (id INTEGER PRIMARY KEY, size INTEGER NOT NULL);
-  INSERT INTO outbox_tally VALUES (1, 0);
+  INSERT INTO meta VALUES ('outbox', 0);
   CREATE TRIGGER outbox_grew AFTER INSERT ON outbox
-  BEGIN UPDATE outbox_tally SET size = size + 1 WHERE id = 1; END;
+  BEGIN UPDATE meta SET value = value + 1 WHERE name = 'outbox'; END;
   CREATE TRIGGER outbox_shrank AFTER DELETE ON outbox
-  BEGIN UPDATE outbox_tally SET size = size - 1 WHERE id = 1; END
+  BEGIN UPDATE meta SET value = value - 1 WHERE name = 'outbox'; END
 `
 
 const QUEUED =
@@ -26,7 +29,7 @@ export function enqueueEverything(db: Database): void {
 }
 
 export function outboxSize(db: Database): number {
-  return db.all<{ size: number }>('SELECT size FROM outbox_tally WHERE id = 1')[0]!.size
+  return readMeta<number>(db, 'outbox')!
 }
 
 /** Oldest first. A commit longer than the limit goes alone. */

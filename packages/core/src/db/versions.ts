@@ -27,10 +27,30 @@ export function versionFields(
   )
 }
 
-export function versionsThrough(db: Database, project: string, stamp: string): VersionRow[] {
+/** A page of the project's versions up to `stamp`, oldest first. */
+export function versionsThrough(
+  db: Database,
+  project: string,
+  stamp: string,
+  page: { after: VersionRow | undefined; limit: number },
+): VersionRow[] {
   return db.all(
-    'SELECT stamp, item, entity, fields FROM versions WHERE project = ? AND stamp <= ? ORDER BY stamp',
-    [project, stamp],
+    `SELECT stamp, item, entity, fields FROM versions
+     WHERE project = ? AND (stamp, item) > (?, ?) AND stamp <= ? ORDER BY stamp, item LIMIT ?`,
+    [project, page.after?.stamp ?? '', page.after?.item ?? '', stamp, page.limit],
+  )
+}
+
+/** In the order asked for. */
+export function versionsOf(
+  db: Database,
+  project: string,
+  wanted: readonly (readonly [stamp: string, item: string])[],
+): VersionRow[] {
+  return db.all(
+    `SELECT stamp, item, entity, fields FROM json_each(?) wanted CROSS JOIN versions
+     ON project = ? AND stamp = wanted.value ->> 0 AND item = wanted.value ->> 1`,
+    [JSON.stringify(wanted), project],
   )
 }
 

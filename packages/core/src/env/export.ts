@@ -10,7 +10,7 @@ import {
 import { byName, inEffect, type Scope } from '../environments/scope'
 import type { JobOptions } from '../lib/job'
 import { titleOf, type Item } from '../log/item'
-import { openAll } from '../secrets/bulk'
+import { openAll } from '../vault/bulk'
 import type { VaultContext } from '../vault/context'
 import { exportWarning, type ExportWarning } from './warnings'
 

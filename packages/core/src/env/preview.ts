@@ -3,8 +3,8 @@ import { byName, inEffect, resolveScope, type Scope } from '../environments/scop
 import type { JobOptions } from '../lib/job'
 import type { Base } from '../log/edits'
 import type { FullItem } from '../log/item'
-import { inSlices, stage } from '../secrets/bulk'
 import { noticesFor } from '../secrets/hints'
+import { inSlices, stage } from '../vault/bulk'
 import type { VaultContext } from '../vault/context'
 import { readEnvText } from './source'
 

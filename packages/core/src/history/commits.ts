@@ -1,17 +1,20 @@
 import { commitsById } from '../db/commits'
 import { MortiseError } from '../lib/errors'
+import { readCaptions, type Caption } from '../log/captions'
 import { openCommit, type Commit } from '../log/commit'
 import type { VaultContext } from '../vault/context'
 
-export function readCommits({ db, key }: VaultContext, ids: readonly string[]): Commit[] {
-  return commitsById(db, ids).flatMap((sealed) => {
-    const opened = openCommit(key, sealed)
-    return opened.state === 'open' ? opened.commit : []
-  })
+const cantRead = (): MortiseError =>
+  new MortiseError('notFound', 'This change can’t be read on this device.')
+
+export function requireCommit({ db, key }: VaultContext, id: string): Commit {
+  const [opened] = commitsById(db, [id]).map((sealed) => openCommit(key, sealed))
+  if (opened?.state !== 'open') throw cantRead()
+  return opened.commit
 }
 
-export function requireCommit(context: VaultContext, id: string): Commit {
-  const [commit] = readCommits(context, [id])
-  if (!commit) throw new MortiseError('notFound', 'This change can’t be read on this device.')
-  return commit
+export function requireCaption(context: VaultContext, id: string): Caption {
+  const [caption] = readCaptions(context, [id])
+  if (!caption) throw cantRead()
+  return caption
 }

@@ -1,4 +1,5 @@
 import { fieldRule, type ItemRef } from '../entities/entities'
+import { readCaptions } from '../log/captions'
 import { stampsOf, type Heads } from '../log/heads'
 import { refOf, titleOf } from '../log/item'
 import { requireRow } from '../log/items'
@@ -6,7 +7,6 @@ import { commitIdOf, commitStamp, versionStamp, type Stamp } from '../log/stamp'
 import { isChosen, sameValue, unreadable, UNREADABLE } from '../log/values'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
-import { readCommits } from './commits'
 import { valueText } from './describe'
 
 export type Rival = { stamp: Stamp; deviceName: string; at: number; shown: boolean }
@@ -57,11 +57,11 @@ export function createConflicts(context: VaultContext): Conflicts {
           !newestFirst.slice(0, index).some((later) => sameValue(later.value, value)),
       )
       .map(({ stamp }, index): Rival => {
-        const body = readCommits(context, [commitIdOf(originOf(item, field, stamp))])[0]?.body
+        const [caption] = readCaptions(context, [commitIdOf(originOf(item, field, stamp))])
         return {
           stamp,
-          deviceName: body?.deviceName ?? 'Unknown device',
-          at: body?.at ?? 0,
+          deviceName: caption?.deviceName ?? 'Unknown device',
+          at: caption?.at ?? 0,
           shown: index === 0,
         }
       })

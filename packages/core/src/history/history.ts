@@ -24,11 +24,11 @@ export type History = {
   diff(commitId: string, within?: { projectId?: string; itemId?: string }): CommitDiff
   texts(field: FieldDiff): FieldTexts
   standing(field: FieldDiff, side: Side): Standing
-  projectAt(projectId: string, commitId: string): PastItem[]
+  projectAt(projectId: string, commitId: string): Promise<PastItem[]>
   undo(commitId: string): Promise<Receipt | null>
   /** To what the commit made it, unless `side` asks for what it was before. */
   restoreField(field: FieldDiff, side?: Side): Promise<Receipt | null>
-  previewRestore(projectId: string, commitId: string): RestoreStep[]
+  previewRestore(projectId: string, commitId: string, job?: JobOptions): Promise<RestoreStep[]>
   restoreProject(projectId: string, commitId: string, job?: JobOptions): Promise<Receipt | null>
 }
 
@@ -43,7 +43,7 @@ export function createHistory(context: VaultContext): History {
     projectAt: (projectId, commitId) => projectAt(context, projectId, commitId),
     undo: (commitId) => undoCommit(context, commitId),
     restoreField: (field, side = 'after') => restoreField(context, field, side),
-    previewRestore: (projectId, commitId) => previewRestore(context, projectId, commitId),
+    previewRestore: (projectId, commitId, job) => previewRestore(context, projectId, commitId, job),
     restoreProject: (projectId, commitId, job) => restoreProject(context, projectId, commitId, job),
   }
 }

@@ -1,21 +1,14 @@
-import { projectStamps, walkVersions } from '../db/versions'
+import { shownRows } from '../db/items'
+import { projectStamps, versionsOf, walkVersions } from '../db/versions'
 import { entityRule } from '../entities/entities'
+import { readCaptions } from '../log/captions'
 import type { FieldChange } from '../log/commit'
 import { stampsOf, type Heads } from '../log/heads'
-import { refOf } from '../log/item'
+import { refOf, titleOf, toItem } from '../log/item'
 import { requireRow } from '../log/items'
-import { commitIdOf, commitStamp, END_OF_TIME, type Stamp } from '../log/stamp'
+import { commitIdOf, commitStamp, END_OF_TIME, isPlacedBy, type Stamp } from '../log/stamp'
 import type { VaultContext } from '../vault/context'
-import { readCommits } from './commits'
-import {
-  actionOf,
-  currentTitles,
-  fieldLabel,
-  namedChanges,
-  visibleFields,
-  type ItemAction,
-  type KnownChange,
-} from './describe'
+import { actionOf, fieldLabel, visibleFields, type ItemAction, type KnownChange } from './describe'
 
 export type HistoryEntry = {
   commitId: string
@@ -36,7 +29,6 @@ export type HistoryCursor = readonly Stamp[]
 export type HistoryPage = { entries: HistoryEntry[]; next: HistoryCursor | null }
 
 const PAGE = 40
-const PATHS = 3
 /** An undo or a restore is an ordinary commit, so only its summary tells it apart. */
 const GOES_BACK = /^(Undo:|Restored) /
 
@@ -73,7 +65,7 @@ export function itemPage(
   for (const { stamp } of walked) ahead.delete(stamp)
   const stamps = walked.filter((version) => version.fields !== null).map((version) => version.stamp)
   return {
-    entries: toEntries(context, stamps, { itemId }),
+    entries: toEntries(context, stamps, { projectId: row.project, itemId }),
     next: ahead.size > 0 ? Array.from(ahead) : null,
   }
 }
@@ -91,31 +83,50 @@ export function* itemEntries(context: VaultContext, itemId: string): Generator<H
 function toEntries(
   context: VaultContext,
   stamps: readonly Stamp[],
-  within: { projectId?: string; itemId?: string },
+  { projectId, itemId }: { projectId: string; itemId?: string },
 ): HistoryEntry[] {
-  const commits = readCommits(context, stamps.map(commitIdOf)).map((commit) => {
-    const changes = namedChanges(commit.body.items, within)
+  const captions = readCaptions(context, stamps.map(commitIdOf))
+  const wanted = captions.flatMap(({ stamp, named }) =>
+    (itemId ? [itemId] : (named[projectId]?.first ?? [])).map((id) => [stamp, id] as const),
+  )
+  const changes = describeVersions(context, projectId, wanted)
+  return captions.map(({ stamp, at, deviceName, summary, named }) => {
+    const first = changes.filter((change) => change.stamp === stamp)
     return {
-      ...commit,
-      first: changes.slice(0, PATHS),
-      moreItems: Math.max(0, changes.length - PATHS),
+      commitId: commitIdOf(stamp),
+      at,
+      deviceName,
+      summary,
+      action: GOES_BACK.test(summary)
+        ? 'restored'
+        : commonAction(first.map(({ action }) => action)),
+      paths: first.map(({ path }) => path),
+      moreItems: itemId ? 0 : (named[projectId]?.count ?? 0) - first.length,
     }
   })
-  const titles = currentTitles(
-    context,
-    commits.flatMap(({ first }) => first.map((change) => change.id)),
+}
+
+function describeVersions(
+  context: VaultContext,
+  projectId: string,
+  wanted: readonly (readonly [stamp: Stamp, itemId: string])[],
+): { stamp: Stamp; action: ItemAction; path: string }[] {
+  const { db, log } = context
+  const items = new Map(
+    shownRows(db, Array.from(new Set(wanted.map(([, id]) => id))))
+      .filter((row) => entityRule(row.entity)?.title !== undefined)
+      .map((row) => [row.id, { row, title: titleOf(toItem(log.values, row, false)) }]),
   )
-  return commits.map(({ header, body, stamp, first, moreItems }) => ({
-    commitId: header.id,
-    at: body.at,
-    deviceName: body.deviceName,
-    summary: body.summary,
-    action: GOES_BACK.test(body.summary)
-      ? 'restored'
-      : commonAction(first.map((change) => actionOf(context, stamp, change))),
-    paths: first.map((change) => pathOf(change, titles.get(change.id)!)),
-    moreItems,
-  }))
+  return versionsOf(db, projectId, wanted).flatMap(({ stamp, item: id, fields }) => {
+    const item = items.get(id)
+    if (!item) return []
+    const change: KnownChange = {
+      ...refOf(item.row),
+      created: isPlacedBy(item.row.place, stamp) || undefined,
+      fields: JSON.parse(fields) as FieldChange[],
+    }
+    return { stamp, action: actionOf(context, stamp, change), path: pathOf(change, item.title) }
+  })
 }
 
 function commonAction([first = 'changed', ...rest]: readonly ItemAction[]): ItemAction {

@@ -1,4 +1,4 @@
-import { versionsThrough } from '../db/versions'
+import { versionsThrough, type VersionRow } from '../db/versions'
 import {
   entityRule,
   TOMBSTONE,
@@ -6,53 +6,67 @@ import {
   type ItemRef,
   type ListedValues,
 } from '../entities/entities'
+import { checkpoint, type JobOptions } from '../lib/job'
 import type { FieldChange } from '../log/commit'
 import { versionsIn, withVersion, type Heads } from '../log/heads'
 import { readValues } from '../log/item'
 import type { Stamp } from '../log/stamp'
-import { UNREADABLE } from '../log/values'
+import { UNREADABLE, type Values } from '../log/values'
+import { inSlices } from '../vault/bulk'
 import type { VaultContext } from '../vault/context'
-import { requireCommit } from './commits'
+import { requireCaption } from './commits'
 
 export type PastItem = { [E in Entity]: ItemRef<E> & { values: ListedValues<E> } }[Entity]
 
-export type PastHeads = { ref: ItemRef; heads: Heads; deleted: boolean }
+export type PastHeads = { ref: ItemRef; heads: Heads }
+
+const SLICE = 500
 
 /** The state given by the project's commits at or below `stamp`. */
-export function headsAt(
-  { db, log }: VaultContext,
+export async function headsAt(
+  { db, platform }: VaultContext,
   projectId: string,
   stamp: Stamp,
-): Map<string, PastHeads> {
+  job: JobOptions,
+): Promise<Map<string, PastHeads>> {
   const items = new Map<string, PastHeads>()
-  for (const row of versionsThrough(db, projectId, stamp)) {
-    if (entityRule(row.entity)?.title === undefined) continue
-    let item = items.get(row.item)
-    if (!item) {
-      item = {
-        ref: { entity: row.entity as Entity, id: row.item, projectId },
-        heads: {},
-        deleted: false,
+  for (let after: VersionRow | undefined; ;) {
+    const rows = versionsThrough(db, projectId, stamp, { after, limit: SLICE })
+    for (const row of rows) {
+      let item = items.get(row.item)
+      if (!item) {
+        if (entityRule(row.entity)?.title === undefined) continue
+        item = { ref: { entity: row.entity as Entity, id: row.item, projectId }, heads: {} }
+        items.set(row.item, item)
       }
-      items.set(row.item, item)
+      for (const version of versionsIn(row.stamp, JSON.parse(row.fields) as FieldChange[]))
+        item.heads[version.field] = withVersion(item.heads[version.field], version)
     }
-    for (const version of versionsIn(row.stamp, JSON.parse(row.fields) as FieldChange[])) {
-      item.heads[version.field] = withVersion(item.heads[version.field], version)
-    }
+    if (rows.length < SLICE) return items
+    after = rows.at(-1)
+    await platform.clock.breathe()
+    checkpoint(job, 0)
   }
-  for (const item of items.values()) {
-    const tombstone = log.values.shown(item.ref, TOMBSTONE, item.heads[TOMBSTONE])
-    item.deleted = tombstone !== null && tombstone !== UNREADABLE
-  }
-  return items
 }
 
-export function projectAt(context: VaultContext, projectId: string, commitId: string): PastItem[] {
-  const items = headsAt(context, projectId, requireCommit(context, commitId).stamp)
-  return Array.from(items.values())
-    .filter((item) => !item.deleted)
-    .map(
-      ({ ref, heads }) =>
-        ({ ...ref, values: readValues(context.log.values, ref, heads, false).values }) as PastItem,
-    )
+export function wasDeleted(values: Values, { ref, heads }: PastHeads): boolean {
+  const tombstone = values.shown(ref, TOMBSTONE, heads[TOMBSTONE])
+  return tombstone !== null && tombstone !== UNREADABLE
+}
+
+export async function projectAt(
+  context: VaultContext,
+  projectId: string,
+  commitId: string,
+): Promise<PastItem[]> {
+  const { values } = context.log
+  const items = await headsAt(context, projectId, requireCaption(context, commitId).stamp, {})
+  return inSlices(context, Array.from(items.values()), {}, (slice) =>
+    slice
+      .filter((item) => !wasDeleted(values, item))
+      .map(
+        ({ ref, heads }) =>
+          ({ ...ref, values: readValues(values, ref, heads, false).values }) as PastItem,
+      ),
+  )
 }

@@ -15,10 +15,11 @@ import { sameStamps, stampsOf, type Heads } from '../log/heads'
 import { refOf, titleOf, toItem } from '../log/item'
 import { sameValue, UNREADABLE, type Values } from '../log/values'
 import type { Receipt } from '../log/writer'
+import { commitFresh, inSlices } from '../vault/bulk'
 import type { VaultContext } from '../vault/context'
-import { requireCommit } from './commits'
+import { requireCaption } from './commits'
 import { fieldLabel } from './describe'
-import { headsAt, type PastHeads } from './past'
+import { headsAt, wasDeleted, type PastHeads } from './past'
 
 export type RestoreStep = ItemRef & {
   title: string
@@ -27,18 +28,20 @@ export type RestoreStep = ItemRef & {
   fields: string[]
 }
 
-export function previewRestore(
+export async function previewRestore(
   context: VaultContext,
   projectId: string,
   commitId: string,
-): RestoreStep[] {
-  return planRestore(context, projectId, requireCommit(context, commitId).stamp).map(
-    ({ row, edit }) => ({
+  job: JobOptions = {},
+): Promise<RestoreStep[]> {
+  const plan = await planRestore(context, projectId, requireCaption(context, commitId).stamp, job)
+  return inSlices(context, plan, { signal: job.signal }, (slice) =>
+    slice.map(({ row, edit }) => ({
       ...refOf(row),
       title: titleOf(toItem(context.log.values, row, false)),
       action: edit.deleted === undefined ? 'change' : edit.deleted ? 'delete' : 'bringBack',
       fields: Array.from(new Set(edit.fields.map(({ field }) => fieldLabel(row.entity, field)))),
-    }),
+    })),
   )
 }
 
@@ -46,30 +49,38 @@ export async function restoreProject(
   context: VaultContext,
   projectId: string,
   commitId: string,
-  job?: JobOptions,
+  job: JobOptions = {},
 ): Promise<Receipt | null> {
-  const { stamp, body } = requireCommit(context, commitId)
-  const edits = planRestore(context, projectId, stamp).map(({ edit }) => edit)
-  return context.log.commit(`Restored the project to “${body.summary}”`, edits, job)
+  const { stamp, summary } = requireCaption(context, commitId)
+  const { receipt } = await commitFresh(context, [projectId], job, async (planning) => ({
+    summary: `Restored the project to “${summary}”`,
+    edits: (await planRestore(context, projectId, stamp, planning)).map(({ edit }) => edit),
+  }))
+  return receipt
 }
 
-function planRestore(
+async function planRestore(
   context: VaultContext,
   projectId: string,
   stamp: string,
-): { row: ShownRow; edit: Edit }[] {
-  const past = headsAt(context, projectId, stamp)
-  return shownRows(context.db, itemsChangedAfter(context.db, projectId, stamp))
-    .filter((row) => entityRule(row.entity)?.title !== undefined)
-    .sort((a, b) => (a.place < b.place ? -1 : 1))
-    .map((row) => ({ row, edit: wayBack(context.log.values, row, past.get(row.id)) }))
-    .filter(({ edit }) => edit.fields.length > 0 || edit.deleted !== undefined)
+  job: JobOptions,
+): Promise<{ row: ShownRow; edit: Edit }[]> {
+  const { db, log } = context
+  const past = await headsAt(context, projectId, stamp, job)
+  const plan = await inSlices(context, itemsChangedAfter(db, projectId, stamp), job, (ids) =>
+    shownRows(db, ids)
+      .filter((row) => entityRule(row.entity)?.title !== undefined)
+      .map((row) => ({ row, edit: wayBack(log.values, row, past.get(row.id)) }))
+      .filter(({ edit }) => edit.fields.length > 0 || edit.deleted !== undefined),
+  )
+  return plan.sort((a, b) => (a.row.place < b.row.place ? -1 : 1))
 }
 
 function wayBack(values: Values, row: ShownRow, past: PastHeads | undefined): Edit {
   const target = refOf(row)
   const isDeleted = row.deleted !== null
-  if (!past || past.deleted) return { target, fields: [], deleted: isDeleted ? undefined : true }
+  if (!past || wasDeleted(values, past))
+    return { target, fields: [], deleted: isDeleted ? undefined : true }
   const heads = JSON.parse(row.heads) as Heads
   const fields = Object.keys(heads).flatMap((field): FieldWrite | [] => {
     const rule = fieldRule(row.entity, field)

@@ -1,12 +1,12 @@
 import { deletedRows } from '../db/items'
 import { entityRule, type ItemRef } from '../entities/entities'
 import { countOf } from '../lib/words'
+import { readCaptions } from '../log/captions'
 import { setDeleted, type Edit } from '../log/edits'
 import { refOf, titleOf, toItem } from '../log/item'
 import { commitIdOf, END_OF_TIME } from '../log/stamp'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
-import { readCommits } from './commits'
 import type { NamedItem } from './describe'
 
 export type DeletedItem = NamedItem & {
@@ -60,11 +60,11 @@ export function createTrash(context: VaultContext): Trash {
     list(cursor = [END_OF_TIME, '']) {
       const found = deletedRows(db, cursor, PAGE + 1)
       const rows = found.slice(0, PAGE)
-      const commits = readCommits(
+      const captions = readCaptions(
         context,
         Array.from(new Set(rows.map((row) => commitIdOf(row.deleted!)))),
       )
-      const times = new Map(commits.map(({ stamp, body }) => [stamp, body.at]))
+      const times = new Map(captions.map(({ stamp, at }) => [stamp, at]))
       const items = rows
         .filter((row) => entityRule(row.entity)?.title !== undefined)
         .map((row): DeletedItem => {

@@ -3,6 +3,7 @@ import { itemRows, saveHeads, saveItems, type ItemRow } from '../db/items'
 import { insertVersions } from '../db/versions'
 import { entityRule, TOMBSTONE, type Tombstone } from '../entities/entities'
 import type { Database } from '../ports/database'
+import { keepCaption } from './captions'
 import type { Commit, ItemChange } from './commit'
 import { dropReplaced, versionsIn, withVersion, type Heads, type Version } from './heads'
 import { identityOf } from './identity'
@@ -48,6 +49,7 @@ export function applyCommits(
 
   const items = loadItems(parts.db, touched)
   for (const commit of commits) {
+    keepCaption(parts, commit)
     commit.body.items.forEach((change, position) => {
       const item = items.get(change.id)!
       if (change.created) item.place = minOf(item.place, placeOf(commit.stamp, position))

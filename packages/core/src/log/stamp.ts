@@ -62,3 +62,8 @@ export function clockOf(stamp: Stamp): string {
 export function placeOf(stamp: Stamp, position: number): string {
   return stamp.slice(0, ID_START) + position.toString(16).padStart(6, '0')
 }
+
+/** Whether the item at this place was created by that commit. */
+export function isPlacedBy(place: string, stamp: Stamp): boolean {
+  return place.startsWith(stamp.slice(0, ID_START))
+}

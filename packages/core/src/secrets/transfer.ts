@@ -6,8 +6,8 @@ import { countOf } from '../lib/words'
 import { createItem, setDeleted, setFields, type Edit } from '../log/edits'
 import { titleOf, type FullItem } from '../log/item'
 import type { Receipt } from '../log/writer'
+import { commitFresh, inSlices } from '../vault/bulk'
 import type { VaultContext } from '../vault/context'
-import { commitFresh, inSlices } from './bulk'
 
 export type Transfer = {
   mode: 'move' | 'copy'

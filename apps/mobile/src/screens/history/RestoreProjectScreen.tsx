@@ -1,6 +1,8 @@
+import type { Vault } from '@mortise/core/app/vault'
 import type { RestoreStep } from '@mortise/core/history/restore'
+import type { JobOptions } from '@mortise/core/lib/job'
 import { countOf } from '@mortise/core/lib/words'
-import type { ReactNode } from 'react'
+import { useCallback, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { CardList } from '../../components/CardList'
@@ -9,9 +11,10 @@ import { Notice } from '../../components/Notice'
 import { Progress } from '../../components/Progress'
 import { Row } from '../../components/Row'
 import { Screen } from '../../components/Screen'
-import { EmptyState } from '../../components/states'
+import { EmptyState, ErrorState } from '../../components/states'
 import { useJob } from '../../hooks/useJob'
 import { useQuery } from '../../hooks/useQuery'
+import { useSlowQuery } from '../../hooks/useSlowQuery'
 import { useVault } from '../../hooks/useVault'
 import { useUndoBanner } from '../../hooks/useWrite'
 import type { ScreenProps } from '../../stacks/routeTypes'
@@ -33,15 +36,33 @@ export function RestoreProjectScreen({
   const vault = useVault()
   const offerUndo = useUndoBanner()
   const { start, progress } = useJob()
-  const { title, commit, steps } = useQuery(
+  const { title, commit } = useQuery(
     ({ history }) => ({
       title: history.about(projectId).title,
       commit: history.diff(commitId, { itemId: projectId }),
-      steps: bySection(history.previewRestore(projectId, commitId)),
     }),
     [projectId, commitId],
     { projectId },
   )
+  const preview = useCallback(
+    ({ history }: Vault, job: JobOptions) =>
+      history.previewRestore(projectId, commitId, job).then(bySection),
+    [projectId, commitId],
+  )
+  const { data, failure, pending, fraction } = useSlowQuery(preview, projectId)
+  const steps = data ?? []
+
+  function whyEmpty(): ReactNode {
+    if (failure) return <ErrorState title="Can’t preview the restore" message={failure} />
+    if (!data) return null
+    return (
+      <EmptyState
+        pose="joined"
+        title="Nothing to restore"
+        message="The project is already as it was after this change."
+      />
+    )
+  }
 
   function restore(): void {
     start(
@@ -69,6 +90,7 @@ export function RestoreProjectScreen({
         header={
           <>
             <CommitHeading commit={commit} />
+            {fraction !== undefined && <Progress label="Comparing" fraction={fraction} />}
             {steps.length > 0 && (
               <Notice
                 title={`Going back to here changes ${countOf(steps.length, 'item')}`}
@@ -77,13 +99,7 @@ export function RestoreProjectScreen({
             )}
           </>
         }
-        empty={
-          <EmptyState
-            pose="joined"
-            title="Nothing to restore"
-            message="The project is already as it was after this change."
-          />
-        }
+        empty={whyEmpty()}
       />
       {steps.length > 0 && (
         <FloatingBar>
@@ -91,7 +107,7 @@ export function RestoreProjectScreen({
             {progress ? (
               <Progress label="Restoring…" {...progress} />
             ) : (
-              <Button label="Restore project" onPress={restore} />
+              <Button label="Restore project" disabled={pending} onPress={restore} />
             )}
           </View>
         </FloatingBar>
