@@ -12,7 +12,7 @@ import type { JobOptions } from '../lib/job'
 import { titleOf, type Item } from '../log/item'
 import { openAll } from '../vault/bulk'
 import type { VaultContext } from '../vault/context'
-import { exportWarning, type ExportWarning } from './warnings'
+import { exportWarning, unseenWarnings, type ExportWarning } from './warnings'
 
 export const EXPORT_FORMAT_LABELS = { env: '.env', example: '.env.example', json: 'JSON' }
 
@@ -47,7 +47,7 @@ export async function exportSecrets(
   const all = await context.log.items.listInSlices('secret', request.projectId, job)
   const ids = request.ids && new Set(request.ids)
   const listed = ids ? all.filter(({ id }) => ids.has(id)) : inEffect(all, request.environment)
-  const warnings: ExportWarning[] = []
+  const warnings = unseenWarnings(context.log.index.health())
 
   function ready({ text, count, troubles }: WrittenFile, reader: EnvReader | null): EnvExport {
     for (const { key, trouble } of troubles) warnings.push(exportWarning(key, trouble, reader))

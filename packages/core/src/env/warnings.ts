@@ -1,14 +1,35 @@
 import type { EnvReader } from '@mortise/formats/env/spell'
 import type { EnvTrouble } from '@mortise/formats/env/write'
+import { countOf } from '../lib/words'
+import type { LogHealth } from '../log/indexer'
 
 type Cause = EnvTrouble | 'unreadable' | 'twoDevices'
 
-export type ExportWarning = { name: string; cause: Cause; message: string }
+/** `name` is null when it can't be known which secrets are affected. */
+export type ExportWarning = { name: string | null; cause: Cause | 'unseen'; message: string }
 
 const TOOLS = { node: 'Node', expand: 'dotenv-expand', python: 'python-dotenv', shell: 'A shell' }
 
 export function exportWarning(name: string, cause: Cause, reader: EnvReader | null): ExportWarning {
   return { name, cause, message: sentence(name, cause, reader ? TOOLS[reader] : 'Other tools') }
+}
+
+const UNSEEN: Record<keyof LogHealth, string> = {
+  unreadable: 'can’t read',
+  newer: 'needs a newer Mortise to see',
+  missing: 'is still waiting for',
+  unindexed: 'is still taking in',
+}
+
+/** A change that isn't shown may have added or overridden any secret. */
+export function unseenWarnings(health: LogHealth): ExportWarning[] {
+  return (Object.keys(UNSEEN) as (keyof LogHealth)[])
+    .filter((kind) => health[kind] > 0)
+    .map((kind) => ({
+      name: null,
+      cause: 'unseen',
+      message: `This device ${UNSEEN[kind]} ${countOf(health[kind], 'change')}, so a secret may be missing or out of date.`,
+    }))
 }
 
 function sentence(name: string, cause: Cause, tool: string): string {
