@@ -43,6 +43,58 @@ test('a second fetch that is whole repairs the item', async () => {
   expect([valueOf(tablet, ref), tablet.log.index.health().unreadable]).toEqual(['second', 0])
 })
 
+const indexOf = ({ db }) =>
+  ['items', 'versions', 'damage', 'held'].map((table) =>
+    db.all(`SELECT * FROM ${table} ORDER BY 1, 2`),
+  )
+
+test.each([
+  ['commit', async (tablet, whole) => tablet.receive([flipBit(whole)])],
+  [
+    'index row',
+    async (tablet, whole) => {
+      await tablet.receive([whole])
+      tablet.db.run(`UPDATE items SET heads = json_replace(heads, '$.value[0][1]', 'AAAA')`)
+    },
+  ],
+])('a damaged %s is healed without indexing the others again', async (_, damage) => {
+  const { phone, tablet, ref } = await createPair()
+  await edit(phone, ref, { value: 'second' })
+  const whole = phone.commits().at(-1)
+  await damage(tablet, whole)
+  await edit(phone, ref, { note: 'later' })
+  const { id: other } = await phone.projects.create({ name: 'Other' })
+  await tablet.receive(phone.commits())
+  expect(() => valueOf(tablet, ref)).toThrow(expect.objectContaining({ code: 'unreadable' }))
+
+  const touched = []
+  tablet.subscribe(({ items }) => touched.push(...items.map(({ id }) => id)))
+  await tablet.log.index.refetch(async () => whole)
+  expect(valueOf(tablet, ref)).toBe('second')
+  expect([touched.includes(ref.id), touched.includes(other)]).toEqual([true, false])
+  const healed = indexOf(tablet)
+  tablet.log.index.rebuild()
+  expect(healed).toEqual(indexOf(tablet))
+})
+
+test('an export warns of a damaged commit, which may have added an override', async () => {
+  const { phone, tablet, projectId } = await createPair()
+  const scope = { projectId, environment: 'production' }
+  await phone.secrets.create(projectId, {
+    name: 'API_KEY',
+    value: 'live',
+    environment: 'production',
+  })
+  const whole = phone.commits().at(-1)
+  await tablet.receive([flipBit(whole)])
+  const exported = () => tablet.env.export({ ...scope, format: 'env' })
+  expect((await exported()).warnings).toMatchObject([
+    { message: 'This device can’t read 1 change, so a secret may be missing or out of date.' },
+  ])
+  await tablet.log.index.refetch(async () => whole)
+  expect(await exported()).toMatchObject({ file: { text: 'API_KEY=live\n' }, warnings: [] })
+})
+
 test('damaged bytes are fetched once more, kept, and outlive a delete', async () => {
   const { tablet, ref, whole } = await withDamagedEdit()
   const fetch = jest.fn(async () => ({ id: whole.id, data: 'worse' }))

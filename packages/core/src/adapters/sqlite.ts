@@ -1,4 +1,4 @@
-import { diskFull, MortiseError } from '../lib/errors'
+import { databaseDamaged, diskFull } from '../lib/errors'
 import type { Database, SqlValue } from '../ports/database'
 
 export type SqliteStatement = {
@@ -106,8 +106,10 @@ export function createSqliteDatabase(driver: SqliteDriver): Database {
 function explain(error: unknown): unknown {
   const text = String(error)
   if (text.includes('database or disk is full')) return diskFull()
-  if (/disk image is malformed|file is not a database|malformed database schema/.test(text)) {
-    return new MortiseError('databaseDamaged', 'The vault’s database on this device is damaged.')
+  if (
+    /disk image is malformed|file is not a database|malformed (database schema|JSON)/.test(text)
+  ) {
+    return databaseDamaged()
   }
   return error
 }

@@ -1,5 +1,18 @@
-import { hasCode, MortiseError } from '../lib/errors'
+import { databaseDamaged, hasCode, MortiseError } from '../lib/errors'
 import type { Database } from '../ports/database'
+
+const damageListeners = new WeakMap<Database, (error: MortiseError) => void>()
+
+/** For JSON that is stored in the clear. SQLite has no checksums, so damage may first show here. */
+export function parseStored<Value>(db: Database, json: string): Value {
+  try {
+    return JSON.parse(json) as Value
+  } catch {
+    const error = databaseDamaged()
+    damageListeners.get(db)?.(error)
+    throw error
+  }
+}
 
 /** Reports damage whichever statement meets it, and turns away work that outlives `close`. */
 export function guardDatabase(db: Database, onDamage: (error: MortiseError) => void): Database {
@@ -15,7 +28,7 @@ export function guardDatabase(db: Database, onDamage: (error: MortiseError) => v
     }
   }
 
-  return {
+  const guarded: Database = {
     exec: (sql) => guard(() => db.exec(sql)),
     run: (sql, params) => guard(() => db.run(sql, params)),
     runEach: (sql, rows) => guard(() => db.runEach(sql, rows)),
@@ -26,4 +39,6 @@ export function guardDatabase(db: Database, onDamage: (error: MortiseError) => v
       closed = true
     },
   }
+  damageListeners.set(guarded, onDamage)
+  return guarded
 }

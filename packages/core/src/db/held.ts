@@ -70,6 +70,16 @@ export function recordDamage(db: Database, stamp: string, itemIds: readonly stri
   )
 }
 
+/** For a commit that was unreadable and is whole now. Gives the items it spoiled, or null if it isn't held. */
+export function releaseDamaged(db: Database, commitId: string): string[] | null {
+  if (db.all('SELECT 1 FROM held WHERE id = ?', [commitId]).length === 0) return null
+  const its = 'FROM damage WHERE substr(stamp, -length(?)) = ?'
+  const spoiled = db.all<{ item: string }>(`SELECT item ${its}`, [commitId, commitId])
+  db.run(`DELETE ${its}`, [commitId, commitId])
+  db.run('DELETE FROM held WHERE id = ?', [commitId])
+  return spoiled.map((row) => row.item)
+}
+
 /** Asking again after the one extra fetch does nothing. */
 export function wantRefetch(db: Database, commitId: string): void {
   db.run('INSERT OR IGNORE INTO refetches (id) VALUES (?)', [commitId])

@@ -13,6 +13,19 @@ export function insertVersions(
   insert(db, rows)
 }
 
+export function replaceVersion(
+  db: Database,
+  project: string,
+  { stamp, item, fields }: Omit<VersionRow, 'entity'>,
+): void {
+  db.run('UPDATE versions SET fields = ? WHERE project = ? AND stamp = ? AND item = ?', [
+    fields,
+    project,
+    stamp,
+    item,
+  ])
+}
+
 export function versionFields(
   db: Database,
   project: string,

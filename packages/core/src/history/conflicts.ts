@@ -73,7 +73,7 @@ export function createConflicts(context: VaultContext): Conflicts {
     of({ entity, id }) {
       const row = requireRow(db, id)
       const fields = log.items.get(entity, id).conflicts.filter((field) => isChosen(entity, field))
-      return fields.map((field) => conflictIn(refOf(row), field, JSON.parse(row.heads) as Heads))
+      return fields.map((field) => conflictIn(refOf(row), field, log.values.headsOf(row)))
     },
     text: (conflict, rival) =>
       valueText(conflict.item.entity, conflict.field, valueOf(conflict, rival)),

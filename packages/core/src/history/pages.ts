@@ -1,9 +1,10 @@
+import { parseStored } from '../db/guarded'
 import { shownRows } from '../db/items'
 import { projectStamps, versionsOf, walkVersions } from '../db/versions'
 import { entityRule } from '../entities/entities'
 import { readCaptions } from '../log/captions'
 import type { FieldChange } from '../log/commit'
-import { stampsOf, type Heads } from '../log/heads'
+import { stampsOf } from '../log/heads'
 import { refOf, titleOf, toItem } from '../log/item'
 import { requireRow } from '../log/items'
 import { commitIdOf, commitStamp, END_OF_TIME, isPlacedBy, type Stamp } from '../log/stamp'
@@ -51,14 +52,11 @@ export function itemPage(
 ): HistoryPage {
   const row = requireRow(context.db, itemId)
   const from =
-    cursor ??
-    Object.values(JSON.parse(row.heads) as Heads)
-      .flatMap(stampsOf)
-      .map(commitStamp)
+    cursor ?? Object.values(context.log.values.headsOf(row)).flatMap(stampsOf).map(commitStamp)
   const walked = walkVersions(context.db, refOf(row), from, PAGE)
   const ahead = new Set(from)
   for (const { fields } of walked) {
-    for (const [, , replaces] of JSON.parse(fields ?? '[]') as FieldChange[]) {
+    for (const [, , replaces] of parseStored<FieldChange[]>(context.db, fields ?? '[]')) {
       for (const stamp of replaces) ahead.add(commitStamp(stamp))
     }
   }
@@ -123,7 +121,7 @@ function describeVersions(
     const change: KnownChange = {
       ...refOf(item.row),
       created: isPlacedBy(item.row.place, stamp) || undefined,
-      fields: JSON.parse(fields) as FieldChange[],
+      fields: parseStored(db, fields),
     }
     return { stamp, action: actionOf(context, stamp, change), path: pathOf(change, item.title) }
   })

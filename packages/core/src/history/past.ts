@@ -1,3 +1,4 @@
+import { parseStored } from '../db/guarded'
 import { versionsThrough, type VersionRow } from '../db/versions'
 import {
   entityRule,
@@ -39,7 +40,7 @@ export async function headsAt(
         item = { ref: { entity: row.entity as Entity, id: row.item, projectId }, heads: {} }
         items.set(row.item, item)
       }
-      for (const version of versionsIn(row.stamp, JSON.parse(row.fields) as FieldChange[]))
+      for (const version of versionsIn(row.stamp, parseStored<FieldChange[]>(db, row.fields)))
         item.heads[version.field] = withVersion(item.heads[version.field], version)
     }
     if (rows.length < SLICE) return items

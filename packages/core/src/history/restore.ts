@@ -11,7 +11,7 @@ import {
 } from '../entities/entities'
 import type { JobOptions } from '../lib/job'
 import type { Edit, FieldWrite } from '../log/edits'
-import { sameStamps, stampsOf, type Heads } from '../log/heads'
+import { sameStamps, stampsOf } from '../log/heads'
 import { refOf, titleOf, toItem } from '../log/item'
 import { sameValue, UNREADABLE, type Values } from '../log/values'
 import type { Receipt } from '../log/writer'
@@ -81,7 +81,7 @@ function wayBack(values: Values, row: ShownRow, past: PastHeads | undefined): Ed
   const isDeleted = row.deleted !== null
   if (!past || wasDeleted(values, past))
     return { target, fields: [], deleted: isDeleted ? undefined : true }
-  const heads = JSON.parse(row.heads) as Heads
+  const heads = values.headsOf(row)
   const fields = Object.keys(heads).flatMap((field): FieldWrite | [] => {
     const rule = fieldRule(row.entity, field)
     if (!rule || rule.permanent || field === TOMBSTONE) return []

@@ -1,6 +1,5 @@
 import { fieldRule, memberText, setOf, type Member } from '../entities/entities'
 import type { Edit } from '../log/edits'
-import type { Heads } from '../log/heads'
 import { isSpoiled } from '../log/item'
 import { requireRow } from '../log/items'
 import { sameValue, unreadable, UNREADABLE } from '../log/values'
@@ -41,7 +40,7 @@ function wayBack(context: VaultContext, diff: FieldDiff, side: Side): Edit[] | n
   if (then === UNREADABLE) return null
 
   const row = requireRow(context.db, item.id)
-  const heads = JSON.parse(row.heads) as Heads
+  const heads = values.headsOf(row)
   const now = values.shown(item, field, heads[field])
   const isMember = setOf(field) !== null
   const same = isMember ? memberText(now) === memberText(then) : sameValue(now, then)

@@ -27,7 +27,7 @@ export async function undoCommit(context: VaultContext, commitId: string): Promi
 }
 
 function undoItem(values: Values, stamp: Stamp, change: KnownChange, row: ItemRow): Edit {
-  const heads = JSON.parse(row.heads) as Heads
+  const heads = values.headsOf(row)
   const edit: Edit = { target: change, fields: [] }
   if (change.created) return { ...edit, deleted: heads[TOMBSTONE] ? undefined : true }
 

@@ -40,6 +40,10 @@ export function diskFull(): MortiseError {
   )
 }
 
+export function databaseDamaged(): MortiseError {
+  return new MortiseError('databaseDamaged', 'The vault’s database on this device is damaged.')
+}
+
 export function cancelled(): MortiseError {
   return new MortiseError('cancelled', 'Cancelled.')
 }

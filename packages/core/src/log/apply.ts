@@ -1,6 +1,7 @@
 import type { VaultKey } from '../crypto/vaultKey'
+import { parseStored } from '../db/guarded'
 import { itemRows, saveHeads, saveItems, type ItemRow } from '../db/items'
-import { insertVersions } from '../db/versions'
+import { insertVersions, replaceVersion } from '../db/versions'
 import { entityRule, TOMBSTONE, type Tombstone } from '../entities/entities'
 import type { Database } from '../ports/database'
 import { keepCaption } from './captions'
@@ -59,10 +60,22 @@ export function applyCommits(
       if (change.projectId !== change.id) noteActivity(items.get(change.projectId)!, commit, true)
     })
   }
-  const changed = Array.from(items.values())
-  save(parts, changed, identities)
-  noteChanged(parts.db, changed)
-  return changed.map(({ entity, id, projectId }) => ({ entity, id, projectId }))
+  return save(parts, Array.from(items.values()), identities)
+}
+
+/** Puts an applied commit's values back in the index, where a copy of one has been damaged. */
+export function mendIndex(parts: Parts, { body, stamp }: Commit): Target[] {
+  const items = loadItems(parts.db, new Map(body.items.map((change) => [change.id, change])))
+  for (const { id, projectId, fields } of body.items) {
+    replaceVersion(parts.db, projectId, { stamp, item: id, fields: JSON.stringify(fields) })
+    const item = items.get(id)!
+    item.renamed = true
+    for (const version of versionsIn(stamp, fields)) {
+      const head = item.heads[version.field]?.find(([each]) => each === version.stamp)
+      if (head) head[1] = version.sealed
+    }
+  }
+  return save(parts, Array.from(items.values()))
 }
 
 /** Deleting and restoring don't count, or two devices that delete one item would flag each other. */
@@ -84,8 +97,8 @@ function loadItems(db: Database, touched: ReadonlyMap<string, Target>): Map<stri
       latest: stored?.latest ?? '',
       at: stored?.at ?? 0,
       edits: stored?.edits ?? 0,
-      heads: stored ? (JSON.parse(stored.heads) as Heads) : {},
-      awaited: stored?.awaited ? (JSON.parse(stored.awaited) as string[]) : [],
+      heads: stored ? parseStored(db, stored.heads) : {},
+      awaited: stored?.awaited ? parseStored(db, stored.awaited) : [],
       renamed: false,
     })
   }
@@ -114,7 +127,7 @@ function noteActivity(item: Working, commit: Commit, edited: boolean): void {
   item.at = commit.body.at
 }
 
-function save({ db, key, values }: Parts, items: readonly Working[], known?: Identities): void {
+function save({ db, key, values }: Parts, items: readonly Working[], known?: Identities): Target[] {
   const reindexed: ItemRow[] = []
   const edited: (ItemRow & { rowid: number })[] = []
   for (const item of items) {
@@ -150,6 +163,8 @@ function save({ db, key, values }: Parts, items: readonly Working[], known?: Ide
   }
   saveItems(db, reindexed)
   saveHeads(db, edited)
+  noteChanged(db, items)
+  return items.map(({ entity, id, projectId }) => ({ entity, id, projectId }))
 }
 
 function assess(values: Values, item: Working): { deleted: string | null; flags: string[] } {

@@ -14,6 +14,7 @@ import type { SealedCommit } from '../ports/syncStore'
 import { applyCommits } from './apply'
 import { openCommit, type Commit, type Opened } from './commit'
 import { readFrontier, writeFrontier } from './frontier'
+import { refOf } from './item'
 import { noteChanged } from './lists'
 import { clockOf, type Stamp } from './stamp'
 import type { Target, Values } from './values'
@@ -62,13 +63,14 @@ export function indexBatch(parts: Parts, batch: readonly Arrival[], force: boole
   holdCommits(db, holds)
   const clock = clockOf(newest) > frontier.clock ? clockOf(newest) : frontier.clock
   writeFrontier(db, { clock, tips: Array.from(tips), gaps: Array.from(gaps) })
-  const spoiled = itemRows(db, damaged).map((row) => ({
-    entity: row.entity,
-    id: row.id,
-    projectId: row.project,
-  }))
-  noteChanged(db, spoiled)
-  return applyCommits(parts, applied).concat(spoiled)
+  return applyCommits(parts, applied).concat(noteDamageChanged(db, damaged))
+}
+
+/** For items that have become Unreadable, or readable again, with no change to their rows. */
+export function noteDamageChanged(db: Database, ids: readonly string[]): Target[] {
+  const items = itemRows(db, ids).map((row) => refOf(row))
+  noteChanged(db, items)
+  return items
 }
 
 function sortOut(

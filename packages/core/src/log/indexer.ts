@@ -1,9 +1,17 @@
 import type { VaultKey } from '../crypto/vaultKey'
-import { backlogAfter, backlogSize, clearIndex, replaceCommit, takeBacklog } from '../db/commits'
+import {
+  backlogAfter,
+  backlogSize,
+  clearIndex,
+  commitsById,
+  replaceCommit,
+  takeBacklog,
+} from '../db/commits'
 import {
   finishRefetch,
   heldCounts,
   holdsAny,
+  releaseDamaged,
   takeHeld,
   wakeReadableFormats,
   wantedRefetches,
@@ -11,9 +19,10 @@ import {
 import type { Clock } from '../ports/clock'
 import type { Database } from '../ports/database'
 import type { SealedCommit } from '../ports/syncStore'
+import { mendIndex } from './apply'
 import { FORMAT, openCommit } from './commit'
 import { readFrontier, writeFrontier } from './frontier'
-import { indexBatch, openArrival } from './indexBatch'
+import { indexBatch, noteDamageChanged, openArrival } from './indexBatch'
 import { forgetLists } from './lists'
 import { openBacklog } from './openBacklog'
 import type { Target, Values } from './values'
@@ -92,6 +101,21 @@ export function createIndexer(parts: Parts): Indexer {
     return Array.from(touched.values())
   }
 
+  function heal(fetched: SealedCommit): Target[] {
+    const opened = openCommit(key, fetched)
+    const [own] = commitsById(db, [fetched.id])
+    if (opened.state !== 'open' || !own) return []
+    replaceCommit(db, fetched)
+    const spoiled = releaseDamaged(db, fetched.id)
+    if (spoiled)
+      return indexBatch(parts, [{ id: own.id, opened }], true).concat(
+        noteDamageChanged(db, spoiled),
+      )
+    // Two devices can each have sealed it under a new key, with different names for a field.
+    const sealedTwice = own.data !== fetched.data && openCommit(key, own).state === 'open'
+    return sealedTwice ? reindex() : mendIndex(parts, opened.commit)
+  }
+
   return {
     async catchUp({ pullFinished }) {
       wakeReadableFormats(db, FORMAT)
@@ -108,18 +132,14 @@ export function createIndexer(parts: Parts): Indexer {
 
     async refetch(fetch) {
       const ids = wantedRefetches(db)
-      if (ids.length === 0) return
-      const whole: SealedCommit[] = []
       for (const id of ids) {
         const data = (await fetch(id))?.data
-        if (data && openCommit(key, { id, data }).state === 'open') whole.push({ id, data })
+        const items = db.transaction(() => {
+          finishRefetch(db, id)
+          return data ? heal({ id, data }) : []
+        })
+        parts.announce(items)
       }
-      const items = db.transaction(() => {
-        for (const id of ids) finishRefetch(db, id)
-        for (const commit of whole) replaceCommit(db, commit)
-        return whole.length > 0 ? reindex() : []
-      })
-      parts.announce(items)
     },
 
     rebuild: () => parts.announce(db.transaction(reindex)),

@@ -80,8 +80,8 @@ export function toItem<E extends Entity>(
   known?: Record<string, unknown>,
 ): FullItem<E> {
   const ref = refOf<E>(row)
-  const heads = JSON.parse(row.heads) as Heads
-  const flags = row.flags ? (JSON.parse(row.flags) as string[]) : []
+  const heads = values.headsOf(row)
+  const flags = values.flagsOf(row)
   const read = readValues(values, ref, heads, full, known)
   const deleted = row.deleted !== null
   return {

@@ -6,7 +6,6 @@ import { checkpoint, type JobOptions } from '../lib/job'
 import type { Clock } from '../ports/clock'
 import type { Database } from '../ports/database'
 import type { Base } from './edits'
-import type { Heads } from './heads'
 import { identityOf } from './identity'
 import { toItem, type FullItem, type Item } from './item'
 import { createLists } from './lists'
@@ -80,7 +79,7 @@ export function createItems(db: Database, key: VaultKey, values: Values, clock: 
       const row = requireRow(db, id)
       const item = toItem<E>(values, row, true)
       if (item.unreadable) throw unreadable()
-      const fields = Object.entries(JSON.parse(row.heads) as Heads)
+      const fields = Object.entries(values.headsOf(row))
       return {
         ...item,
         base: Object.fromEntries(

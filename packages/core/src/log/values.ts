@@ -1,12 +1,14 @@
 import type { VaultKey } from '../crypto/vaultKey'
+import { parseStored } from '../db/guarded'
 import { wantRefetch } from '../db/held'
+import type { ItemRow } from '../db/items'
 import { versionFields } from '../db/versions'
 import { fieldRule, memberText, setOf, TOMBSTONE } from '../entities/entities'
 import { MortiseError } from '../lib/errors'
 import type { MergedText } from '../notes/merge'
 import type { Database } from '../ports/database'
 import { valuePlace, type FieldChange } from './commit'
-import { stampsOf, versionsIn, type Head, type Version } from './heads'
+import { stampsOf, versionsIn, type Head, type Heads, type Version } from './heads'
 import { mergeHeads } from './mergeHeads'
 import { commitIdOf, commitStamp, type Stamp } from './stamp'
 
@@ -29,6 +31,8 @@ export function sameValue(a: unknown, b: unknown): boolean {
 
 /** The merge rules: what a field's heads mean. */
 export type Values = {
+  headsOf(row: ItemRow): Heads
+  flagsOf(row: ItemRow): string[]
   open(target: Target, field: string, head: Head): unknown
   shown(target: Target, field: string, heads: readonly Head[] | undefined): unknown
   /** The head that is shown, of a field that isn't merged and has at least one. */
@@ -51,9 +55,10 @@ export function createValues(db: Database, key: VaultKey): Values {
 
   const version: Values['version'] = (target, field, stamp) => {
     const commit = commitStamp(stamp)
-    const fields = JSON.parse(
+    const fields = parseStored<FieldChange[]>(
+      db,
       versionFields(db, target.projectId, commit, target.id) ?? '[]',
-    ) as FieldChange[]
+    )
     return versionsIn(commit, fields).find((each) => each.field === field && each.stamp === stamp)
   }
 
@@ -113,7 +118,10 @@ export function createValues(db: Database, key: VaultKey): Values {
     return heads.length > 1 && lookedAt(target, field, heads).length < heads.length
   }
 
-  return { open, shown, winner, shownAt, needsChoice, lookedAt, version }
+  const headsOf: Values['headsOf'] = (row) => parseStored(db, row.heads)
+  const flagsOf: Values['flagsOf'] = (row) => (row.flags ? parseStored(db, row.flags) : [])
+
+  return { headsOf, flagsOf, open, shown, winner, shownAt, needsChoice, lookedAt, version }
 }
 
 /** Whether differing versions of the field are the user's to choose between. */

@@ -15,7 +15,7 @@ import { applyCommits } from './apply'
 import { FORMAT, sealCommit, valuePlace, type FieldChange, type ItemChange } from './commit'
 import type { Edit } from './edits'
 import { readFrontier, writeFrontier } from './frontier'
-import { sameStamps, stampsOf, type Heads } from './heads'
+import { sameStamps, stampsOf } from './heads'
 import { identityOf } from './identity'
 import { nextClock, stampOf, type Stamp } from './stamp'
 import type { Target, Values } from './values'
@@ -59,7 +59,7 @@ export function createWriter(parts: Parts): Writer {
   ): ItemChange {
     const { entity, id, projectId } = edit.target
     if (!row && !edit.created) throw new MortiseError('notFound', 'This item is not in the vault.')
-    const heads = row ? (JSON.parse(row.heads) as Heads) : {}
+    const heads = row ? values.headsOf(row) : {}
     const writes = edit.fields.slice()
     if (edit.deleted !== undefined) {
       const tombstone: Tombstone = edit.deleted
