@@ -55,7 +55,7 @@ export function restoringProject(view: View, project: Thing, save: Save): Intent
   return differences(view, wanted)
 }
 
-export function differences(view: View, wanted: Intent[]): Intent[] {
+function differences(view: View, wanted: Intent[]): Intent[] {
   return wanted.filter(({ thing, field, value }) => view.shown(thing, field) !== value)
 }
 
