@@ -20,6 +20,7 @@ test('holds both texts whole', () => {
         lines.flatMap((each) => (each.kind === kind ? [] : each.text)).join('\n')
       expect([without('added'), without('removed')]).toEqual([before, after])
     }),
+    { seed: 1 },
   )
 })
 

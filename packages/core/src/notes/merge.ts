@@ -23,14 +23,39 @@ export function mergeLines(base: string, earlier: string, later: string): string
     ...findHunks(original, unitsOf(later)).map((hunk) => ({ ...hunk, byEarlier: false })),
   ].sort((a, b) => a.start - b.start || a.end - b.end)
 
-  const mark = conflictMarker([earlier, later])
-  const parts: string[][] = []
-  let done = 0
-  for (const region of regionsOf(changes)) {
-    parts.push(original.slice(done, region.start), mergeRegion(original, region, mark))
-    done = region.end
+  const regions = regionsOf(changes)
+
+  function assemble(disputed: ReadonlySet<Region>): string {
+    const mark = conflictMarker([earlier, later])
+    const parts: string[][] = []
+    let done = 0
+    for (const region of regions) {
+      const agreed = disputed.has(region) ? null : agreement(original, region)
+      parts.push(original.slice(done, region.start), agreed ?? bothSides(original, region, mark))
+      done = region.end
+    }
+    return [...parts, original.slice(done)].flat().join('\n')
   }
-  return [...parts, original.slice(done)].flat().join('\n')
+
+  const merged = assemble(new Set())
+  const lost = keptByBothYetLost(earlier, later, merged)
+  if (lost.size === 0) return merged
+  const linesIn = ({ start, end }: Hunk | Region): string[] =>
+    original.slice(start, end).flatMap((unit) => unit.split('\n'))
+  // A copy that was rewritten where it stood, as by a tick, lives on.
+  const rewrites = changes.filter(({ start, end, lines }) => lines.length === end - start)
+  for (const line of rewrites.flatMap(linesIn)) lost.delete(line)
+  const disputed = new Set<Region>()
+  for (const region of regions)
+    for (const line of linesIn(region)) if (lost.delete(line)) disputed.add(region)
+  return assemble(disputed)
+}
+
+/** A line was there twice, as after two moves, and each side took out a different copy. */
+function keptByBothYetLost(earlier: string, later: string, merged: string): Set<string> {
+  const [inLater, inMerged] = [new Set(later.split('\n')), new Set(merged.split('\n'))]
+  const lost = earlier.split('\n').filter((line) => inLater.has(line) && !inMerged.has(line))
+  return new Set(lost.filter((line) => SAYS_SOMETHING.test(line)))
 }
 
 /** Lines, with each unsettled conflict as one, so that a later merge can't pull its markers apart. */
@@ -71,7 +96,7 @@ function belongsTo(region: Region, change: Change): boolean {
   )
 }
 
-function mergeRegion(original: string[], region: Region, mark: MarkConflict): string[] {
+function agreement(original: string[], region: Region): string[] | null {
   if (region.changes.length === 1) return region.changes[0]!.lines
   const base = original.slice(region.start, region.end)
   const first = sideOf(original, region, true)
@@ -81,8 +106,12 @@ function mergeRegion(original: string[], region: Region, mark: MarkConflict): st
     first.length === base.length &&
     second.length === base.length &&
     base.every((line, at) => first[at] === line || second[at] === line || first[at] === second[at])
-  if (inStep) return base.map((line, at) => (first[at] === line ? second[at]! : first[at]!))
+  return inStep ? base.map((line, at) => (first[at] === line ? second[at]! : first[at]!)) : null
+}
 
+function bothSides(original: string[], region: Region, mark: MarkConflict): string[] {
+  const first = sideOf(original, region, true)
+  const second = sideOf(original, region, false)
   const parts: string[][] = []
   let done = 0
   for (const { start, end, lines } of disagreements(first, second)) {

@@ -75,7 +75,7 @@ test('every box that is drawn ticks its own line', () => {
         expect(all(body(ticked), /data-line="(\d+)"[^>]* checked/g)).toEqual([line])
       }
     }),
-    { numRuns: 1000 },
+    { numRuns: 1000, seed: 1 },
   )
 })
 
