@@ -6,6 +6,7 @@ import { LIMITS, SHOWN } from '@mortise/formats/limits'
 import { open, openSample } from './open'
 
 const pairs = ({ tree }) => tree.entries.map(([key, { text }]) => `${key}=${text}`)
+const xmlPair = (key, text) => `<key>${key}</key><string>${text}</string>`
 
 /** Each object is an array of the indexes of other objects. */
 function binaryPlist(arrays) {
@@ -71,6 +72,26 @@ describe('property lists', () => {
     const xml = '<!DOCTYPE plist [<!ENTITY a "aaaa">]><plist><string>&a;</string></plist>'
     await expect(open('a.plist', xml)).rejects.toMatchObject({ code: 'corrupt' })
   })
+})
+
+test.each([
+  ['a.json', '{"default":"a","404":"b","200":"c"}'],
+  ['a.plist', '{ default = a; 404 = b; 200 = c; }'],
+  [
+    'a.plist',
+    `<plist><dict>${xmlPair('default', 'a')}${xmlPair(404, 'b')}${xmlPair(200, 'c')}</dict></plist>`,
+  ],
+])('keys that look like numbers keep their place in %s', async (name, text) => {
+  expect(pairs(await open(name, text))).toEqual(['default=a', '404=b', '200=c'])
+})
+
+test.each(['a.json', 'a.csv', 'a.crt', 'a.pdf'])('an empty %s says so', async (name) => {
+  await expect(open(name, '')).rejects.toThrow('It is empty.')
+})
+
+test('a CSV in Excel’s Windows encoding says how to save it instead', async () => {
+  const csv = Buffer.from('Name;Preis\r\nCafé;3,50\r\n', 'latin1')
+  await expect(open('a.csv', csv)).rejects.toThrow('In Excel, save it as “CSV UTF-8”')
 })
 
 test.each([

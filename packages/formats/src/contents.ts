@@ -2,6 +2,7 @@ import type { Archive } from './archive/archive'
 import type { FormatCrypto } from './crypto'
 import type { Csv } from './csv'
 import { KNOWN } from './detection/types'
+import { corrupt } from './errors'
 import type { Font } from './font'
 import type { DocumentPreview } from './office/document'
 import { readText, type PlainText } from './plainText'
@@ -46,6 +47,7 @@ export async function readContents(
   { name, type, mime }: { name: string; type: string; mime: string },
   { crypto, openImage, password = '', pause }: ReadOptions,
 ): Promise<Contents> {
+  if (source.size === 0 && type !== 'other') throw corrupt('It is empty.')
   switch (type) {
     case 'cert': {
       const { readCertificates } = await import('./signing/certificates')

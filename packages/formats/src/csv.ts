@@ -15,10 +15,11 @@ export type Csv = {
 /** In order of preference: a comma is the likeliest to turn up inside values. */
 const DELIMITERS = ['\t', ';', '|', ',']
 const SAMPLE_CHARACTERS = 32 * 1024
+const SAVE_AS_UTF8 = 'In Excel, save it as “CSV UTF-8” instead of “CSV”, and add that file.'
 const UNPAIRED_QUOTE = 'A quotation mark has no partner, so some cells may run together.'
 
 export async function readCsv(source: ByteSource): Promise<Csv> {
-  const { text: file, notice } = await readText(source)
+  const { text: file, notice } = await readText(source, SAVE_AS_UTF8)
   const [hint = '', stated] = /^"?sep=(.)"?[\r\n]/i.exec(file) ?? []
   const text = file.slice(hint.length).replace(/\r\n?/g, '\n')
   const delimiter = stated ?? likeliestDelimiter(text.slice(0, SAMPLE_CHARACTERS))

@@ -7,11 +7,12 @@ import { decodeText } from './text'
 /** `notice` says which part this is, and is null for a whole file. */
 export type PlainText = { text: string; notice: string | null }
 
-export async function readText(source: ByteSource): Promise<PlainText> {
+/** `remedy` tells the user what to do about another encoding. */
+export async function readText(source: ByteSource, remedy?: string): Promise<PlainText> {
   const bytes = await readUpTo(source, 0, SHOWN.textBytes)
   const whole = bytes.length === source.size
   return {
-    text: parsing(() => decodeText(whole ? bytes : withoutLastCharacter(bytes))),
+    text: parsing(() => decodeText(whole ? bytes : withoutLastCharacter(bytes), remedy)),
     notice: whole ? null : `Showing the first ${megabytes(SHOWN.textBytes)} of this file.`,
   }
 }

@@ -12,8 +12,10 @@ export class TextError extends Error {
   }
 }
 
+const SAVE_AS_UTF8 = 'Save it as UTF-8 and try again.'
+
 /** UTF-8, or the UTF-16 that a byte order mark announces. Throws `TextError` rather than misread. */
-export function decodeText(bytes: Uint8Array): string {
+export function decodeText(bytes: Uint8Array, remedy: string = SAVE_AS_UTF8): string {
   const encoding = getBOMEncoding(bytes) ?? 'utf-8'
   let text: string
   try {
@@ -21,7 +23,7 @@ export function decodeText(bytes: Uint8Array): string {
   } catch {
     throw new TextError(
       'notText',
-      `This file isn’t valid ${encoding.toUpperCase()} text. Save it as UTF-8 and try again.`,
+      `This file isn’t valid ${encoding.toUpperCase()} text. ${remedy}`,
     )
   }
   refuseNuls(text)
@@ -32,6 +34,6 @@ export function refuseNuls(text: string): void {
   if (!text.includes('\0')) return
   throw new TextError(
     'notText',
-    'This holds NUL bytes, so it is binary, or UTF-16 without a byte order mark. Save it as UTF-8 and try again.',
+    `This holds NUL bytes, so it is binary, or UTF-16 without a byte order mark. ${SAVE_AS_UTF8}`,
   )
 }

@@ -5,19 +5,22 @@ import type { ByteSource } from '../source'
 import { strictJson } from './jsonText'
 import { lineAt, type Branch, type Tree, type TreeDocument } from './tree'
 
+const STRING = /"([^"\\]*(?:\\.[^"\\]*)*"?)/g
+
 class Repeated {
   constructor(readonly values: unknown[]) {}
 }
 
 export async function readJson(source: ByteSource): Promise<TreeDocument> {
   const { text, notice } = await readText(source)
-  const strict = strictJson(text, !notice)
+  // An object lists keys such as "404" first, so every string gets a prefix that `toTree` drops.
+  const strict = strictJson(text, !notice).replace(STRING, '"_$1')
   try {
     return { tree: toTree(parse(strict, null, { onDuplicateKey })), notice }
   } catch (error) {
     // The parser's message quotes the file, and is the only place that holds the position.
-    const position = Number(/position (\d+)$/.exec(String(error))?.[1] ?? text.length)
-    throw corrupt(`Line ${lineAt(text, position)} isn’t valid JSON.`)
+    const position = Number(/position (\d+)$/.exec(String(error))?.[1] ?? strict.length)
+    throw corrupt(`Line ${lineAt(strict, position)} isn’t valid JSON.`)
   }
 }
 
@@ -35,12 +38,13 @@ function onDuplicateKey({
 }
 
 function toTree(value: unknown): Tree {
-  if (typeof value === 'string') return { kind: 'string', text: value }
+  if (typeof value === 'string') return { kind: 'string', text: value.slice(1) }
   if (value instanceof LosslessNumber) return { kind: 'number', text: value.value }
   if (typeof value !== 'object') return { kind: 'boolean', text: String(value) }
   if (value === null) return { kind: 'null', text: 'null' }
   const entries: Branch['entries'] = []
-  for (const [key, child] of Object.entries(value)) {
+  for (const [name, child] of Object.entries(value)) {
+    const key = Array.isArray(value) ? name : name.slice(1)
     if (child instanceof Repeated) for (const one of child.values) entries.push([key, toTree(one)])
     else entries.push([key, toTree(child)])
   }

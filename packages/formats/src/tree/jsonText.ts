@@ -3,7 +3,7 @@ import { checkNesting } from './tree'
 const TOKENS = /"[^"\\]*(?:\\.[^"\\]*)*"?|\/\/[^\r\n]*|\/\*.*?(?:\*\/|$)|[[\]{},]|[^\s"/[\]{},]+/gs
 
 /**
- * Blanks the comments and trailing commas that settings files have, keeping every position. The
+ * Blanks the comments and trailing commas that settings files have, keeping every line. The
  * start of a long file is closed after its last whole value.
  */
 export function strictJson(text: string, whole: boolean): string {
@@ -32,7 +32,8 @@ export function strictJson(text: string, whole: boolean): string {
 
   let strict = ''
   for (const [start, length] of blanks.sort((a, b) => a[0] - b[0])) {
-    strict += text.slice(strict.length, start) + ' '.repeat(length)
+    strict +=
+      text.slice(strict.length, start) + text.slice(start, start + length).replace(/[^\r\n]/g, ' ')
   }
   strict += text.slice(strict.length)
   return whole ? strict : strict.slice(0, cut) + closers.reverse().join('')

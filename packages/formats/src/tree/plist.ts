@@ -1,5 +1,5 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js'
-import { parse, parseBinary, parseOpenStep } from 'plist'
+import { parse, parseBinary, parseOpenStep, type ParseOperations } from 'plist'
 import type { FormatCrypto } from '../crypto'
 import { overLimit, parsing } from '../errors'
 import { grouped, LIMITS } from '../limits'
@@ -8,15 +8,24 @@ import { readUpTo, readWhole, type ByteSource } from '../source'
 import { rootOfPlist } from './plistXml'
 import { checkNesting, type Branch, type Tree, type TreeDocument } from './tree'
 
+/** A map keeps the file's order, where an object lists keys such as "404" first. */
+const operations: Partial<ParseOperations> = {
+  createDict: () => new Map(),
+  set: (target, key, value) =>
+    target instanceof Map ? target.set(key, value) : target.push(value),
+}
+
 /** XML, binary, or the OpenStep text of Xcode projects. */
 export async function readPlist(source: ByteSource, crypto: FormatCrypto): Promise<TreeDocument> {
   if (latin1toString(await readUpTo(source, 0, 6)) === 'bplist') {
     const bytes = await readWhole(source, LIMITS.plistBytes, 'binary property lists')
-    return { tree: parsing(() => toTree(parseBinary(bytes), crypto)), notice: null }
+    return { tree: parsing(() => toTree(parseBinary(bytes, { operations }), crypto)), notice: null }
   }
   const { text, notice } = await readText(source)
   const isXml = text.trimStart().startsWith('<')
-  const value = parsing(() => (isXml ? parse(rootOfPlist(text, !notice)) : parseOpenStep(text)))
+  const value = parsing(() =>
+    isXml ? parse(rootOfPlist(text, !notice), { operations }) : parseOpenStep(text, { operations }),
+  )
   return { tree: parsing(() => toTree(value, crypto)), notice }
 }
 
@@ -49,7 +58,8 @@ function toTree(root: unknown, crypto: FormatCrypto): Tree {
     }
     const before = values
     let height = 1
-    const entries = Object.entries(value).map(([key, child]): [string, Tree] => {
+    const children = value instanceof Map ? Array.from(value) : Object.entries(value)
+    const entries = children.map(([key, child]): [string, Tree] => {
       const tree = convert(child, depth + 1)
       height = Math.max(height, 1 + (branches.get(child)?.height ?? 0))
       return [key, tree]
