@@ -82,6 +82,6 @@ export async function discardStaged(home: ChunkHome, itemIds: readonly string[])
 }
 
 /** For launch, before any import can be running. Needs no key. */
-export function sweepKilledImports(home: ChunkHome): Promise<void> {
-  return discardStaged(home, stagedItems(home.db))
+export async function sweepKilledImports(home: ChunkHome): Promise<void> {
+  await discardStaged(home, stagedItems(home.db))
 }
