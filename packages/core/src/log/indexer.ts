@@ -49,11 +49,15 @@ type Parts = {
 }
 
 const SLICE = 500
+/** A backlog this short is indexed at once. */
 const FEW = 25
-
-/** Long transactions rewrite each item and page less often, so they grow until one takes this long. */
-const TRANSACTION_MS = 60
 const CHANGES = { fewest: 400, first: 1000, most: 4000 }
+
+/**
+ * How long a transaction may take. Long ones rewrite each item and page less often, which halves the
+ * wait of a device that is far behind.
+ */
+const TRANSACTION_MS = { usual: 50, farBehind: 200 }
 
 export function createIndexer(parts: Parts): Indexer {
   const { db, key, clock } = parts
@@ -85,7 +89,8 @@ export function createIndexer(parts: Parts): Indexer {
       takeBacklog(db, first, last) ? indexBatch(parts, batch, false) : null,
     )
     if (!items) return
-    const fitting = (changes * TRANSACTION_MS) / Math.max(1, clock.uptime() - start)
+    const allowedMs = TRANSACTION_MS[backlogSize(db) > CHANGES.first ? 'farBehind' : 'usual']
+    const fitting = (changes * allowedMs) / Math.max(1, clock.uptime() - start)
     changesAtOnce = Math.min(Math.max(CHANGES.fewest, fitting), CHANGES.most)
     parts.announce(items)
   }
