@@ -8,10 +8,11 @@ import { must, mustEqual } from './violation'
 
 /** `done`, `killed`, or the code of the error that the user saw. */
 export async function outcomeOf(
-  { device }: Turn,
+  { device, happened, action }: Turn,
   work: Promise<unknown>,
   whileWaiting: () => Promise<unknown> = settle,
 ): Promise<string> {
+  happened.add(action)
   const endings: PromiseSettledResult<unknown>[] = []
   void Promise.allSettled([work]).then((settled) => endings.push(...settled))
   await settle()

@@ -20,6 +20,8 @@ export type Run = RunParts & {
   devices: Device[]
   /** The model, by stamp. */
   saves: Map<string, Save>
+  /** The names of the faults met and the actions tried so far. */
+  happened: Set<string>
   /** What apps reported that no injected fault accounts for. */
   unexplained: unknown[]
   /** A text that nobody has typed before. */
@@ -33,9 +35,11 @@ export type Run = RunParts & {
 export function createRun(parts: RunParts): Run {
   const random = createRandom(`${parts.seed}`)
   const merges = new Map<string, string>()
+  const happened = new Set<string>()
   let typed = 0
 
   function fault(name: string): void {
+    happened.add(name)
     count(parts.tally.faults, name)
     parts.trace(`  ! ${name}`)
   }
@@ -44,6 +48,7 @@ export function createRun(parts: RunParts): Run {
     ...parts,
     random,
     fault,
+    happened,
     world: createWorld(),
     wire: createWire(random, fault),
     devices: [],

@@ -1,4 +1,5 @@
 import { checkShown } from './checks/shown'
+import { checkStatus } from './checks/status'
 import { indexedBy, type Device } from './device'
 import { View } from './model/view'
 import type { Run } from './run'
@@ -14,7 +15,9 @@ export function turnOn(run: Run, device: Device, action: string): Turn {
     return save
   })
   const view = new View(saves, run.mergesOn(device))
-  return { ...run, device, vault: device.vault, view, action }
+  const turn = { ...run, device, vault: device.vault, view, action }
+  checkStatus(turn)
+  return turn
 }
 
 export function look(run: Run, device: Device): void {

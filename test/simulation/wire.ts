@@ -21,11 +21,14 @@ export type Wire = {
   /** Delivers one message, and leaves what it sets off running. False when there was none. */
   deliverOne(): Promise<boolean>
   deliver(messages: number): Promise<void>
+  /** The ids of the commits that have reached the store at some time. */
+  everPushed: ReadonlySet<string>
 }
 
 export function createWire(random: Random, onFault: (name: string) => void): Wire {
   /** A device's requests reach the store in order. Answers have no line, and overtake each other. */
   const inFlight: { line?: LineFaults; arrive(): unknown }[] = []
+  const everPushed = new Set<string>()
 
   async function deliverOne(): Promise<boolean> {
     const chosen = random.pick(inFlight)
@@ -68,9 +71,12 @@ export function createWire(random: Random, onFault: (name: string) => void): Wir
         for (const { data } of commits) mustBeSealed('A pushed commit', data)
         for (const { bytes } of records) mustBeSealed('A pushed chunk', bytes)
         return write(async () => {
-          if (line.forgottenPushes === 0 || records.length > 0) return store.push(commits, records)
-          line.forgottenPushes--
-          onFault('forgotten push')
+          if (line.forgottenPushes > 0 && records.length === 0) {
+            line.forgottenPushes--
+            return onFault('forgotten push')
+          }
+          for (const { id } of commits) everPushed.add(id)
+          await store.push(commits, records)
         })
       },
       pull: (token) => send(() => store.pull(token)),
@@ -85,6 +91,7 @@ export function createWire(random: Random, onFault: (name: string) => void): Wir
 
   return {
     connect,
+    everPushed,
     deliverOne,
     async deliver(messages) {
       await settle()
