@@ -1,14 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import Eye from 'lucide-react-native/icons/eye'
-import EyeOff from 'lucide-react-native/icons/eye-off'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAnnouncement } from '../hooks/useAnnouncement'
 import { font, space } from '../styles/tokens'
 import { exactText } from './exactText'
 import { Icon } from './Icon'
-import { IconButton } from './IconButton'
 import { InputBox, type InputBoxProps } from './InputBox'
+import { RevealButton } from './RevealButton'
 import { Text } from './Text'
 
 type Props = Omit<InputBoxProps, 'invalid' | 'secureTextEntry'> & {
@@ -32,7 +30,6 @@ export function TextField({
   ...input
 }: Props): ReactNode {
   const [shown, setShown] = useState(false)
-  const concealed = password && !shown
   useAnnouncement(error)
   return (
     <View style={styles.field}>
@@ -42,20 +39,15 @@ export function TextField({
       <InputBox
         aria-label={label}
         accessibilityHint={error ?? hint}
-        {...((exact || password) && exactText(concealed))}
+        {...((exact || password) && exactText({ oneOpenLine: !password && !input.multiline }))}
         {...input}
-        secureTextEntry={concealed}
+        secureTextEntry={password && !shown}
         invalid={error !== undefined}
         style={[exact && font.mono, style]}
         actions={
           <>
             {password && (
-              <IconButton
-                icon={shown ? EyeOff : Eye}
-                label={`${shown ? 'Hide' : 'Show'} ${label.toLowerCase()}`}
-                tone="secondary"
-                onPress={() => setShown(!shown)}
-              />
+              <RevealButton what={label.toLowerCase()} revealed={shown} onChange={setShown} />
             )}
             {actions}
           </>

@@ -4,7 +4,7 @@ import { Platform, type TextInputProps } from 'react-native'
  * Keeps the keyboard from changing or learning what is typed. No prop turns off smart quotes and
  * dashes on iOS, or learning on Android: the keyboard's type does.
  */
-export function exactText(concealed: boolean = false): TextInputProps {
+export function exactText({ oneOpenLine = false } = {}): TextInputProps {
   return {
     autoCapitalize: 'none',
     autoComplete: 'off',
@@ -14,8 +14,8 @@ export function exactText(concealed: boolean = false): TextInputProps {
     importantForAutofill: 'no',
     keyboardType: Platform.select({
       ios: 'ascii-capable',
-      // This type would show a concealed field's text.
-      android: concealed ? 'default' : 'visible-password',
+      // This type can't be concealed, and has no Return key.
+      android: oneOpenLine ? 'visible-password' : 'default',
     }),
   }
 }
