@@ -89,15 +89,20 @@ test('a lock takes sheets and banners with it, and unlocking returns to the last
   await button(phone, 'Create').click()
   await field(phone, 'Name').fill('Harbour')
   await button(phone, 'Save').click()
+
+  async function lockAndUnlock() {
+    await lockNow(phone)
+    await expect(button(phone, 'Unlock')).toBeVisible()
+    expect(await phone.frame().content()).not.toContain('Harbour')
+    await button(phone, 'Unlock').click()
+  }
+
   await expect(button(phone, 'Undo')).toBeVisible()
+  await lockAndUnlock()
   await button(phone, 'Project actions').click()
   await expect(phone.getByRole('dialog', { name: 'Harbour' })).toBeVisible()
+  await lockAndUnlock()
 
-  await lockNow(phone)
-  await expect(button(phone, 'Unlock')).toBeVisible()
-  expect(await phone.frame().content()).not.toContain('Harbour')
-
-  await button(phone, 'Unlock').click()
   await expect(heading(phone, 'Harbour')).toBeVisible()
   await button(phone, 'Back').click()
   await expect(heading(phone, 'Projects')).toBeVisible()

@@ -13,6 +13,8 @@ import { Text } from '../Text'
 import { Touchable } from '../Touchable'
 
 const ICONS = { success: CircleCheck, accent: Info, danger: CircleAlert }
+/** A banner can't scroll, so it has to fit a phone on its side. */
+const MAX_SCALE = 1.5
 
 export type Toast = { message: string; detail?: string; tone?: keyof typeof ICONS; action?: Action }
 
@@ -31,11 +33,15 @@ export function Banner({
     <View role={tone === 'danger' ? 'alert' : 'status'} aria-hidden={!open} style={styles.banner}>
       <Icon icon={ICONS[tone]} tone={tone} />
       <View style={styles.texts}>
-        <Text variant="body" numberOfLines={tone === 'success' ? 2 : undefined}>
+        <Text
+          variant="body"
+          numberOfLines={tone === 'success' ? 2 : undefined}
+          maxFontSizeMultiplier={MAX_SCALE}
+        >
           {message}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" tone="secondary">
+          <Text variant="caption" tone="secondary" maxFontSizeMultiplier={MAX_SCALE}>
             {detail}
           </Text>
         )}
@@ -49,7 +55,7 @@ export function Banner({
           }}
           style={styles.action}
         >
-          <Text variant="strong" tone="accent" maxFontSizeMultiplier={1.4}>
+          <Text variant="strong" tone="accent" maxFontSizeMultiplier={MAX_SCALE}>
             {action.label}
           </Text>
         </Touchable>
@@ -64,7 +70,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     width: '92%',
-    maxWidth: 440,
     marginTop: space.sm,
     padding: space.xs,
     paddingLeft: space.lg,

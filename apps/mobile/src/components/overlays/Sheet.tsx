@@ -28,7 +28,7 @@ const SLIDE = { duration: 220 }
 export function Sheet({ title, open, onClose, onGone, children }: Props): ReactNode {
   const sheet = useRef<BottomSheet>(null)
   const { width } = useWindowDimensions()
-  const { top, bottom } = useSafeAreaInsets()
+  const { top, bottom, left, right } = useSafeAreaInsets()
 
   useEffect(() => {
     if (!open) return sheet.current?.forceClose()
@@ -52,7 +52,7 @@ export function Sheet({ title, open, onClose, onGone, children }: Props): ReactN
           backdropComponent={Backdrop}
           backgroundComponent={Background}
           handleComponent={Handle}
-          style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+          style={{ marginHorizontal: Math.max(left, right, (width - MAX_WIDTH) / 2) }}
           // By default the sheet is a single element, which hides its buttons from VoiceOver.
           accessible={false}
           accessibilityRole={null}
