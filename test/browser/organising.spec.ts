@@ -70,7 +70,7 @@ test('the tag filter narrows the grid, outlasts a rotation, and lets go of a tag
   await phone.rotate()
 
   await button(phone, 'Filter by tags').click()
-  await phone.getByRole('dialog').getByRole('checkbox', { name: 'web' }).click()
+  await phone.getByRole('checkbox', { name: /^web/ }).click()
   await button(phone, 'Show 1 project').click()
   await expect(tiles).toHaveText([/App two/])
   await tagged(phone, 'ios').click()

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { FlatList, Platform, StyleSheet, View } from 'react-native'
+import type { KeptScroll } from '../hooks/useKeptScroll'
 import { useContentStyle } from '../styles/layout'
 import { color, radius, space } from '../styles/tokens'
 import { SectionTitle, Separator } from './Group'
@@ -10,32 +11,38 @@ type Props<Item> = {
   renderRow: (item: Item) => ReactNode
   /** Neighbours with the same title share a card under it. */
   sectionOf?: (item: Item) => string
+  /** Tells apart neighbouring sections that have the same title. */
+  groupOf?: (item: Item) => string
   header?: ReactNode
   footer?: ReactNode
   empty?: ReactNode
   onEndReached?: () => void
+  scroll?: KeptScroll
 }
 
 /** Inset cards of any length: only the rows near the screen are drawn. */
 export function CardList<Item>(props: Props<Item>): ReactNode {
+  const groupOf = props.groupOf ?? props.sectionOf
   const { items, keyOf, renderRow, sectionOf, header, footer, empty, onEndReached } = props
 
   function sectionAt(index: number): string | null {
     const item = items[index]
-    return item === undefined ? null : (sectionOf?.(item) ?? '')
+    return item === undefined ? null : (groupOf?.(item) ?? '')
   }
 
   return (
     <FlatList
+      {...props.scroll}
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => {
         const section = sectionAt(index)
         const first = section !== sectionAt(index - 1)
         const last = section !== sectionAt(index + 1)
+        const title = first && sectionOf?.(item)
         return (
           <View style={first && index > 0 && styles.below}>
-            {first && section ? <SectionTitle title={section} /> : null}
+            {title ? <SectionTitle title={title} /> : null}
             <View style={[styles.cell, first && styles.first, last && styles.last]}>
               {!first && <Separator />}
               {renderRow(item)}
@@ -50,6 +57,8 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
       initialNumToRender={16}
       windowSize={9}
       automaticallyAdjustKeyboardInsets
+      // Android has no such insets, so there the keyboard makes way for the last rows.
+      keyboardDismissMode={Platform.OS === 'android' ? 'on-drag' : 'none'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={useContentStyle()}
     />

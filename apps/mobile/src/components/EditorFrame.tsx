@@ -24,6 +24,8 @@ type Props = EditorControls & {
   cancelLabel?: string
   /** The children fill the space above the keyboard and do their own scrolling. */
   fill?: boolean
+  /** A `FloatingBar`. */
+  bar?: ReactNode
   children: ReactNode
 }
 
@@ -51,7 +53,7 @@ export function EditorFrame(props: Props): ReactNode {
   )
 
   return (
-    <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View style={[styles.fill, { paddingTop: top, marginLeft: left, marginRight: right }]}>
       <View style={[styles.header, !props.fill && styles.aboveForm]}>
         <View style={styles.start}>
           <Touchable onPress={() => navigation.goBack()} style={styles.button}>
@@ -91,6 +93,7 @@ export function EditorFrame(props: Props): ReactNode {
       ) : (
         <ScrollBody>{children}</ScrollBody>
       )}
+      {props.bar}
     </View>
   )
 }

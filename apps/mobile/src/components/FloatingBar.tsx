@@ -18,7 +18,7 @@ export function FloatingBar({ children }: { children: ReactNode }): ReactNode {
           <Defs>
             <LinearGradient id={fade} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={color.canvas} stopOpacity={0} />
-              <Stop offset="0.7" stopColor={color.canvas} stopOpacity={0.92} />
+              <Stop offset="0.7" stopColor={color.canvas} />
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${fade})`} />

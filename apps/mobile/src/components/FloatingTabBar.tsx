@@ -1,11 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-import { radius, space, wash } from '../styles/tokens'
+import { BarButton } from './BarButton'
 import { BarPill, FloatingBar } from './FloatingBar'
-import { Icon } from './Icon'
-import { Text } from './Text'
-import { Touchable } from './Touchable'
 
 type Props = {
   tabs: readonly { name: string; icon: LucideIcon }[]
@@ -19,37 +15,18 @@ export function FloatingTabBar({ tabs, current, onSelect, children }: Props): Re
   return (
     <FloatingBar>
       <BarPill role="tablist">
-        {tabs.map(({ name, icon }) => {
-          const selected = name === current
-          const tone = selected ? 'accent' : 'secondary'
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => onSelect(name)}
-              style={[styles.tab, selected && styles.selected]}
-            >
-              <Icon icon={icon} tone={tone} />
-              <Text
-                variant="small"
-                tone={tone}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
-              >
-                {name}
-              </Text>
-            </Touchable>
-          )
-        })}
+        {tabs.map(({ name, icon }) => (
+          <BarButton
+            key={name}
+            icon={icon}
+            label={name}
+            tone={name === current ? 'accent' : 'secondary'}
+            selected={name === current}
+            onPress={() => onSelect(name)}
+          />
+        ))}
       </BarPill>
       {children}
     </FloatingBar>
   )
 }
-
-const styles = StyleSheet.create({
-  tab: { flex: 1, alignItems: 'center', gap: 1, borderRadius: radius.bar - space.xs },
-  selected: { backgroundColor: wash('accent') },
-})

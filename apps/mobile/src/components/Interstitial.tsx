@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useIsWide } from '../styles/layout'
-import { color, size, space } from '../styles/tokens'
+import { useIsShort, useIsWide } from '../styles/layout'
+import { color, space } from '../styles/tokens'
 import { Text } from './Text'
 
 type Props = {
@@ -16,14 +16,20 @@ type Props = {
 
 /** On a shorter phone the picture gives way, so that the main button is in sight. */
 const ROOM_FOR_ALL = 700
+const ROOM_FOR_MESSAGE = 360
 
 /** A whole screen with one message and the ways on from it. On a phone on its side, those sit beside it. */
 export function Interstitial({ picture, title, message, actions, children }: Props): ReactNode {
   const { top, bottom, left, right } = useSafeAreaInsets()
-  const { width, height } = useWindowDimensions()
+  const { height, fontScale } = useWindowDimensions()
   const wide = useIsWide()
-  const sideways = width > height && height < size.tallFrom
-  const cramped = Boolean(children) && !sideways && height < ROOM_FOR_ALL
+  const sideways = useIsShort()
+  const cramped = height / fontScale < (children && !sideways ? ROOM_FOR_ALL : ROOM_FOR_MESSAGE)
+  // As tall as the screen, so that the message stays in sight however long the other half is.
+  const inSight = {
+    alignSelf: 'flex-start',
+    minHeight: height - top - bottom - space.xl - space.lg,
+  } as const
   return (
     <ScrollView
       style={[styles.screen, { marginTop: top, marginLeft: left, marginRight: right }]}
@@ -33,7 +39,7 @@ export function Interstitial({ picture, title, message, actions, children }: Pro
         { paddingBottom: bottom + space.lg },
       ]}
     >
-      <View style={[styles.part, sideways ? styles.half : !wide && styles.grow]}>
+      <View style={[styles.part, sideways ? [styles.half, inSight] : !wide && styles.grow]}>
         {!cramped && <View style={styles.picture}>{picture}</View>}
         <Text role="heading" variant="title" centered>
           {title}

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Info from 'lucide-react-native/icons/info'
@@ -10,6 +11,7 @@ import type { Action } from './Button'
 import { Icon } from './Icon'
 import { Chip, Pills } from './Pill'
 import { Text } from './Text'
+import { Touchable } from './Touchable'
 
 const ICONS = { accent: Info, success: CircleCheck, warning: TriangleAlert, danger: CircleAlert }
 
@@ -19,11 +21,15 @@ type Props = {
   tone?: keyof typeof ICONS
   icon?: LucideIcon
   actions?: readonly Action[]
+  /** In place of `actions`, for a notice that only leads to another screen. */
+  onPress?: () => void
 }
 
-export function Notice({ title, message, tone = 'accent', icon, actions = [] }: Props): ReactNode {
-  return (
-    <View style={[styles.notice, { backgroundColor: wash(tone) }]}>
+export function Notice(props: Props): ReactNode {
+  const { title, message, tone = 'accent', icon, actions = [], onPress } = props
+  const style = [styles.notice, { backgroundColor: wash(tone) }]
+  const content = (
+    <>
       <Icon icon={icon ?? ICONS[tone]} tone={tone} />
       <View style={styles.texts}>
         <Text variant="strong">{title}</Text>
@@ -36,7 +42,14 @@ export function Notice({ title, message, tone = 'accent', icon, actions = [] }: 
           </Pills>
         )}
       </View>
-    </View>
+    </>
+  )
+  if (!onPress) return <View style={style}>{content}</View>
+  return (
+    <Touchable feedback="fade" onPress={() => onPress()} style={[style, styles.link]}>
+      {content}
+      <Icon icon={ChevronRight} size={18} />
+    </Touchable>
   )
 }
 
@@ -48,5 +61,6 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     borderRadius: radius.card,
   },
+  link: { alignItems: 'center', paddingVertical: space.md },
   texts: { flex: 1, gap: space.xs },
 })

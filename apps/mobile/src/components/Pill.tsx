@@ -21,11 +21,24 @@ export function Pill({ label, icon, tone = 'secondary' }: PillProps): ReactNode 
   )
 }
 
-type ChipProps = Action & { icon?: LucideIcon; checked?: boolean; 'aria-label'?: string }
+type ChipProps = Action & {
+  icon?: LucideIcon
+  checked?: boolean
+  /** Looks checked, but is a plain button. */
+  filled?: boolean
+  'aria-label'?: string
+}
 
 /** A pill to press. With `checked` it is a filter that is on or off. */
-export function Chip({ label, icon, checked, onPress, ...props }: ChipProps): ReactNode {
-  const tone = checked ? 'onFill' : 'primary'
+export function Chip({
+  label,
+  icon,
+  checked,
+  filled = checked,
+  onPress,
+  ...props
+}: ChipProps): ReactNode {
+  const tone = filled ? 'onFill' : 'primary'
   return (
     <Touchable
       {...props}
@@ -35,7 +48,7 @@ export function Chip({ label, icon, checked, onPress, ...props }: ChipProps): Re
       onPress={() => onPress()}
       style={styles.shrink}
     >
-      <View style={[styles.pill, styles.chip, checked && styles.checked]}>
+      <View style={[styles.pill, styles.chip, filled && styles.filled]}>
         {icon && <Icon icon={icon} tone={tone} size={14} />}
         <Text variant="subtitle" tone={tone} numberOfLines={1} style={styles.shrink}>
           {label}
@@ -67,7 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     backgroundColor: color.raised,
   },
-  checked: { backgroundColor: color.accentFill },
+  filled: { backgroundColor: color.accentFill },
   shrink: { flexShrink: 1 },
   pills: {
     flexDirection: 'row',

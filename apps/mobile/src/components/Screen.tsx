@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { column, useIsShort } from '../styles/layout'
 import { color, size, space } from '../styles/tokens'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
@@ -21,6 +22,8 @@ type Props = {
 }
 
 const LONG_TITLE = 18
+/** The header doesn't scroll, so larger text would leave no room for the screen under it. */
+const MAX_SCALE = 1.5
 
 /** A header over a body that fills the rest: a `ScrollBody`, a `CardList` or a view of its own. */
 export function Screen({
@@ -33,23 +36,31 @@ export function Screen({
   children,
 }: Props): ReactNode {
   const navigation = useNavigation()
+  const short = useIsShort()
   const { top, left, right } = useSafeAreaInsets()
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={[styles.header, !fullWidth && styles.readable, back && styles.withBack]}>
+      <View
+        style={[styles.header, !fullWidth && column, back && styles.withBack, short && styles.low]}
+      >
         {back && <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />}
         {leading && <View style={styles.leading}>{leading}</View>}
         <View style={styles.titles}>
           <Text
             role="heading"
-            variant={title.length > LONG_TITLE ? 'heading' : 'title'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            variant={short || title.length > LONG_TITLE ? 'heading' : 'title'}
+            numberOfLines={short ? 1 : 2}
+            maxFontSizeMultiplier={MAX_SCALE}
           >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="subtitle" tone="secondary" numberOfLines={2}>
+            <Text
+              variant="subtitle"
+              tone="secondary"
+              numberOfLines={short ? 1 : 2}
+              maxFontSizeMultiplier={MAX_SCALE}
+            >
               {subtitle}
             </Text>
           )}
@@ -70,7 +81,7 @@ const styles = StyleSheet.create({
     padding: space.sm,
     paddingLeft: space.lg,
   },
-  readable: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
+  low: { minHeight: size.bar, paddingVertical: space.xs },
   withBack: { paddingLeft: space.xs },
   leading: { marginRight: space.md },
   titles: { flex: 1, gap: 1 },

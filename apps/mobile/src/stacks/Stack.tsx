@@ -14,8 +14,7 @@ import { StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { SheetHost } from '../components/overlays/SheetHost'
 import { ToastHost } from '../components/overlays/ToastHost'
-import { useIsWide } from '../styles/layout'
-import { size } from '../styles/tokens'
+import { useIsWide, useSidebarWidth } from '../styles/layout'
 import { ModalPane, PagePane, SidePane } from './panes'
 import type { Presentation, RouteName, Routes } from './routeTypes'
 
@@ -38,6 +37,7 @@ const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: 'transp
 /** One navigator fills the window at every size, so rotating remounts nothing. Pages leave room for the sidebar. */
 export function Stack({ routes, first, sidebar, watcher, ...container }: Props): ReactNode {
   const wide = useIsWide()
+  const sidebarWidth = useSidebarWidth()
   const still = useReducedMotion()
   const split = wide && sidebar !== undefined
 
@@ -53,7 +53,7 @@ export function Stack({ routes, first, sidebar, watcher, ...container }: Props):
 
   return (
     <NavigationContainer {...container} theme={THEME} documentTitle={{ enabled: false }}>
-      <ToastHost left={split ? size.sidebar : 0}>
+      <ToastHost left={split ? sidebarWidth : 0}>
         <SheetHost>
           <Navigator
             initialRouteName={first}

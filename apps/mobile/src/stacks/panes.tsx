@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
   type EdgeInsets,
 } from 'react-native-safe-area-context'
-import { color, floatingShadow, radius, size, space } from '../styles/tokens'
+import { useIsShort, useIsWide, useSidebarWidth } from '../styles/layout'
+import { color, floatingShadow, radius, space } from '../styles/tokens'
 import { ScreenBoundary } from './boundaries'
 import type { Presentation } from './routeTypes'
 
@@ -15,11 +16,12 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 }
 
 export function SidePane({ covered, children }: Parent & { covered: boolean }): ReactNode {
   const insets = useSafeAreaInsets()
+  const width = useSidebarWidth() + insets.left
   return (
     <View
       role="navigation"
       aria-hidden={covered}
-      style={[styles.side, { width: size.sidebar + insets.left, zIndex: covered ? 0 : 1 }]}
+      style={[styles.side, { width, zIndex: covered ? 0 : 1 }]}
     >
       <Inside insets={{ ...insets, right: 0 }}>{children}</Inside>
     </View>
@@ -28,8 +30,9 @@ export function SidePane({ covered, children }: Parent & { covered: boolean }): 
 
 export function PagePane({ split, children }: Parent & { split: boolean }): ReactNode {
   const insets = useSafeAreaInsets()
+  const marginLeft = useSidebarWidth() + insets.left
   return (
-    <View role="main" style={[styles.page, split && { marginLeft: size.sidebar + insets.left }]}>
+    <View role="main" style={[styles.page, split && { marginLeft }]}>
       <Inside insets={split ? { ...insets, left: 0 } : insets}>{children}</Inside>
     </View>
   )
@@ -37,8 +40,9 @@ export function PagePane({ split, children }: Parent & { split: boolean }): Reac
 
 export function ModalPane({ as, children }: Parent & { as: Presentation }): ReactNode {
   const insets = useSafeAreaInsets()
-  const { width, height } = useWindowDimensions()
-  const centred = as !== 'fullModal' && width >= size.wideFrom && height >= size.tallFrom
+  const wide = useIsWide()
+  const short = useIsShort()
+  const centred = as !== 'fullModal' && wide && !short
   return (
     <View
       style={[styles.page, centred && [styles.scrim, { paddingVertical: insets.top + space.xl }]]}

@@ -54,6 +54,7 @@ export const size = {
   bar: 56,
   barWidth: 600,
   sidebar: 320,
+  roomySidebar: 380,
   readable: 720,
   wideFrom: 768,
   tallFrom: 600,

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import GitBranch from 'lucide-react-native/icons/git-branch'
 import type { ReactNode } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { ChipStrip } from '../../components/ChipStrip'
 import { IconButton } from '../../components/IconButton'
 import { Chip, Pill } from '../../components/Pill'
@@ -15,7 +15,8 @@ import { useNow } from '../../hooks/useNow'
 import { useSheets } from '../../hooks/useSheets'
 import { nameOf } from '../../lib/titles'
 import { relativeTime } from '../../lib/wording'
-import { size, space } from '../../styles/tokens'
+import { column, useIsShort } from '../../styles/layout'
+import { space } from '../../styles/tokens'
 import { useVisit } from '../links/useVisit'
 import { useProjectActions } from './useProjectActions'
 
@@ -27,8 +28,7 @@ export function ProjectFrame({ project, children }: Props): ReactNode {
   const sheets = useSheets()
   const visit = useVisit()
   const now = useNow()
-  const { width, height } = useWindowDimensions()
-  const short = height < size.tallFrom && width > height
+  const short = useIsShort()
   const title = nameOf(project)
   const { tags } = project.values
   const repos = project.values.repos.map((label) => ({
@@ -43,7 +43,7 @@ export function ProjectFrame({ project, children }: Props): ReactNode {
     <Screen
       title={title}
       subtitle={project.deleted ? 'Deleted' : subtitle}
-      leading={<ProjectCover project={project} size={44} />}
+      leading={<ProjectCover project={project} size={short ? 36 : 44} />}
       actions={
         !project.deleted && (
           <>
@@ -96,12 +96,6 @@ function Tags({ project: { id: projectId, values } }: { project: Project }): Rea
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    width: '100%',
-    maxWidth: size.readable,
-    alignSelf: 'center',
-    paddingHorizontal: space.lg,
-    paddingBottom: space.xs,
-  },
+  strip: { ...column, paddingHorizontal: space.lg, paddingBottom: space.xs },
   tags: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 })

@@ -5,15 +5,12 @@ import type { ComponentProps, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ChipStrip } from '../../components/ChipStrip'
 import { Group } from '../../components/Group'
-import { Icon } from '../../components/Icon'
 import { IconButton } from '../../components/IconButton'
 import { Chip, Pills } from '../../components/Pill'
 import { Row } from '../../components/Row'
-import { Text } from '../../components/Text'
 import { TextField } from '../../components/TextField'
-import { Touchable } from '../../components/Touchable'
 import { useQuery } from '../../hooks/useQuery'
-import { color, radius, space } from '../../styles/tokens'
+import { space } from '../../styles/tokens'
 import type { Members } from './useProjectForm'
 
 export function TagsField(set: Members): ReactNode {
@@ -31,7 +28,14 @@ export function TagsField(set: Members): ReactNode {
       {members.length > 0 && (
         <Pills>
           {members.map((tag) => (
-            <ChosenTag key={tag} tag={tag} onRemove={() => onRemove(tag)} />
+            <Chip
+              key={tag}
+              filled
+              icon={X}
+              label={tag}
+              aria-label={`Remove ${tag}`}
+              onPress={() => onRemove(tag)}
+            />
           ))}
         </Pills>
       )}
@@ -105,34 +109,4 @@ function AddField({ set, addLabel, ...field }: AddFieldProps): ReactNode {
   )
 }
 
-function ChosenTag({ tag, onRemove }: { tag: string; onRemove: () => void }): ReactNode {
-  return (
-    <Touchable
-      aria-label={`Remove ${tag}`}
-      feedback="fade"
-      onPress={onRemove}
-      style={styles.shrink}
-    >
-      <View style={styles.tag}>
-        <Text variant="subtitle" tone="onFill" numberOfLines={1} style={styles.shrink}>
-          {tag}
-        </Text>
-        <Icon icon={X} tone="onFill" size={14} />
-      </View>
-    </Touchable>
-  )
-}
-
-const styles = StyleSheet.create({
-  field: { gap: space.sm },
-  shrink: { flexShrink: 1 },
-  tag: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    padding: space.sm,
-    paddingLeft: space.md,
-    borderRadius: radius.pill,
-    backgroundColor: color.accentFill,
-  },
-})
+const styles = StyleSheet.create({ field: { gap: space.sm } })

@@ -4,24 +4,32 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ProjectCover } from '../../components/ProjectCover'
 import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
+import type { KeptScroll } from '../../hooks/useKeptScroll'
 import { useOpenFromProjects } from '../../hooks/useOpenFromProjects'
 import { nameOf } from '../../lib/titles'
-import { useContentStyle, useIsWide } from '../../styles/layout'
+import { useContentStyle, useIsWide, useSidebarWidth } from '../../styles/layout'
 import { color, ink, radius, size, space } from '../../styles/tokens'
 import { ProjectFacts } from './ProjectFacts'
 import { isSameCard, type ProjectCard } from './useProjectCards'
 
-type Props = { items: ProjectCard[]; header: ReactNode; footer: ReactNode; empty: ReactElement }
+type Props = {
+  items: ProjectCard[]
+  header: ReactNode
+  footer: ReactNode
+  empty: ReactElement
+  scroll: KeptScroll
+}
 
 const GAP = space.md
 /** A tile and its gap. Two fit the narrowest phone and the sidebar. */
 const NARROWEST = 150
 
-export function ProjectGrid({ items, header, footer, empty }: Props): ReactNode {
+export function ProjectGrid({ items, header, footer, empty, scroll }: Props): ReactNode {
   const columns = useColumns()
   return (
     <FlatList
       key={columns}
+      {...scroll}
       numColumns={columns}
       data={items}
       keyExtractor={({ project }) => project.id}
@@ -44,7 +52,8 @@ export function ProjectGrid({ items, header, footer, empty }: Props): ReactNode 
 function useColumns(): number {
   const { width, fontScale } = useWindowDimensions()
   const { left, right } = useSafeAreaInsets()
-  const pane = useIsWide() ? size.sidebar : Math.min(width - left - right, size.readable)
+  const sidebar = useSidebarWidth()
+  const pane = useIsWide() ? sidebar : Math.min(width - left - right, size.readable)
   const room = pane - 2 * space.lg + GAP
   return Math.max(1, Math.floor(room / (NARROWEST * Math.max(1, fontScale))))
 }

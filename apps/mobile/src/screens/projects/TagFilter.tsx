@@ -1,22 +1,18 @@
 import { countOf } from '@mortise/core/lib/words'
+import { useNavigation } from '@react-navigation/native'
 import ListFilter from 'lucide-react-native/icons/list-filter'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { Button } from '../../components/Button'
 import { ChipStrip } from '../../components/ChipStrip'
 import { Chip } from '../../components/Pill'
-import { CheckRow } from '../../components/rows'
 import { useQuery } from '../../hooks/useQuery'
-import { useSheets } from '../../hooks/useSheets'
-import { space } from '../../styles/tokens'
 import { useTagFilter } from './useTagFilter'
 
 /** With more tags than this, the strip is too long to take in. */
 const AT_A_GLANCE = 4
 
-/** The most used tags, a tap away, and a sheet of them all. */
+/** The most used tags, a tap away, and the way to them all. */
 export function TagFilter(): ReactNode {
-  const sheets = useSheets()
+  const { navigate } = useNavigation()
   const { uses, chosen, toggle, clear } = useTagFilter()
   const common = useQuery((vault) => vault.projects.suggestTags('', []), [], {
     entities: ['project'],
@@ -29,7 +25,7 @@ export function TagFilter(): ReactNode {
           icon={ListFilter}
           label={chosen.length > 0 ? countOf(chosen.length, 'tag') : 'Tags'}
           aria-label="Filter by tags"
-          onPress={() => sheets.custom('Filter by tags', (close) => <AllTags onDone={close} />)}
+          onPress={() => navigate('Tags')}
         />
       )}
       <Chip label="All" aria-label="All projects" checked={chosen.length === 0} onPress={clear} />
@@ -45,28 +41,3 @@ export function TagFilter(): ReactNode {
     </ChipStrip>
   )
 }
-
-function AllTags({ onDone }: { onDone: () => void }): ReactNode {
-  const { uses, chosen, toggle } = useTagFilter()
-  const count = useQuery((vault) => vault.projects.list('updated', chosen).length, [chosen], {
-    entities: ['project'],
-  })
-  return (
-    <>
-      {uses.map(({ tag, projects }) => (
-        <CheckRow
-          key={tag}
-          label={tag}
-          value={countOf(projects, 'project')}
-          checked={chosen.includes(tag)}
-          onChange={() => toggle(tag)}
-        />
-      ))}
-      <View style={styles.done}>
-        <Button label={`Show ${countOf(count, 'project')}`} onPress={onDone} />
-      </View>
-    </>
-  )
-}
-
-const styles = StyleSheet.create({ done: { padding: space.lg, paddingBottom: 0 } })
