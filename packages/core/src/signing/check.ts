@@ -43,11 +43,11 @@ export function createSigningCheck({ log }: VaultContext): SigningCheck {
   const certificatesOf = (file: File): string[] => file.values.signing?.certificates ?? []
 
   function held(...types: string[]): File[] {
-    const projects = new Set(log.items.ids('project'))
+    // By project, since those lists read again only what has changed.
     return log.items
-      .list('file', null)
+      .ids('project')
+      .flatMap((projectId) => log.items.list('file', projectId))
       .filter(({ values }) => types.includes(values.content.type) && !values.removed)
-      .filter((file) => projects.has(file.projectId))
   }
 
   const describe = (file: File): SigningFile => ({
