@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto'
+import { COPY_SCRIPT } from '@mortise/formats/html/copying'
 import { htmlPage } from '@mortise/formats/html/page'
 import { tableHtml } from '@mortise/formats/html/table'
 import { textHtml } from '@mortise/formats/html/text'
@@ -169,11 +171,14 @@ test('a file’s content stays text in every page', async () => {
   for (const html of pages) {
     expect(html).toContain('&lt;script&gt;')
     expect(html).toContain("default-src 'none'")
-    expect(html).not.toMatch(/<script|<img|script-src|href/)
+    expect(html).toContain(`script-src 'sha256-${hash('sha256', COPY_SCRIPT, 'base64')}'"`)
+    expect(html.replace(`<script>${COPY_SCRIPT}`, '')).not.toMatch(/<script|<img|href/)
   }
 })
 
 test('a page allows only the script that it was given, and follows the text size', () => {
   const html = htmlPage({ title: 'a', body: '', textScale: 2, script: { nonce: 'ab', code: '1' } })
-  expect(html).toMatch(/script-src 'nonce-ab'".*font-size:32px.*<script nonce="ab">1<\/script>/s)
+  expect(html).toMatch(
+    /script-src \S+ 'nonce-ab'".*font-size:32px.*<script nonce="ab">1<\/script>/s,
+  )
 })

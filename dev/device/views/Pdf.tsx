@@ -1,4 +1,4 @@
-import type { FileViewProps } from '@mortise/mobile/src/deviceViews'
+import type { PdfViewProps } from '@mortise/mobile/src/deviceViews'
 import type * as PdfJs from 'pdfjs-dist'
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react'
 import { VENDOR_PATHS } from '../../browser/vendor'
@@ -7,13 +7,19 @@ import { FILL } from './fill'
 
 const LIBRARY = VENDOR_PATHS['pdfjs-dist']
 
-async function drawPages(uri: string, into: HTMLElement, signal: AbortSignal): Promise<void> {
+async function drawPages(
+  uri: string,
+  password: string | undefined,
+  into: HTMLElement,
+  signal: AbortSignal,
+): Promise<void> {
   const pdfJs: typeof PdfJs = await import(
     /* @metro-ignore */ `${LIBRARY}/legacy/build/pdf.min.mjs`
   )
   pdfJs.GlobalWorkerOptions.workerSrc = `${LIBRARY}/legacy/build/pdf.worker.min.mjs`
   const loading = pdfJs.getDocument({
     data: await (await files.open(uri)).arrayBuffer(),
+    password,
     cMapUrl: `${LIBRARY}/cmaps/`,
     standardFontDataUrl: `${LIBRARY}/standard_fonts/`,
     wasmUrl: `${LIBRARY}/wasm/`,
@@ -36,19 +42,23 @@ async function drawPages(uri: string, into: HTMLElement, signal: AbortSignal): P
   }
 }
 
-export function Pdf({ uri, label, onError }: FileViewProps): ReactNode {
+export function Pdf({ uri, label, password, onLocked, onError }: PdfViewProps): ReactNode {
   const pages = useRef<HTMLDivElement>(null)
-  const fail = useEffectEvent(() => onError())
+  const fail = useEffectEvent(({ name }: Error) =>
+    name === 'PasswordException' && onLocked ? onLocked() : onError(),
+  )
 
   useEffect(() => {
     const into = pages.current!
     const drawing = new AbortController()
-    drawPages(uri, into, drawing.signal).catch(() => drawing.signal.aborted || fail())
+    drawPages(uri, password, into, drawing.signal).catch(
+      (error: Error) => drawing.signal.aborted || fail(error),
+    )
     return () => {
       drawing.abort()
       into.replaceChildren()
     }
-  }, [uri])
+  }, [uri, password])
 
   const style = { ...FILL, overflow: 'auto' }
   return <div ref={pages} role="document" aria-label={label} tabIndex={0} style={style} />

@@ -1,3 +1,5 @@
+import { COPY_SCRIPT, COPY_SCRIPT_HASH } from './copying'
+
 export type PageOptions = {
   /** The system's text size, where 1 is the default. */
   textScale?: number
@@ -9,7 +11,7 @@ type Page = PageOptions & {
   body: string
   /** Added to the shared styles, whose colours it can use as variables. */
   css?: string
-  /** The only script that may run. The nonce is fresh random hex or base64. */
+  /** The only script that may run, beside the one for Copy. The nonce is fresh random hex or base64. */
   script?: { nonce: string; code: string }
 }
 
@@ -54,7 +56,7 @@ font:1rem/1.45 -apple-system,system-ui,Roboto,sans-serif}
  */
 export function htmlPage({ title, body, css = '', script, textScale = 1 }: Page): string {
   const nonce = escapeHtml(script?.nonce ?? '')
-  const policy = script ? `${POLICY}; script-src 'nonce-${nonce}'` : POLICY
+  const policy = `${POLICY}; script-src 'sha256-${COPY_SCRIPT_HASH}'${script ? ` 'nonce-${nonce}'` : ''}`
   return [
     '<!doctype html><html lang="en"><head><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="${policy}">`,
@@ -62,7 +64,7 @@ export function htmlPage({ title, body, css = '', script, textScale = 1 }: Page)
     '<meta name="format-detection" content="telephone=no, date=no, address=no, email=no">',
     `<title>${escapeHtml(title)}</title>`,
     `<style>html{font-size:${16 * textScale}px}${STYLES}${css}</style>`,
-    `</head><body><main>${body}</main>`,
+    `</head><body><main>${body}</main><script>${COPY_SCRIPT}</script>`,
     script ? `<script nonce="${nonce}">${script.code}</script>` : '',
     '</body></html>',
   ].join('')

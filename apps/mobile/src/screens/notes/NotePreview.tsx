@@ -3,10 +3,11 @@ import { readPreviewMessage } from '@mortise/formats/markdown/messages'
 import { useEffect, useEffectEvent, useState, type ReactNode, type RefObject } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { ErrorState, LoadingState } from '../../components/states'
-import { useApp, useDeviceViews } from '../../hooks/useApp'
+import { useApp } from '../../hooks/useApp'
 import { useCopy } from '../../hooks/useCopy'
 import { useFailure } from '../../hooks/useToast'
 import { useVault } from '../../hooks/useVault'
+import { PageView } from '../viewers/PageView'
 import type { Note } from './useNote'
 
 /** `scrollRef` outlives the preview, so that it comes back where it was after an edit. */
@@ -23,7 +24,6 @@ function pauseMs(text: string): number {
 export function NotePreview({ note, typing, scrollRef }: Props): ReactNode {
   const { text } = note.values
   const vault = useVault()
-  const { Html } = useDeviceViews()
   const { clock, sharing } = useApp().device
   const copy = useCopy()
   const showFailure = useFailure()
@@ -92,5 +92,5 @@ export function NotePreview({ note, typing, scrollRef }: Props): ReactNode {
     )
   }
   if (!page) return <LoadingState label="Opening the note" />
-  return <Html html={page.html} label="Preview" onMessage={receive} />
+  return <PageView html={page.html} label="Preview" onMessage={receive} />
 }

@@ -4,11 +4,12 @@ import type { Certificate } from '@mortise/formats/signing/certificate'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Group } from '../../components/Group'
-import { ChoiceRow } from '../../components/rows'
-import { SelectRow } from '../../components/SelectRow'
+import { Chip } from '../../components/Pill'
+import { ChoiceRow, LinkRow } from '../../components/rows'
 import { useNow } from '../../hooks/useNow'
 import { useQuery } from '../../hooks/useQuery'
 import { FactList, type Section } from './FactList'
+import { FilteredList } from './FilteredList'
 import { SigningFileRow } from './SigningFileRow'
 import { ValidityCard } from './ValidityCard'
 import { inPairs, moment } from './wording'
@@ -18,34 +19,53 @@ type Props = { fileId: string; certificates: Certificate[]; above?: Section }
 /** A chain is shown whole. A bundle of authorities is too long for that. */
 const LONGEST_CHAIN = 4
 
+const subjectText = ({ subject }: Certificate): string =>
+  subject.map(({ value }) => value).join(' ')
+
 export function CertificateViewer({ fileId, certificates, above }: Props): ReactNode {
   const profiles = useQuery((vault) => vault.signing.dependentProfiles(fileId), [fileId], {
     entities: ['file', 'project'],
   })
   const now = useNow()
   const [chosen, choose] = useState(0)
+  const [browsing, setBrowsing] = useState(false)
   const certificate = certificates[chosen]!
-  const options = certificates.map(({ name, notAfter }, value) => ({
-    value,
-    label: name,
-    detail: statusOf(notAfter, now).label,
-  }))
-  const count = `${countOf(options.length, 'certificate')} in this file`
-  const chain = (
-    <View role="radiogroup" aria-label={count}>
-      <Group>
-        {options.map(({ value, ...option }) => (
-          <ChoiceRow
-            key={value}
-            {...option}
-            checked={value === chosen}
-            onPress={() => choose(value)}
-          />
-        ))}
-      </Group>
-    </View>
-  )
-  const bundle = <SelectRow label="Showing" options={options} value={chosen} onChange={choose} />
+  const count = `${countOf(certificates.length, 'certificate')} in this file`
+  const rowOf = (one: Certificate): { label: string; detail: string; onPress(): void } => ({
+    label: one.name,
+    detail: statusOf(one.notAfter, now).label,
+    onPress() {
+      choose(certificates.indexOf(one))
+      setBrowsing(false)
+    },
+  })
+
+  if (browsing) {
+    return (
+      <FilteredList
+        items={certificates}
+        textOf={subjectText}
+        renderRow={(one) => <LinkRow {...rowOf(one)} />}
+        summary={count}
+        action={<Chip label="Cancel" onPress={() => setBrowsing(false)} />}
+        filterLabel="Find a certificate"
+        noMatch="No certificate in this file has that in its subject."
+      />
+    )
+  }
+
+  const chooser =
+    certificates.length > LONGEST_CHAIN ? (
+      <LinkRow label="Showing" value={certificate.name} onPress={() => setBrowsing(true)} />
+    ) : (
+      <View role="radiogroup" aria-label={count}>
+        <Group>
+          {certificates.map((one, at) => (
+            <ChoiceRow key={at} {...rowOf(one)} checked={at === chosen} />
+          ))}
+        </Group>
+      </View>
+    )
 
   return (
     <FactList
@@ -58,10 +78,7 @@ export function CertificateViewer({ fileId, certificates, above }: Props): React
         />
       }
       sections={[
-        {
-          title: count,
-          rows: [options.length > 1 && (options.length > LONGEST_CHAIN ? bundle : chain)],
-        },
+        { title: count, rows: [certificates.length > 1 && chooser] },
         ...(above ? [above] : []),
         {
           title: 'Profiles that depend on it',

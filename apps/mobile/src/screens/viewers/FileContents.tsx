@@ -3,6 +3,8 @@ import { tableHtml } from '@mortise/formats/html/table'
 import { textHtml } from '@mortise/formats/html/text'
 import { treeHtml } from '@mortise/formats/html/tree'
 import { useState, type ReactNode } from 'react'
+import { Group } from '../../components/Group'
+import { SwitchRow } from '../../components/rows'
 import { nameOf } from '../../lib/titles'
 import { ArchiveViewer } from './ArchiveViewer'
 import { CertificateViewer } from './CertificateViewer'
@@ -23,24 +25,32 @@ import { useFileView } from './useFileView'
 export function FileContents({ file, onShare }: { file: VaultFile; onShare(): void }): ReactNode {
   const { outcome: view, busy, fraction, open } = useFileView(file.id)
   const [password, setPassword] = useState<string>()
+  const [remember, setRemember] = useState(false)
   const label = nameOf(file)
   const retry = { label: 'Try again', onPress: () => open() }
 
   if (view?.type === 'needsPassword') {
     return (
       <PasswordPrompt
+        title="This identity has a password"
+        message="Enter the one it was exported with. Once it has been opened, its expiry is tracked and profiles are checked against it."
+        lastTried={password}
         error={busy ? null : view.message}
         progress={busy ? { fraction, onCancel: () => open() } : null}
-        onSubmit={(attempt) => {
-          setPassword(attempt.password)
-          open(attempt)
+        onSubmit={(typed) => {
+          setPassword(typed)
+          open({ password: typed, remember })
         }}
-      />
+      >
+        <Group footer="It is kept encrypted in the vault, so the file opens on all your devices.">
+          <SwitchRow label="Remember password" checked={remember} onChange={setRemember} />
+        </Group>
+      </PasswordPrompt>
     )
   }
   if (view?.type === 'p12') {
-    const remember = password ? () => open({ password, remember: true }) : undefined
-    return <IdentityViewer fileId={file.id} identity={view} onRemember={remember} />
+    const keep = password ? () => open({ password, remember: true }) : undefined
+    return <IdentityViewer fileId={file.id} identity={view} onRemember={keep} />
   }
   if (!view || busy) return <StillOpening fraction={fraction} />
 

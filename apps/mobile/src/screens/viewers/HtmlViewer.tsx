@@ -1,7 +1,7 @@
 import type { PageOptions } from '@mortise/formats/html/page'
 import { useMemo, type ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
-import { useDeviceViews } from '../../hooks/useApp'
+import { PageView } from './PageView'
 import { Stage } from './Stage'
 
 type Props<Contents> = {
@@ -11,19 +11,18 @@ type Props<Contents> = {
   controls?: ReactNode
 }
 
-/** A page made from a file. It is given no way to run script. */
+/** A page made from a file. */
 export function HtmlViewer<Contents>({
   label,
   contents,
   render,
   controls,
 }: Props<Contents>): ReactNode {
-  const { Html } = useDeviceViews()
   const textScale = useWindowDimensions().fontScale
   const html = useMemo(() => render(contents, { textScale }), [render, contents, textScale])
   return (
     <Stage controls={controls}>
-      <Html html={html} label={label} />
+      <PageView html={html} label={label} />
     </Stage>
   )
 }

@@ -6,6 +6,7 @@ import { ScrollBody } from '../../components/ScrollBody'
 import { useDeviceViews } from '../../hooks/useApp'
 import { color, radius, space, wash } from '../../styles/tokens'
 import { ImageViewer } from './ImageViewer'
+import { PdfViewer } from './PdfViewer'
 import { Stage } from './Stage'
 import { CantRead } from './unopened'
 
@@ -16,16 +17,17 @@ type Props = {
   onShare(): void
 }
 
-const CAUSE = 'It is damaged, has a password, or is in a format that this device doesn’t open.'
+const CAUSE = 'It is damaged, or in a format that this device doesn’t open.'
 
 /** What the device draws by itself, from a decrypted copy. */
 export function MediaViewer({ type, uri, label, onShare }: Props): ReactNode {
-  const { Pdf, Audio, Video, Document } = useDeviceViews()
+  const { Audio, Video, Document } = useDeviceViews()
   const [failed, setFailed] = useState(false)
   const file = { uri, label, onError: () => setFailed(true) }
 
   if (failed) return <CantRead cause={CAUSE} onShare={onShare} />
   if (type === 'image') return <ImageViewer {...file} />
+  if (type === 'pdf') return <PdfViewer {...file} />
   if (type === 'audio') {
     return (
       <ScrollBody>
@@ -40,7 +42,6 @@ export function MediaViewer({ type, uri, label, onShare }: Props): ReactNode {
   }
   return (
     <Stage>
-      {type === 'pdf' && <Pdf {...file} />}
       {type === 'video' && <Video {...file} />}
       {type === 'systemPreview' && Document && <Document {...file} />}
     </Stage>

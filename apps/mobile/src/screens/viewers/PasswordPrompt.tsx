@@ -1,55 +1,46 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole'
 import { useState, type ReactNode } from 'react'
 import { Button } from '../../components/Button'
-import { Group } from '../../components/Group'
 import { Notice } from '../../components/Notice'
 import { Progress } from '../../components/Progress'
-import { SwitchRow } from '../../components/rows'
 import { ScrollBody } from '../../components/ScrollBody'
 import { TextField } from '../../components/TextField'
 import { useSlow } from '../files/useSlow'
-import type { Attempt } from './useFileView'
 
 type Props = {
+  title: string
+  message: string
+  lastTried: string | undefined
+  /** Shown for as long as the field holds `lastTried`. */
   error: string | null
   progress: { fraction: number | undefined; onCancel(): void } | null
-  onSubmit(attempt: Attempt): void
+  onSubmit(password: string): void
+  children?: ReactNode
 }
 
-export function PasswordPrompt({ error, progress, onSubmit }: Props): ReactNode {
-  const [password, setPassword] = useState('')
-  const [tried, setTried] = useState<string>()
-  const [remember, setRemember] = useState(false)
+export function PasswordPrompt(props: Props): ReactNode {
+  const { title, message, lastTried, error, progress, children } = props
+  const [password, setPassword] = useState(lastTried ?? '')
   const slow = useSlow(progress !== null)
-
-  function submit(): void {
-    setTried(password)
-    onSubmit({ password, remember })
-  }
+  const submit = (): void => props.onSubmit(password)
 
   return (
     <ScrollBody>
-      <Notice
-        icon={LockKeyhole}
-        title="This identity has a password"
-        message="Enter the one it was exported with. Once it has been opened, its expiry is tracked and profiles are checked against it."
-      />
+      <Notice icon={LockKeyhole} title={title} message={message} />
       <TextField
         password
         label="Password"
         value={password}
-        error={error !== null && password === tried ? error : undefined}
+        error={error !== null && password === lastTried ? error : undefined}
         onChangeText={setPassword}
         onSubmitEditing={submit}
-        // A .p12 password may be in any script.
+        // A file's password may be in any script.
         keyboardType="default"
         submitBehavior="submit"
         enterKeyHint="go"
         autoFocus
       />
-      <Group footer="It is kept encrypted in the vault, so the file opens on all your devices.">
-        <SwitchRow label="Remember password" checked={remember} onChange={setRemember} />
-      </Group>
+      {children}
       {slow ? (
         <Progress label="Checking the password" {...progress} />
       ) : (

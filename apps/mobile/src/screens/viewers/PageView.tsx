@@ -1,0 +1,19 @@
+import { copiedText } from '@mortise/formats/html/copying'
+import type { ReactNode } from 'react'
+import type { HtmlViewProps } from '../../deviceViews'
+import { useDeviceViews } from '../../hooks/useApp'
+import { useCopy } from '../../hooks/useCopy'
+
+/** The web view, with whatever is copied in it going to the timed clipboard. */
+export function PageView({ onMessage, ...page }: HtmlViewProps): ReactNode {
+  const { Html } = useDeviceViews()
+  const copy = useCopy()
+
+  function receive(message: string): void {
+    const text = copiedText(message)
+    if (text === null) onMessage?.(message)
+    else copy('the selection', text)
+  }
+
+  return <Html {...page} onMessage={receive} />
+}
