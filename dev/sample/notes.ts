@@ -85,7 +85,8 @@ export async function addNotes(
   const file = await files.copyIn(await drawJpeg('Codes.jpg', SCENE_SIZE, drawScene))
   const crop = { x: 0.13, y: 0.12, width: 0.75, height: 0.76 }
   const sketch = await notes.addSketch(projects.homeLab, NETWORK)
-  const scan = await notes.addPictures(projects.homeLab, 'scan', [{ file, crop }])
+  notes.pictures.add([{ file, kind: 'scan', crop }])
+  const scan = await notes.addPictures(projects.homeLab)
   const paragraphs = [
     'The router (blue) feeds both servers (green) and the NAS (yellow).',
     ...sketch.map(attachmentMarkdown),

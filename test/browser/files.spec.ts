@@ -121,6 +121,10 @@ test('a file shared in goes where the user says, and no plaintext is left behind
 
   await lockNow(phone)
   await phone.shareIn(picture)
+  await expect(phone.getByText('logo.png')).toBeVisible()
+  await lockNow(phone)
+  await expect.poll(phone.scratchFiles).toEqual([])
+  await button(phone, 'Unlock').click()
   await phone.getByRole('searchbox', { name: 'Find or name a project' }).fill('Brand')
   await row(phone, 'New project “Brand”').click()
   await expect(heading(phone, 'Brand')).toBeVisible()

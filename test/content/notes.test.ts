@@ -62,10 +62,14 @@ test('a conflict outlasts a save that left it in, until it is settled', async ()
 
 test('photos, scans and sketches show inline, or say that they have not arrived', async () => {
   const { here, there, projectId, sync } = await noteOnBoth('')
+  function add(...kinds) {
+    here.pictures.add(kinds.map((kind) => ({ file: photo(), kind })))
+    return here.addPictures(projectId)
+  }
   const images = [
-    ...(await here.addPictures(projectId, 'photo', [{ file: photo() }])),
-    ...(await here.addPictures(projectId, 'scan', [{ file: photo() }, { file: photo() }])),
-    ...(await here.addPictures(projectId, 'scan', [])),
+    ...(await add('photo')),
+    ...(await add('scan', 'scan')),
+    ...(await add()),
     ...(await here.addSketch(
       projectId,
       draw(BLANK_SKETCH, { ink: 'Red', pen: 'Fine', points: [[1, 1]] }),
@@ -83,25 +87,22 @@ test('photos, scans and sketches show inline, or say that they have not arrived'
   expect(await there.preview(text)).toContain('hasn’t reached this device')
 })
 
-test('a page that can’t be read adds nothing and leaves no plaintext', async () => {
+test('a page that can’t be read adds nothing, and the pages still wait', async () => {
   const { phone, here, projectId } = await noteOnBoth('')
   const [good, bad, scaled] = [photo(), photo(), photo()]
   phone.platform.images.toJpeg = async (file) =>
     file === good ? scaled : Promise.reject(new Error('broken'))
   const commits = phone.commits().length
-  await expect(
-    here.addPictures(projectId, 'scan', [{ file: good }, { file: bad }]),
-  ).rejects.toThrow('broken')
-  for (const file of [good, bad, scaled]) expect(file.release).toHaveBeenCalledTimes(1)
+  here.pictures.add([good, bad].map((file) => ({ file, kind: 'scan' })))
+  await expect(here.addPictures(projectId)).rejects.toThrow('broken')
+  expect([good, bad, scaled].map((file) => file.release.mock.calls.length)).toEqual([0, 0, 1])
+  expect(here.pictures.get()).toHaveLength(2)
   expect(phone.commits()).toHaveLength(commits)
 })
 
 test('a denied camera falls back to the picker', async () => {
   const { phone, here } = await noteOnBoth('')
-  const sources = async () => [
-    (await here.acquire('photo')).from,
-    (await here.acquire('scan')).from,
-  ]
+  const sources = async () => [await here.acquire('photo'), await here.acquire('scan')]
   expect(await sources()).toEqual(['picker', 'picker'])
   phone.platform.camera = { request: async () => true, scanPages: async () => [] }
   expect(await sources()).toEqual(['viewfinder', 'scanner'])

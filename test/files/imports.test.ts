@@ -47,7 +47,7 @@ it('says so when the vault locked while the picker was open', async () => {
   expect(phone.scratch.uris()).toEqual([])
 })
 
-it('leaves a shared file with the system when coming back locks the vault, and deletes it at a later lock', async () => {
+it('leaves a shared file with the system when coming back locks the vault, and seals it through later locks', async () => {
   const phone = createWorld().device('Phone')
   const shared: string[] = []
   phone.platform.sharing.takeIncoming = async () =>
@@ -68,8 +68,21 @@ it('leaves a shared file with the system when coming back locks the vault, and d
   incoming.watch(arrived, failed)
   await settle()
   expect(arrived).toHaveBeenCalledTimes(1)
-  expect(incoming.get()).toMatchObject([{ name: 'key.p8' }])
+  expect(incoming.get()).toMatchObject([{ file: { name: 'key.p8' } }])
+  const bytes = await incoming.get()[0]!.file.read(0, 10)
   phone.app.lock()
   await settle()
   expect([incoming.get(), phone.scratch.uris(), failed.mock.calls]).toEqual([[], [], []])
+
+  await phone.app.unlock()
+  phone.app.lock()
+  await settle()
+  expect(phone.scratch.uris()).toEqual([])
+  await phone.app.unlock()
+  await settle()
+  const { file } = phone.vault.files.incoming.get()[0]!
+  expect([file.name, file.size, [...(await file.read(0, 10))]]).toEqual(['key.p8', 10, [...bytes]])
+  phone.vault.files.incoming.keep([])
+  await settle()
+  expect([phone.scratch.uris(), chunksOnDisk(phone)]).toEqual([[], 0])
 })

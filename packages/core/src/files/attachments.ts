@@ -55,12 +55,13 @@ function asFile(image: NewAttachment): OutsideFile {
 export function createAttachments(context: VaultContext): Attachments {
   const recent = createRecent<string>(context, CACHED_CHARACTERS)
   return {
-    dataUri: (id) =>
-      recent(id, async () => {
-        const { size, mime } = requireContent(context.log, id)
+    async dataUri(id) {
+      const { size, mime } = requireContent(context.log, id)
+      return recent(id, async () => {
         const bytes = new Uint8Array(size)
         await streamContents(context, id, (piece, offset) => bytes.set(piece, offset))
         return `data:${mime};base64,${context.platform.crypto.toBase64(bytes)}`
-      }),
+      })
+    },
   }
 }

@@ -1,55 +1,43 @@
-import { createCell, type Observable } from '../lib/observable'
 import type { OutsideFile } from '../ports/disk'
 import type { VaultContext } from '../vault/context'
+import { createTray, type Shelves, type Tray } from './tray'
 
-/** Files that other apps have shared, until the user says where they go. A lock deletes them. */
-export type Incoming = Observable<readonly OutsideFile[]> & {
+type Shared = { file: OutsideFile }
+
+/** Files that other apps have shared, until the user says where they go. */
+export type Incoming = Tray<Shared> & {
   /** Collects what was shared, now and each time the user comes back to the app. */
   watch(onArrival: () => void, onFailure: (error: unknown) => void): () => void
-  /** Hands the files over, for an import. */
-  take(): readonly OutsideFile[]
-  decline(): void
 }
 
-export function createIncoming({ platform, onLock }: VaultContext): Incoming {
-  const { sharing, presence, clock, reportError } = platform
-  const waiting = createCell<readonly OutsideFile[]>([])
+const shelves: Shelves<Shared> = new WeakMap()
+
+export function createIncoming(context: VaultContext): Incoming {
+  const { sharing, presence, clock } = context.platform
+  const tray = createTray(context, shelves)
   let locked = false
+  context.onLock(() => {
+    locked = true
+  })
 
-  function take(): readonly OutsideFile[] {
-    const files = waiting.get()
-    waiting.set([])
-    return files
-  }
-
-  function decline(): void {
-    for (const file of take()) file.release().catch(reportError)
-  }
-
-  async function collect(onArrival: () => void): Promise<void> {
+  async function collect(): Promise<void> {
     // Coming back may lock the vault, and then the files stay with the system for the next unlock.
     await clock.breathe()
     const files = locked ? [] : await sharing.takeIncoming()
-    if (files.length === 0) return
-    waiting.set([...waiting.get(), ...files])
-    if (locked) decline()
-    else onArrival()
+    if (files.length > 0) tray.add(files.map((file) => ({ file })))
   }
 
-  onLock(() => {
-    locked = true
-    decline()
-  })
-
   return {
-    get: waiting.get,
-    subscribe: waiting.subscribe,
-    take,
-    decline,
+    ...tray,
     watch(onArrival, onFailure) {
-      const look = (): void => void collect(onArrival).catch(onFailure)
+      const look = (): void => void collect().catch(onFailure)
+      const tell = (waiting: readonly Shared[]): void => void (waiting.length > 0 && onArrival())
+      const stops = [
+        tray.subscribe(tell),
+        presence.subscribe((place) => place === 'active' && look()),
+      ]
       look()
-      return presence.subscribe((place) => place === 'active' && look())
+      return () => stops.forEach((stop) => stop())
     },
   }
 }

@@ -74,7 +74,7 @@ export async function stageFile(
 }
 
 /** Reads one chunk ahead and writes several behind, so the cipher never waits for the disk. */
-async function sealChunks(
+export async function sealChunks(
   vault: RetainedVault,
   id: string,
   { size, read }: ByteSource,

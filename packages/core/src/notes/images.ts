@@ -3,33 +3,29 @@ import type { Sketch } from '@mortise/formats/markdown/sketch'
 import { sketchSvg } from '@mortise/formats/markdown/sketchSvg'
 import { addAttachments } from '../files/attachments'
 import { partOf } from '../files/progress'
-import { spareFromSweep } from '../files/scratch'
+import { createTray, type Shelves, type Tray } from '../files/tray'
 import { cancelled } from '../lib/errors'
 import { checkpoint, type JobOptions } from '../lib/job'
 import type { CropBox } from '../ports/device'
 import type { OutsideFile } from '../ports/disk'
 import type { VaultContext } from '../vault/context'
 
-export type Picture = { file: OutsideFile; crop?: CropBox }
+export type Picture = { file: OutsideFile; kind: PictureKind; crop?: CropBox }
 
 export type PictureKind = 'photo' | 'scan'
 
 /** For `viewfinder`, the screen shows the camera itself. The system's scanner has cropped its pages. */
-export type PictureSource =
-  | { from: 'viewfinder' }
-  | { from: 'scanner' | 'picker'; files: OutsideFile[] }
+type PictureSource = 'viewfinder' | 'scanner' | 'picker'
 
 /** An image is stored as soon as it is added, so that a draft can refer to it. */
 export type NoteImages = {
-  /** Falls back to the picker when the camera is denied. */
+  /** Taken or chosen, and not added yet. */
+  pictures: Tray<Picture>
+  /** Falls back to the picker when the camera is denied. What it gets goes into `pictures`. */
   acquire(kind: PictureKind): Promise<PictureSource>
-  /** Gives what `insertAttachments` takes. The files are released either way. */
-  addPictures(
-    projectId: string,
-    kind: PictureKind,
-    pictures: readonly Picture[],
-    job?: JobOptions,
-  ): Promise<Attached[]>
+  choosePictures(kind: PictureKind): Promise<void>
+  /** Stores `pictures`, and gives what `insertAttachments` takes. After a failure or a lock they still wait. */
+  addPictures(projectId: string, job?: JobOptions): Promise<Attached[]>
   /** A blank sketch adds nothing. */
   addSketch(projectId: string, sketch: Sketch): Promise<Attached[]>
 }
@@ -37,38 +33,49 @@ export type NoteImages = {
 /** A scanned A4 page keeps about 200 dots an inch. */
 const LONGEST_SIDE = { photo: 1600, scan: 2400 }
 
+const shelves: Shelves<Picture> = new WeakMap()
+
 export function createNoteImages(context: VaultContext): NoteImages {
+  const waiting = createTray(context, shelves)
   let locked = false
   context.onLock(() => {
     locked = true
   })
 
-  async function sourceFor(kind: PictureKind): Promise<PictureSource> {
-    const { camera, pickers } = context.platform
-    if (!(await camera.request()))
-      return { from: 'picker', files: await pickers.photos({ multiple: true }) }
-    if (kind === 'scan' && camera.scanPages)
-      return { from: 'scanner', files: await camera.scanPages() }
-    return { from: 'viewfinder' }
+  async function collect(kind: PictureKind, files: Promise<OutsideFile[]>): Promise<void> {
+    waiting.add((await files).map((file) => ({ file, kind })))
   }
+  const choosePictures = (kind: PictureKind): Promise<void> =>
+    collect(kind, context.platform.pickers.photos({ multiple: true }))
 
   return {
+    pictures: waiting,
+    choosePictures,
+
     async acquire(kind) {
-      const source = await sourceFor(kind)
-      if (!locked) return source
-      // The lock's sweep came too early for these, and no screen is left to take them.
-      if (source.from !== 'viewfinder')
-        await Promise.all(source.files.map((file) => file.release()))
-      throw cancelled()
+      const { camera } = context.platform
+      if (!(await camera.request())) return choosePictures(kind).then(() => 'picker')
+      if (kind === 'photo' || !camera.scanPages) return 'viewfinder'
+      return collect(kind, camera.scanPages()).then(() => 'scanner')
     },
 
-    async addPictures(projectId, kind, pictures, job) {
-      const { ids } = await addScaled(context, projectId, pictures, {
-        ...job,
-        maxSide: LONGEST_SIDE[kind],
-      })
+    async addPictures(projectId, job = {}) {
+      const pictures = waiting.get()
+      // A lock leaves no editor to put them in.
+      const signal = {
+        get aborted() {
+          return locked || Boolean(job.signal?.aborted)
+        },
+      }
+      const { ids } = await addScaled(context, projectId, pictures, { ...job, signal }).catch(
+        (error: unknown) => Promise.reject(signal.aborted ? cancelled() : error),
+      )
+      waiting.keep([])
       const page = (index: number): string => (ids.length > 1 ? `Scan, page ${index + 1}` : 'Scan')
-      return ids.map((id, index) => ({ id, label: kind === 'scan' ? page(index) : 'Photo' }))
+      return ids.map((id, at) => ({
+        id,
+        label: pictures[at]!.kind === 'scan' ? page(at) : 'Photo',
+      }))
     },
 
     async addSketch(projectId, sketch) {
@@ -81,26 +88,23 @@ export function createNoteImages(context: VaultContext): NoteImages {
   }
 }
 
-/** Stores small copies without their metadata, in one commit, and leaves no plaintext behind. */
+/** Stores small copies without their metadata, in one commit. */
 async function addScaled(
   context: VaultContext,
   projectId: string,
   pictures: readonly Picture[],
-  { maxSide, ...job }: JobOptions & { maxSide: number },
+  job: JobOptions,
 ): ReturnType<typeof addAttachments> {
-  const { images, scratch, reportError } = context.platform
-  const originals = pictures.map(({ file }) => file)
-  const stopSparing = spareFromSweep(scratch, originals)
+  const { images, reportError } = context.platform
   const scaled: OutsideFile[] = []
   try {
-    for (const { file, crop } of pictures) {
+    for (const { file, kind, crop } of pictures) {
       checkpoint(job, scaled.length / pictures.length / 2)
-      scaled.push(await images.toJpeg(file, { maxSide, crop }))
+      scaled.push(await images.toJpeg(file, { maxSide: LONGEST_SIDE[kind], crop }))
     }
     // The import releases the copies that it takes.
     return await addAttachments(context, projectId, scaled.splice(0), partOf(job, 0.5, 1))
   } finally {
-    stopSparing()
-    for (const file of [...originals, ...scaled]) await file.release().catch(reportError)
+    for (const file of scaled) await file.release().catch(reportError)
   }
 }

@@ -1,3 +1,4 @@
+import { attachmentIds } from '@mortise/formats/markdown/attachments'
 import { tickItem, type Tick } from '@mortise/formats/markdown/checklist'
 import { settleConflict, type Keep } from '@mortise/formats/markdown/conflicts'
 import { randomUuid } from '../crypto/ids'
@@ -8,6 +9,7 @@ import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
 import { createNoteImages, type NoteImages } from './images'
 import { createNotePreview, type NotePreview } from './preview'
+import { createUnusedPictures, type UnusedPictures } from './unused'
 import { editSummary, excerptOf, titleFrom } from './wording'
 
 export type NoteValues = FieldValues<'note'>
@@ -18,10 +20,12 @@ export type OpenedNote = ItemRef<'note'> & { values: NoteValues; base: Base }
 /** An editor that stays open saves against `opened` next time. */
 export type SavedNote = Receipt & { id: string; opened: OpenedNote }
 
-export type NoteRow = Item<'note'> & { excerpt: string }
+export type NoteRow = Item<'note'> & { excerpt: string; pictures: string[] }
 
 /** A note's `conflicts` include `text` for as long as its text holds one, also after a save. */
-export type Notes = NoteImages & {
+export type Notes = NoteImages & UnusedPictures & NoteTexts
+
+type NoteTexts = {
   /** The last edited comes first. */
   list(projectId: string): NoteRow[]
   open(id: string): Item<'note', NoteValues> & OpenedNote
@@ -59,26 +63,27 @@ export function createNotes(context: VaultContext): Notes {
     ])
   }
 
+  function list(projectId: string): NoteRow[] {
+    const notes = log.items.list('note', projectId)
+    const changed = new Map(notes.filter((note) => !rows.has(note)).map((note) => [note.id, note]))
+    for (const full of log.items.manyFull('note', Array.from(changed.keys()))) {
+      const note = changed.get(full.id)!
+      rows.set(note, {
+        ...full,
+        values: note.values,
+        excerpt: excerptOf(full.values),
+        pictures: attachmentIds(full.values.text),
+      })
+    }
+    return notes.map((note) => rows.get(note)!).sort((a, b) => b.updatedAt - a.updatedAt)
+  }
+
   return {
     ...createNoteImages(context),
+    ...createUnusedPictures(context, (projectId) => list(projectId).flatMap((row) => row.pictures)),
     preview: createNotePreview(context),
 
-    list(projectId) {
-      const notes = log.items.list('note', projectId)
-      const changed = new Map(
-        notes.filter((note) => !rows.has(note)).map((note) => [note.id, note]),
-      )
-      for (const full of log.items.manyFull('note', Array.from(changed.keys()))) {
-        const note = changed.get(full.id)!
-        rows.set(note, {
-          ...full,
-          values: note.values,
-          excerpt: excerptOf(full.values),
-        })
-      }
-      return notes.map((note) => rows.get(note)!).sort((a, b) => b.updatedAt - a.updatedAt)
-    },
-
+    list,
     open: (id) => log.items.open('note', id),
 
     async create(projectId, { title = '', text = '' }) {

@@ -11,9 +11,10 @@ import { Group } from '../../components/Group'
 import { ProjectCover } from '../../components/ProjectCover'
 import { Row } from '../../components/Row'
 import { ActionRow, LinkRow } from '../../components/rows'
-import { EmptyState } from '../../components/states'
+import { EmptyState, LoadingState } from '../../components/states'
 import { useAction } from '../../hooks/useAction'
 import { useObserved } from '../../hooks/useApp'
+import { interruptedRoute } from '../../hooks/useDraft'
 import { useOpenFromProjects } from '../../hooks/useOpenFromProjects'
 import { useQuery } from '../../hooks/useQuery'
 import { useToast } from '../../hooks/useToast'
@@ -29,9 +30,10 @@ export function IncomingScreen({ navigation }: ScreenProps<'IncomingFiles'>): Re
   const vault = useVault()
   const { incoming, imports } = vault.files
   const waiting = useObserved(incoming)
+  const returning = useObserved(incoming.returning)
   // Kept so that the screen doesn't change as it slides away.
-  const [answered, setAnswered] = useState<readonly OutsideFile[]>()
-  const files = answered ?? waiting
+  const [answered, setAnswered] = useState<typeof waiting>()
+  const files = (answered ?? waiting).map(({ file }) => file)
   const open = useOpenFromProjects()
   const offerUndo = useUndoBanner()
   const toast = useToast()
@@ -40,15 +42,18 @@ export function IncomingScreen({ navigation }: ScreenProps<'IncomingFiles'>): Re
     () =>
       navigation.addListener('beforeRemove', () => {
         if (incoming.get().length > 0) setAnswered(incoming.get())
-        incoming.decline()
+        incoming.keep([])
       }),
     [incoming, navigation],
   )
 
   async function addTo(projectId: string): Promise<void> {
     setAnswered(waiting)
-    const adding = imports.start(projectId, incoming.take())
-    const unsavedBehind = vault.drafts.names().length > 0
+    const adding = imports.start(
+      projectId,
+      incoming.take().map(({ file }) => file),
+    )
+    const unsavedBehind = interruptedRoute(vault) !== null
     if (unsavedBehind) navigation.goBack()
     else open('Project', { projectId, screen: 'Files' })
     const { receipt, failed } = await adding
@@ -59,12 +64,16 @@ export function IncomingScreen({ navigation }: ScreenProps<'IncomingFiles'>): Re
   if (files.length === 0) {
     return (
       <EditorFrame title="Add to a project" cancelLabel="Close">
-        <EmptyState
-          pose="missing"
-          icon={File}
-          title="Share it again"
-          message="Mortise locked before you chose a project, and keeps nothing unencrypted while it is locked."
-        />
+        {returning ? (
+          <LoadingState label="Opening what you shared" />
+        ) : (
+          <EmptyState
+            pose="missing"
+            icon={File}
+            title="Share it again"
+            message="Mortise locked before you chose a project, and couldn’t keep it: it is over 100 MB, or this device is full."
+          />
+        )}
       </EditorFrame>
     )
   }

@@ -76,7 +76,7 @@ export function NoteEditor(screen: ScreenProps<'NoteEditor'>): ReactNode {
       onSave={editing || note.dirty ? save : undefined}
       saveDisabled={!note.dirty || busy}
       onDiscard={() => {
-        attaching.progress?.onCancel()
+        attaching.discard()
         note.discard()
       }}
     >

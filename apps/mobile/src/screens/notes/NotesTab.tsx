@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
+import Images from 'lucide-react-native/icons/images'
 import NotebookText from 'lucide-react-native/icons/notebook-text'
 import type { ReactNode } from 'react'
 import { CardList } from '../../components/CardList'
+import { Group } from '../../components/Group'
+import { LinkRow } from '../../components/rows'
 import { EmptyState } from '../../components/states'
 import { useNow } from '../../hooks/useNow'
 import { useQuery } from '../../hooks/useQuery'
@@ -15,6 +18,10 @@ export function NotesTab({ projectId }: { projectId: string }): ReactNode {
     projectId,
     entities: ['note'],
   })
+  const unused = useQuery((vault) => vault.notes.unusedPictures(projectId).length, [projectId], {
+    projectId,
+    entities: ['note', 'attachment', 'project'],
+  })
   const add = (): void => navigation.navigate('NoteEditor', { projectId })
   useTabBar({ add: { label: 'Add note', onPress: add } })
 
@@ -23,6 +30,18 @@ export function NotesTab({ projectId }: { projectId: string }): ReactNode {
       items={notes}
       keyOf={(note) => note.id}
       renderRow={(note) => <NoteListRow note={note} now={now} />}
+      footer={
+        unused > 0 && (
+          <Group>
+            <LinkRow
+              icon={Images}
+              label="Unused pictures"
+              value={String(unused)}
+              onPress={() => navigation.navigate('UnusedPictures', { projectId })}
+            />
+          </Group>
+        )
+      }
       empty={
         <EmptyState
           icon={NotebookText}

@@ -5,6 +5,7 @@ import { CaptureScreen } from './capture/CaptureScreen'
 import { NoteEditor } from './NoteEditor'
 import type { NoteAddress, PlaceInNote } from './place'
 import { SketchScreen } from './sketch/SketchScreen'
+import { UnusedPicturesScreen } from './UnusedPicturesScreen'
 
 declare global {
   namespace ReactNavigation {
@@ -13,6 +14,7 @@ declare global {
       NoteEditor: NoteAddress & { added?: { images: Attached[]; at: number } }
       Sketch: PlaceInNote
       Capture: PlaceInNote & { kind: PictureKind; camera: boolean }
+      UnusedPictures: { projectId: string }
     }
   }
 }
@@ -21,4 +23,5 @@ export const notesRoutes: Routes = {
   NoteEditor: { screen: NoteEditor, as: 'fullModal' },
   Sketch: { screen: SketchScreen, as: 'fullModal' },
   Capture: { screen: CaptureScreen, as: 'fullModal' },
+  UnusedPictures: { screen: UnusedPicturesScreen, as: 'page' },
 }

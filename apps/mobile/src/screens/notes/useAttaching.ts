@@ -1,21 +1,19 @@
 import type { PictureKind } from '@mortise/core/notes/images'
-import type { OutsideFile } from '@mortise/core/ports/disk'
 import Camera from 'lucide-react-native/icons/camera'
 import Images from 'lucide-react-native/icons/images'
 import { useEffect, useEffectEvent } from 'react'
 import { Keyboard } from 'react-native'
 import { useAction } from '../../hooks/useAction'
-import { useApp } from '../../hooks/useApp'
+import { useObserved } from '../../hooks/useApp'
 import { useJob } from '../../hooks/useJob'
 import { useSheets } from '../../hooks/useSheets'
 import { useToast } from '../../hooks/useToast'
 import { useVault } from '../../hooks/useVault'
 import type { ScreenProps } from '../../stacks/routeTypes'
-import { handOver } from './capture/usePictures'
 import { draftName, type PlaceInNote } from './place'
 import type { MarkdownField } from './useMarkdownField'
 
-export type Attaching = Record<PictureKind | 'sketch', () => void> &
+export type Attaching = Record<PictureKind | 'sketch' | 'discard', () => void> &
   Pick<ReturnType<typeof useJob>, 'progress'>
 
 /** The toolbar's three ways to add an image, from the tap until it is in the text. */
@@ -25,40 +23,46 @@ export function useAttaching(
 ): Attaching {
   const { projectId, noteId, added } = route.params
   const vault = useVault()
-  const { pickers } = useApp().device
+  const { pictures } = vault.notes
   const sheets = useSheets()
   const toast = useToast()
-  const { run } = useAction()
+  const { run, busy } = useAction()
   const { start, progress } = useJob()
   const place = (): PlaceInNote => ({ projectId, noteId, at: field.cursor() })
 
-  function store(kind: PictureKind, files: OutsideFile[]): void {
-    if (files.length === 0) return
-    const pictures = files.map((file) => ({ file }))
-    start((job) => vault.notes.addPictures(projectId, kind, pictures, job), field.insert)
+  function store(): void {
+    if (pictures.get().length > 0)
+      start((job) => vault.notes.addPictures(projectId, job), field.insert)
   }
+
+  const review = (kind: PictureKind, camera: boolean): void =>
+    navigation.navigate('Capture', { ...place(), kind, camera })
 
   function capture(kind: PictureKind): void {
     Keyboard.dismiss()
-    run(
-      () => vault.notes.acquire(kind),
-      (source) => {
-        if (source.from === 'viewfinder')
-          return navigation.navigate('Capture', { ...place(), kind, camera: true })
-        if (source.from === 'scanner') return store(kind, source.files)
-        if (kind === 'scan' && source.files.length > 0) {
-          handOver(vault, source.files)
-          return navigation.navigate('Capture', { ...place(), kind, camera: false })
-        }
-        toast({
-          tone: 'accent',
-          message: 'Mortise can’t use the camera',
-          detail: 'You can allow it in the system’s settings.',
-        })
-        store(kind, source.files)
-      },
-    )
+    run(async () => {
+      const source = await vault.notes.acquire(kind)
+      if (source === 'viewfinder') return review(kind, true)
+      if (source === 'scanner') return store()
+      if (kind === 'scan' && pictures.get().length > 0) return review(kind, false)
+      toast({
+        tone: 'accent',
+        message: 'Mortise can’t use the camera',
+        detail: 'You can allow it in the system’s settings.',
+      })
+      store()
+    })
   }
+
+  // Pictures that a failure, Cancel or a lock left waiting are shown, to be added or discarded.
+  const leftOver = useObserved(pictures)[0]?.kind
+  const idle = !busy && !progress
+  const showLeftOver = useEffectEvent((kind: PictureKind) => {
+    if (navigation.isFocused()) review(kind, false)
+  })
+  useEffect(() => {
+    if (leftOver && idle) showLeftOver(leftOver)
+  }, [leftOver, idle])
 
   function sketch(): void {
     Keyboard.dismiss()
@@ -82,6 +86,10 @@ export function useAttaching(
   return {
     progress,
     sketch,
+    discard() {
+      progress?.onCancel()
+      pictures.keep([])
+    },
     scan: () => capture('scan'),
     photo: () =>
       sheets.actions({
@@ -91,11 +99,7 @@ export function useAttaching(
           {
             label: 'Choose from library',
             icon: Images,
-            onPress: () =>
-              run(
-                () => pickers.photos({ multiple: true }),
-                (files) => store('photo', files),
-              ),
+            onPress: () => run(() => vault.notes.choosePictures('photo').then(store)),
           },
         ],
       }),

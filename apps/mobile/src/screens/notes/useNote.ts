@@ -8,7 +8,7 @@ import { useDraft } from '../../hooks/useDraft'
 import { useQuery } from '../../hooks/useQuery'
 import { useFailure } from '../../hooks/useToast'
 import { useVault } from '../../hooks/useVault'
-import { useWrite } from '../../hooks/useWrite'
+import { useUndoBanner, useWrite } from '../../hooks/useWrite'
 import { draftName, type NoteAddress } from './place'
 
 type StoredNote = ReturnType<Notes['open']>
@@ -37,6 +37,7 @@ export function useNote(address: NoteAddress): Note {
   const { projectId, noteId } = address
   const { notes } = useVault()
   const { write } = useWrite()
+  const offerUndo = useUndoBanner()
   const showFailure = useFailure()
   const stored = useQuery((vault) => (noteId ? readNote(vault, noteId) : null), [noteId], {
     itemId: noteId,
@@ -76,7 +77,8 @@ export function useNote(address: NoteAddress): Note {
     dirty: draft.dirty,
     overtaken: Boolean(stored && unsaved?.over && differ(stored.values, unsaved.over.values)),
     tick(tick) {
-      if (stored && !unsaved) notes.tick(stored.id, tick).catch(showFailure)
+      // Not through `write`, which would drop a second tick made while the first is saved.
+      if (stored && !unsaved) notes.tick(stored.id, tick).then(offerUndo, showFailure)
       else set({ text: tickItem(values.text, tick) })
     },
     settle(choice) {

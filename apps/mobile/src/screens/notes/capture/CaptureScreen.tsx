@@ -1,7 +1,6 @@
 import { UNCROPPED } from '@mortise/core/notes/crop'
 import type { CropBox } from '@mortise/core/ports/device'
-import type { OutsideFile } from '@mortise/core/ports/disk'
-import CameraOff from 'lucide-react-native/icons/camera-off'
+import Images from 'lucide-react-native/icons/images'
 import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash'
 import { useRef, useState, type ReactNode } from 'react'
@@ -9,10 +8,10 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { EditorFrame } from '../../../components/EditorFrame'
 import { Chip } from '../../../components/Pill'
 import { Progress } from '../../../components/Progress'
-import { EmptyState } from '../../../components/states'
+import { EmptyState, LoadingState } from '../../../components/states'
 import type { CameraHandle } from '../../../deviceViews'
 import { useAction } from '../../../hooks/useAction'
-import { useApp, useDeviceViews } from '../../../hooks/useApp'
+import { useDeviceViews, useObserved } from '../../../hooks/useApp'
 import { useJob } from '../../../hooks/useJob'
 import { useVault } from '../../../hooks/useVault'
 import type { ScreenProps } from '../../../stacks/routeTypes'
@@ -22,7 +21,6 @@ import { CropButtons } from './CropButtons'
 import { Review } from './Review'
 import { Shutter } from './Shutter'
 import { Thumbnails } from './Thumbnails'
-import { usePictures } from './usePictures'
 
 const WORDS = {
   photo: { title: 'Photo', each: 'Photo', another: 'Another photo' },
@@ -32,45 +30,54 @@ const WORDS = {
 export function CaptureScreen(screen: ScreenProps<'Capture'>): ReactNode {
   const { projectId, kind, camera } = screen.route.params
   const { title, each, another } = WORDS[kind]
-  const vault = useVault()
-  const { pickers } = useApp().device
+  const { notes } = useVault()
+  const { pictures } = notes
   const { Camera } = useDeviceViews()
   const { width, height } = useWindowDimensions()
   const { run, busy } = useAction()
   const { start, progress } = useJob()
   const { leaving, returnWith } = useReturnToNote(screen)
   const viewfinder = useRef<CameraHandle>(null)
-  const pictures = usePictures()
-  const count = pictures.all.length
+  const all = useObserved(pictures)
+  const returning = useObserved(pictures.returning)
+  const count = all.length
   // One past the last picture is the viewfinder, so a new picture is the one that shows.
   const [position, setPosition] = useState(0)
-  const shown = pictures.all[position]
+  const shown = all[position]
   const cropping =
-    shown && kind === 'scan'
-      ? { box: shown.crop ?? UNCROPPED, onChange: (box: CropBox) => pictures.crop(shown.file, box) }
-      : undefined
+    shown && kind === 'scan' ? { box: shown.crop ?? UNCROPPED, onChange: crop } : undefined
 
-  function obtain(source: () => Promise<OutsideFile[]>): void {
-    run(source, (files) => {
-      pictures.add(files)
-      if (files.length > 0) setPosition(count)
-    })
+  function crop(box: CropBox): void {
+    pictures.keep(all.map((each) => (each === shown ? { ...each, crop: box } : each)))
   }
-  const shoot = (): void => obtain(async () => [await viewfinder.current!.capture()])
-  const choose = (): void => obtain(() => pickers.photos({ multiple: true }))
 
-  function remove(file: OutsideFile): void {
-    pictures.remove(file)
+  const obtain = (source: () => Promise<void>): void =>
+    run(source, () => pictures.get().length > count && setPosition(count))
+  const shoot = (): void =>
+    obtain(async () => pictures.add([{ file: await viewfinder.current!.capture(), kind }]))
+  const choose = (): void => obtain(() => notes.choosePictures(kind))
+  const add = (): void => start((job) => notes.addPictures(projectId, job), returnWith)
+
+  function remove(): void {
+    pictures.keep(all.filter((each) => each !== shown))
     if (!camera) setPosition(Math.max(0, position - 1))
   }
 
-  function add(): void {
-    start((job) => vault.notes.addPictures(projectId, kind, pictures.take(), job), returnWith)
+  function discard(): void {
+    progress?.onCancel()
+    pictures.keep([])
   }
 
+  if (returning) {
+    return (
+      <EditorFrame title={title}>
+        <LoadingState label="Opening your pictures" />
+      </EditorFrame>
+    )
+  }
   if (progress || leaving) {
     return (
-      <EditorFrame title={title} dirty={!leaving} onDiscard={progress?.onCancel}>
+      <EditorFrame title={title} dirty={!leaving} onDiscard={discard}>
         <Progress label="Encrypting pictures" fraction={1} {...progress} />
       </EditorFrame>
     )
@@ -80,9 +87,9 @@ export function CaptureScreen(screen: ScreenProps<'Capture'>): ReactNode {
       <EditorFrame title={title}>
         <EmptyState
           pose="missing"
-          icon={CameraOff}
-          title="Mortise can’t use the camera"
-          message="Choose photos of the pages, or allow the camera in the system’s settings."
+          icon={Images}
+          title="No pictures left"
+          message="Choose others, or go back to the note."
           action={{ label: 'Choose from library', onPress: choose }}
         />
       </EditorFrame>
@@ -97,6 +104,7 @@ export function CaptureScreen(screen: ScreenProps<'Capture'>): ReactNode {
       onSave={add}
       saveDisabled={count === 0 || busy}
       dirty={count > 0}
+      onDiscard={discard}
     >
       <View style={[styles.fill, width > height && styles.beside]}>
         <View style={styles.stage}>
@@ -116,15 +124,10 @@ export function CaptureScreen(screen: ScreenProps<'Capture'>): ReactNode {
           contentContainerStyle={styles.controls}
         >
           {cropping && <CropButtons {...cropping} />}
-          <Thumbnails
-            pictures={pictures.all}
-            each={each}
-            position={position}
-            onSelect={setPosition}
-          />
+          <Thumbnails pictures={all} each={each} position={position} onSelect={setPosition} />
           {shown ? (
             <View style={styles.actions}>
-              <Chip icon={Trash} label="Remove" onPress={() => remove(shown.file)} />
+              <Chip icon={Trash} label="Remove" onPress={remove} />
               <Chip
                 icon={Plus}
                 label={another}
