@@ -132,6 +132,13 @@ export function countUnsentFiles(db: Database): number {
   )[0]!.count
 }
 
+/** Files and images with a chunk that is still to be downloaded. */
+export function countAwaitedFiles(db: Database): number {
+  return db.all<{ count: number }>(
+    `SELECT count(DISTINCT item) AS count FROM chunks WHERE state = 'wanted'`,
+  )[0]!.count
+}
+
 /** Forgets all that was known about the store, after it was rolled back or replaced. */
 export function doubtStoredChunks(db: Database): void {
   db.run(
