@@ -44,7 +44,7 @@ describe('making a backup', () => {
     expect([await prepared.share(), backups.last()]).toEqual([false, null])
     expect([await prepared.share(), backups.last()]).toEqual([
       true,
-      { at: phone.clock.now(), lacking: 0 },
+      { at: phone.clock.now(), lacking: 0, lackingChanges: 0 },
     ])
     expect(phone.scratch.uris()).toEqual([])
   })

@@ -155,3 +155,14 @@ test('an erase takes a stalled restore with it', async () => {
   expect([chunksOnDisk(device), device.faults.keychain.deviceItems.size]).toEqual([0, 1])
   expect(device.app.restore.state.get()).toEqual({ step: 'idle' })
 })
+
+test('a restore whose copy of the backup is gone doesn’t offer to go on', async () => {
+  const { backup } = await backedUp()
+  const device = await withOwnVault()
+  whileAdding(device, () => (device.faults.disk.full = true))
+  await expect(restore(device, backup)).rejects.toThrow('"canResume":true')
+  device.faults.disk.full = false
+  device.faults.disk.files.clear()
+  await device.launch()
+  expect(device.app.restore.state.get()).toMatchObject({ step: 'stalled', canResume: false })
+})

@@ -2,6 +2,7 @@ import { expect, test } from './support/fixtures'
 import { addProject, button, heading, row } from './support/steps'
 
 const WAITING = 'Waiting for your keychain to sync'
+const WAY_OUT = 'delete Mortise’s data under iCloud storage'
 
 test('acceptance check 1: a fresh install shows the empty Projects screen and keeps a key in the keychain', async ({
   phone,
@@ -26,6 +27,8 @@ test('a key that arrives late is waited for', async ({ phone, launch, preview })
   await addProject(phone, 'Harbour')
   const tablet = await launch('tablet', { keychainDelayed: true })
   await expect(heading(tablet, WAITING)).toBeVisible()
+  await preview.advanceClock(30_000)
+  await expect(tablet.getByText(WAY_OUT)).toBeVisible()
   expect(await tablet.accessibilityViolations()).toEqual([])
 
   await tablet.set({ keychainDelayed: false })
@@ -51,6 +54,8 @@ test('a device that gives up waiting leaves the store alone, and joins once the 
   await button(tablet, 'Turn on iCloud sync').click()
   await button(tablet, 'Add my projects and sync').click()
   await expect(tablet.getByRole('progressbar', { name: WAITING })).toBeVisible()
+  await preview.advanceClock(30_000)
+  await expect(tablet.getByText(WAY_OUT)).toBeVisible()
   expect(await preview.cloudRecords()).toEqual(before)
 
   await tablet.set({ keychainDelayed: false })

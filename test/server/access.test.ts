@@ -66,7 +66,13 @@ describeServer('access', (site) => {
     const routes = createApi({ settings })
       .routes.filter(({ method }) => method !== 'ALL')
       .map(({ method, path }) => `${method} ${path.slice('/v1'.length)}`)
-    const open = ['GET /health', 'POST /enrol/create', 'POST /enrol/pair', 'POST /enrol/sign-in']
+    const open = [
+      'GET /health',
+      'POST /enrol/create',
+      'POST /enrol/pair',
+      'POST /enrol/look',
+      'POST /enrol/sign-in',
+    ]
     const { requests } = await filledVault()
     expect(new Set(routes)).toEqual(new Set([...open, ...Object.keys(requests)]))
   })

@@ -165,6 +165,25 @@ describeServer('connecting an app', (site) => {
     expect(projectNames(await untilSynced(replacement))).toEqual(['Harbour', 'Since the backup'])
   })
 
+  test.each(['a vault of its own', 'no vault'])(
+    'a new iPhone with %s signs in once its keychain has the key',
+    async (has) => {
+      const world = createWorld()
+      const lost = await pair(await online(world, 'Lost'), await first())
+      const access = await reset(lost)
+      lost.kill()
+      const fresh = await online(world, 'New')
+      if (has === 'no vault') await fresh.app.erase.run('device')
+      Object.assign(fresh.faults.keychain, { arrived: new Set(), delayed: true })
+      await expect(fresh.app.server.connect(access)).rejects.toMatchObject({ code: 'keyMissing' })
+      fresh.faults.keychain.delayed = false
+      fresh.faults.lock.prompts = []
+      await (await fresh.app.server.connect(access)).accept()
+      await untilProjects(await untilSynced(fresh), 'Harbour')
+      expect(fresh.faults.lock.prompts).toHaveLength(1)
+    },
+  )
+
   test('an erase drops the token, and the erased device can pair again', async () => {
     const phone = await first()
     const tablet = await pair(await android('Tablet'), phone)

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process'
-import { checkServer, signIn } from '@mortise/core/server/enrol'
+import { checkServer, signIn, vaultForSignIn } from '@mortise/core/server/enrol'
 import { offerPairing, redeemPairing } from '@mortise/core/server/pairing'
 import { createServerStore } from '@mortise/core/server/store'
 import { firstDevice, newCommit, ports, pullAll, setupToken } from './clients'
@@ -91,11 +91,12 @@ describeServer('operating the server', (site) => {
     expect((await neighbour.store.status()).header).toEqual(neighbour.header)
 
     const signInToken = output.trim().split('\n').at(-1).toLowerCase()
-    const signInTo = ({ vaultId }) => signIn(ports, { address, signInToken, vaultId })
-    await expect(signInTo(neighbour.header)).rejects.toMatchObject({ code: 'otherVault' })
-    const link = await signInTo(lost.header)
+    const input = { address, signInToken }
+    expect(await vaultForSignIn(ports, input)).toEqual(lost.header)
+    const link = await signIn(ports, input)
     expect((await pullAll(createServerStore(ports, link))).ids).toEqual([commit.id])
-    await expect(signInTo(lost.header)).rejects.toMatchObject({ code: 'badSignInToken' })
+    for (const use of [vaultForSignIn, signIn])
+      await expect(use(ports, input)).rejects.toMatchObject({ code: 'badSignInToken' })
   })
 
   test.each([

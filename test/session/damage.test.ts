@@ -2,6 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'n
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { createFileDatabases } from '@mortise/node/databases'
+import { addFile, noise } from '../files/support'
 import { addProjects, createWorld, projectNames } from '../support/world'
 
 const PAGE = 4096
@@ -22,6 +23,19 @@ async function phoneWithUnsentEdit() {
   return { world, phone, path: join(folder, vaultFiles()[0]) }
 }
 
+function ruinPages(phone, leafByTable) {
+  const path = join(folder, vaultFiles()[0])
+  const db = phone.platform.databases.open(vaultFiles()[0].replace('.db', ''))
+  const pages = Object.entries(leafByTable).map(
+    ([table, leaf]) =>
+      db.all(`SELECT pageno FROM dbstat WHERE name = ? AND pagetype = 'leaf'`, [table])[leaf],
+  )
+  db.close()
+  const bytes = readFileSync(path)
+  for (const { pageno } of pages) bytes.fill(7, (pageno - 1) * PAGE, pageno * PAGE)
+  writeFileSync(path, bytes)
+}
+
 test('a database that won’t open is set aside, and the vault comes back from sync', async () => {
   const { world, phone, path } = await phoneWithUnsentEdit()
   const ruined = readFileSync(path).fill(7, 0, PAGE)
@@ -39,16 +53,8 @@ test('a database that won’t open is set aside, and the vault comes back from s
 })
 
 test('damage that a screen meets leads to a rebuild, which saves the edits beyond it', async () => {
-  const { world, phone, path } = await phoneWithUnsentEdit()
-  const db = phone.platform.databases.open(vaultFiles()[0].replace('.db', ''))
-  const leaves = (table) =>
-    db.all(`SELECT pageno FROM dbstat WHERE name = ? AND pagetype = 'leaf'`, [table])
-  const pages = [leaves('items')[0], leaves('commits')[2]]
-  db.close()
-  const bytes = readFileSync(path)
-  for (const { pageno } of pages) bytes.fill(7, (pageno - 1) * PAGE, pageno * PAGE)
-  writeFileSync(path, bytes)
-
+  const { world, phone } = await phoneWithUnsentEdit()
+  ruinPages(phone, { items: 0, commits: 2 })
   await phone.launch()
   expect(() => projectNames(phone)).toThrow('damaged')
   await world.settle()
@@ -65,4 +71,19 @@ test('damage to the device’s own database loses no vault', async () => {
   writeFileSync(join(folder, 'device.db'), Buffer.alloc(PAGE, 7))
   await phone.launch()
   expect(projectNames(phone)).toContain('Unsent')
+})
+
+test('a local vault’s files come back from the disk when the list of chunks is damaged', async () => {
+  const world = createWorld()
+  const databases = createFileDatabases(folder)
+  const phone = await world.launch('Phone', { databases, cloud: null })
+  await phone.app.setup.startLocalOnly()
+  const file = await addFile(phone, 'build.bin', noise(100))
+  phone.kill()
+  ruinPages(phone, { chunks: 0, chunks_by_state: 0 })
+  await phone.launch()
+  expect(phone.state).toMatchObject({ phase: 'failed', cause: 'databaseDamaged' })
+  await phone.app.setup.rebuild()
+  await world.settle()
+  expect(phone.vault.files.arrival(file).state).toBe('here')
 })

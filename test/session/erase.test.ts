@@ -1,5 +1,7 @@
 import { addProjects, createPair, projectNames } from '../support/world'
 
+const ALL_STORED = { changes: 0, files: 0, earlierVaults: 0, unconfirmed: false }
+
 async function withProject() {
   const pair = await createPair()
   const { id } = await pair.phone.vault.projects.create({ name: 'Harbour' })
@@ -21,7 +23,7 @@ const ALL = { databases: 1, chunks: 1, keys: 1 }
 
 test('counts what exists only here', async () => {
   const { phone } = await withProject()
-  expect(phone.app.erase.onlyHere()).toEqual({ changes: 0, files: 0, earlierVaults: 0 })
+  expect(phone.app.erase.onlyHere()).toEqual(ALL_STORED)
   phone.network.setOnline(false)
   await addProjects(phone, 'A', 'B')
   expect(phone.app.erase.onlyHere().changes).toBe(2)
@@ -85,7 +87,8 @@ test.each([
   ['device', 1],
   ['everywhere', 0],
 ])('an erase of %s is finished after a kill at any write', async (scope, left) => {
-  let writes = 1
+  // The record of it comes first, but for the key that this device leaves behind.
+  let writes = 1 + left
   for (let killed = true; killed; writes++) {
     const { world, phone, traces } = await withProject()
     phone.killAfterWrites(writes)
@@ -124,4 +127,23 @@ test('an interrupted erase that has to be called off says so until that is dismi
   expect(phone.app.erase.shortfall.get().message).toMatch(/called off.*isn’t signed in to iCloud/)
   await phone.app.erase.dismissShortfall()
   expect(phone.app.erase.shortfall.get()).toBeNull()
+})
+
+test.each([
+  ['the account is gone', { account: null }],
+  ['the store is out of reach', { offline: true }],
+])('nothing counts as safely stored while %s', async (_, fault) => {
+  const { phone } = await withProject()
+  Object.assign(phone.faults.cloud, fault)
+  await phone.app.sync.now()
+  expect(phone.app.erase.onlyHere()).toMatchObject({ changes: 0, unconfirmed: true })
+})
+
+test('this device only doesn’t take the last copy of the key with it', async () => {
+  const { world, phone } = await withProject()
+  world.syncedKeys.clear()
+  await phone.app.erase.run('device')
+  await phone.app.setup.retry()
+  await world.settle()
+  expect(projectNames(phone)).toEqual(['Harbour'])
 })

@@ -199,3 +199,17 @@ test('a lock drops the key, keeps drafts and sweeps plaintext, as a launch does'
   await phone.launch()
   expect([phone.vault.drafts.get('note'), phone.scratch.uris()]).toEqual(['half typed', []])
 })
+
+test('a draft outlasts a lock on a full disk, and is written once there is room', async () => {
+  const phone = await createWorld().launch('Phone')
+  phone.faults.disk.full = true
+  phone.vault.drafts.put('note', 'half typed')
+  phone.app.lock()
+  await phone.app.unlock()
+  expect(phone.vault.drafts.get('note')).toBe('half typed')
+  phone.app.lock()
+  phone.faults.disk.full = false
+  await phone.app.unlock()
+  await phone.launch()
+  expect(phone.vault.drafts.get('note')).toBe('half typed')
+})

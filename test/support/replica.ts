@@ -42,6 +42,7 @@ export function createReplica(name: string, keyByte: number = 1): Replica {
     log,
     sync: { store: () => null, request() {}, addLane() {} },
     confirm: async () => true,
+    earlierVaults: () => 0,
     logFor: () => log,
     onLock() {},
   }

@@ -1,5 +1,7 @@
 import { addProjects, createPair, createWorld, projectNames } from '../support/world'
 
+const ALL_STORED = { changes: 0, files: 0, earlierVaults: 0, unconfirmed: false }
+
 async function localOnly(world, ...projects) {
   const device = world.device('Tablet')
   device.faults.cloud.offline = true
@@ -93,7 +95,7 @@ describe('turning sync on', () => {
     await tablet.app.unlock()
     await world.settle()
     expect(projectNames(phone)).toEqual(['Mine', 'Theirs'])
-    expect(tablet.app.erase.onlyHere()).toEqual({ changes: 0, files: 0, earlierVaults: 0 })
+    expect(tablet.app.erase.onlyHere()).toEqual(ALL_STORED)
   })
 
   test('loses nothing to a kill at any write of the join', async () => {
@@ -109,7 +111,7 @@ describe('turning sync on', () => {
       if (tablet.status.state === 'off') await (await tablet.app.sync.examine()).accept()
       await world.settle()
       for (const device of [phone, tablet]) expect(projectNames(device)).toEqual(['Mine', 'Theirs'])
-      expect(tablet.app.erase.onlyHere()).toEqual({ changes: 0, files: 0, earlierVaults: 0 })
+      expect(tablet.app.erase.onlyHere()).toEqual(ALL_STORED)
     }
     expect(writes).toBeGreaterThan(15)
   })

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { addProjects, createPair, createWorld, projectNames } from '../support/world'
 
+const noticesOn = (device) => device.status.notices.map(({ title }) => title)
 const many = (count) => Array.from({ length: count }, (_, at) => `P${String(at).padStart(4, '0')}`)
 
 function callTimes(device, method) {
@@ -193,10 +194,10 @@ test('a gap is reported until its commit arrives', async () => {
   await other.cloud.connect().push([second], [])
   const device = await other.launch('New')
   expect(projectNames(device)).toEqual(['B'])
-  expect(device.status.notices).toEqual(['Waiting for 1 earlier change from another device'])
+  expect(noticesOn(device)).toEqual(['Waiting for 1 earlier change from another device'])
   await other.cloud.connect().push([first], [])
   await other.settle()
-  expect([projectNames(device), device.status.notices]).toEqual([['A', 'B'], []])
+  expect([projectNames(device), noticesOn(device)]).toEqual([['A', 'B'], []])
 })
 
 test('a first sync over repeated and reordered pages shows progress, and resumes where it broke', async () => {
@@ -287,7 +288,7 @@ test.each([
   })
   tablet.network.setOnline(true)
   await world.pass(300_000)
-  expect([projectNames(tablet), tablet.status.notices]).toEqual([names, notices])
+  expect([projectNames(tablet), noticesOn(tablet)]).toEqual([names, notices])
   expect(fetches).toHaveBeenCalledTimes(1)
 })
 
@@ -297,7 +298,7 @@ test('commits of a newer format ask for an update, and are kept', async () => {
   const newer = { id: randomUUID(), data: '{"format":2}\nAAAA' }
   await world.cloud.connect().push([newer], [])
   await world.settle()
-  expect(phone.status.notices).toEqual(['Update Mortise to see 1 change'])
+  expect(noticesOn(phone)).toEqual(['Update Mortise to see 1 change'])
   world.cloud.rollBack(dump)
   await world.settle()
   expect(world.cloud.raw().commits).toEqual([newer])

@@ -170,3 +170,23 @@ test('a first run survives a kill at any write', async () => {
   }
   expect(writes).toBeGreaterThan(5)
 })
+
+test('a synced key that was lost is put back at the next unlock', async () => {
+  const { world, phone, tablet } = await worldWithVault()
+  world.syncedKeys.clear()
+  await tablet.launch()
+  phone.app.lock()
+  await phone.app.unlock()
+  await world.pass(2000)
+  expect(projectNames(tablet)).toEqual(['Harbour'])
+})
+
+test('with the key gone for good, deleting the vault from iCloud ends the wait', async () => {
+  const { world, phone, tablet } = await worldWithVault()
+  phone.kill()
+  world.syncedKeys.clear()
+  await tablet.launch()
+  await world.cloud.connect().erase()
+  await world.pass(60_000)
+  expect([projectNames(tablet), tablet.status.label]).toEqual([[], 'Up to date'])
+})

@@ -4,8 +4,9 @@ import { StoreError } from '@mortise/core/ports/syncStore'
 import { headerFor } from '@mortise/core/setup/header'
 import { createEngine } from '@mortise/core/sync/engine'
 import { ICLOUD } from '@mortise/core/sync/places'
+import { addFile, noise } from '../files/support'
 import { createReplica } from '../support/replica'
-import { createWorld } from '../support/world'
+import { createPair, createWorld } from '../support/world'
 
 async function engineWith(step) {
   const world = createWorld()
@@ -86,4 +87,18 @@ describe('the last record pushed', () => {
     const moveNotice = { entityId: 'vault', index: 0 }
     expect(asked.mock.calls.flat(2)).toEqual([moveNotice])
   })
+})
+
+test('a device isn’t up to date while a file’s contents are only on another', async () => {
+  const { world, phone, tablet } = await createPair()
+  const { push } = phone.platform.cloud
+  phone.platform.cloud.push = (commits, records) =>
+    records.length > 0 ? new Promise(() => {}) : push(commits, records)
+  await addFile(phone, 'build.bin', noise(100))
+  await world.pass(10_000)
+  expect(tablet.status).toMatchObject({ label: 'Waiting for 1 file', awaitedFiles: 1 })
+  phone.platform.cloud.push = push
+  await phone.launch()
+  await world.pass(60_000)
+  expect(tablet.status.label).toBe('Up to date')
 })

@@ -35,7 +35,7 @@ function lagOf(run: Run, device: Device, files: readonly Thing[]): string | null
   if (lacking !== 0) return `lacks ${lacking} of ${run.saves.size} commits`
   const { state, label, pending, pendingFiles, notices } = device.status
   if (state !== 'idle' || pending + pendingFiles + notices.length > 0)
-    return `says “${[label, ...notices].join('. ')}”`
+    return `says “${[label, ...notices.map(({ title }) => title)].join('. ')}”`
   const { joining, setAside } = device.record()
   if (joining.length + setAside.length > 0) return 'holds an earlier vault'
   const awaited = files.find(({ id }) => device.vault.files.arrival(id).state === 'arriving')

@@ -32,7 +32,7 @@ export function checkStatus({ device, view, wire, happened, tally }: Turn): void
     `Whether ${device.name} reports missing commits`,
     {
       counted: health.missing > 0,
-      told: notices.some((notice) => notice.includes('earlier change')),
+      told: notices.some(({ about }) => about === 'missing'),
     },
     { counted: gaps, told: gaps },
   )

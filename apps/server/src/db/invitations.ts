@@ -63,16 +63,25 @@ export function redeemPairing(db: Database, lookupKey: string): Promise<Redeemed
   })
 }
 
-export function redeemSignIn(
-  db: Database,
-  token: string,
-  heldVaultId: string | null,
-): Promise<Enrolment> {
+/** Lets a device see whether it has the key, before it spends the token. */
+export async function signInHeader(db: Database, token: string): Promise<Header | null> {
+  const vault = await db
+    .selectFrom('invitations')
+    .innerJoin('vaults', 'vaults.id', 'vault_id')
+    .selectAll('vaults')
+    .where('secret_hash', '=', hashOf(token))
+    .where('wrapped_key', 'is', null)
+    .where('used_at', 'is', null)
+    .where('expires_at', '>', NOW)
+    .executeTakeFirst()
+  if (!vault) throw new Refusal('badSignInToken')
+  return headerOf(vault)
+}
+
+export function redeemSignIn(db: Database, token: string): Promise<Enrolment> {
   return db.transaction().execute(async (tx) => {
     const redeemed = await redeem(tx, token)
     if (!redeemed || redeemed.wrappedKey !== null) throw new Refusal('badSignInToken')
-    if (heldVaultId && redeemed.header && redeemed.header.vaultId !== heldVaultId)
-      throw new Refusal('otherVault')
     return { deviceId: redeemed.deviceId, token: redeemed.token }
   })
 }

@@ -1,7 +1,7 @@
-import { secretRequest, signInRequest } from '@mortise/core/wire/access'
+import { secretRequest } from '@mortise/core/wire/access'
 import { Hono } from 'hono'
 import { createVault } from '../db/devices'
-import { redeemPairing, redeemSignIn } from '../db/invitations'
+import { redeemPairing, redeemSignIn, signInHeader } from '../db/invitations'
 import { Refusal } from '../refusal'
 import { isSameSecret } from '../secrets'
 import { readJson, smallBody } from './input'
@@ -23,8 +23,12 @@ export function enrolRoutes({ db, settings }: Services): Hono {
       const { secret } = await readJson(c, secretRequest)
       return c.json(await redeemPairing(db, secret), 201)
     })
+    .post('/look', async (c) => {
+      const { secret } = await readJson(c, secretRequest)
+      return c.json({ header: await signInHeader(db, secret) })
+    })
     .post('/sign-in', async (c) => {
-      const { secret, vaultId } = await readJson(c, signInRequest)
-      return c.json(await redeemSignIn(db, secret, vaultId), 201)
+      const { secret } = await readJson(c, secretRequest)
+      return c.json(await redeemSignIn(db, secret), 201)
     })
 }

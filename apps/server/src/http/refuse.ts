@@ -12,7 +12,6 @@ const statuses: Record<RefusalCode, ContentfulStatusCode> = {
   badSignInToken: 403,
   unknownRoute: 404,
   noVault: 409,
-  otherVault: 409,
   tooManyDevices: 409,
   tokenExpired: 410,
   tooLarge: 413,

@@ -37,7 +37,7 @@ export function createApp(device: Platform): App {
     unlock: () => session.unlock('byTap'),
     unlockWithPasscode: () => session.unlock('byPasscode'),
     lock: session.lock,
-    confirm: gate.confirm,
+    confirm: session.confirm,
     setup: launch.setup,
     settings,
     clipboard,

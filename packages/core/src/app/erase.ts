@@ -1,8 +1,10 @@
 import { countUnsentFiles } from '../db/chunks'
+import { countSpoiled } from '../db/mismatches'
 import { outboxSize } from '../db/outbox'
 import { hasCode, MortiseError } from '../lib/errors'
 import { eraseFromDevice, eraseFromStores } from '../setup/erase'
-import { allLinks } from '../setup/registry'
+import { shareKey } from '../setup/keys'
+import { holdingsOf } from '../setup/registry'
 import type { EraseScope } from '../setup/types'
 import { placeOf } from '../sync/places'
 import type { SyncCause } from '../sync/status'
@@ -14,7 +16,7 @@ import type { App } from './types'
 async function eraseStore({ platform, registry }: Session): Promise<void> {
   const { current, erasing } = registry.get()
   if (!erasing?.storePending) return
-  const unreached = current ? await eraseFromStores(platform, current) : []
+  const unreached = await eraseFromStores(platform, holdingsOf(current))
   const leftBehind = {
     title: 'An older copy may remain',
     message: `This vault used to sync through ${unreached.join(' and ')}, which couldn’t be reached. The encrypted copy there wasn’t erased.`,
@@ -33,16 +35,16 @@ export async function resumeErase(session: Session): Promise<void> {
   } catch (error) {
     if (!(error instanceof MortiseError)) throw error
     const { code, message } = error
-    const refusals: SyncCause[] = ['accountChanged', 'signedOut', 'revoked', 'rejected']
+    const refusals: SyncCause[] = ['accountChanged', 'signedOut', 'revoked', 'rejected', 'moved']
     // iCloud comes back, but a server that doesn't answer may have been shut down for good.
-    const { current } = session.registry.get()
-    if (current && allLinks(current)[0]?.choice.kind === 'server') refusals.push('offline')
+    const [latest] = holdingsOf(session.registry.get().current)
+    if (latest?.link.choice.kind === 'server') refusals.push('offline')
     if (!refusals.some((cause) => hasCode<SyncCause>(error, cause)))
       throw new MortiseError<string>(code, `The erase hasn’t finished. ${message}`)
     // Such a refusal may never end, and nothing here is gone yet, so the vault opens again.
     const eraseShortfall = {
       title: 'The vault wasn’t erased',
-      message: `Erasing it everywhere was interrupted, and had to be called off. ${message} Nothing on this device was erased.`,
+      message: `It was interrupted and then called off, so everything is still here. ${message}`,
     }
     return session.registry.update({ erasing: null, eraseShortfall })
   }
@@ -52,7 +54,14 @@ export async function resumeErase(session: Session): Promise<void> {
 export function createErase(session: Session): App['erase'] {
   const { platform, registry } = session
 
+  /** This device's copy may be the last one of a key that a store's vault still needs. */
+  async function leaveKeyBehind(): Promise<void> {
+    const [latest] = holdingsOf(registry.get().current)
+    if (latest && session.status.get().state !== 'stopped') await shareKey(platform, latest.header)
+  }
+
   async function erase(scope: EraseScope): Promise<void> {
+    if (scope === 'device') await leaveKeyBehind()
     registry.update({
       erasing: { scope, storePending: scope === 'everywhere' },
       eraseShortfall: null,
@@ -77,18 +86,16 @@ export function createErase(session: Session): App['erase'] {
 
   return {
     onlyHere() {
-      const db = session.opened()?.db
+      const { db, engine } = session.opened() ?? {}
       const { current, joining, setAside } = registry.get()
       return {
-        changes: db ? outboxSize(db) : 0,
+        changes: db ? outboxSize(db) + countSpoiled(db) : 0,
         files: db ? countUnsentFiles(db) : 0,
         earlierVaults: joining.length + setAside.length + (current && !db ? 1 : 0),
+        unconfirmed: !engine?.store(),
       }
     },
-    stores() {
-      const { current } = registry.get()
-      return current ? allLinks(current).map((link) => placeOf(link.choice)) : []
-    },
+    stores: () => holdingsOf(registry.get().current).map(({ link }) => placeOf(link.choice)),
     shortfall: {
       get: () => registry.get().eraseShortfall,
       subscribe: (listener) => registry.subscribe(() => listener(registry.get().eraseShortfall)),
@@ -96,7 +103,7 @@ export function createErase(session: Session): App['erase'] {
     dismissShortfall: async () => registry.update({ eraseShortfall: null }),
     async run(scope) {
       const where = scope === 'device' ? 'from this device' : 'everywhere'
-      if (registry.get().erasing || !(await session.gate.confirm(`Erase your vault ${where}`)))
+      if (registry.get().erasing || !(await session.confirm(`Erase your vault ${where}`)))
         return false
       await erase(scope)
       return true

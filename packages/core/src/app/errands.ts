@@ -3,7 +3,7 @@ import { nameThisDevice } from '../server/devices'
 import { asStoreError } from '../server/store'
 import { loadToken } from '../server/tokens'
 import { deliverFarewell } from '../setup/moving'
-import type { Farewell } from '../setup/registry'
+import type { Holding } from '../setup/registry'
 import { storeName } from '../sync/places'
 import { createWorker } from '../sync/worker'
 import type { Session } from './session'
@@ -17,13 +17,15 @@ export type Errands = { untold: Observable<string | null>; close(): void }
 export function startErrands(session: Session): Errands {
   const { platform, registry } = session
   const untold = createCell<string | null>(null)
-  const due = (): Farewell[] => registry.get().current?.farewells ?? []
+  const left = (): Holding[] => registry.get().current?.left ?? []
+  const due = (): Holding[] => left().filter(({ farewell }) => farewell)
 
-  async function deliver(farewell: Farewell): Promise<void> {
-    await deliverFarewell(platform, farewell)
-    if (!due().includes(farewell)) return
-    const farewells = due().filter((other) => other !== farewell)
-    registry.update({ current: { ...registry.get().current!, farewells } })
+  async function deliver(holding: Holding): Promise<void> {
+    const { farewell, ...told } = holding
+    await deliverFarewell(platform, told, farewell!)
+    if (!left().includes(holding)) return
+    const updated = left().map((other) => (other === holding ? told : other))
+    registry.update({ current: { ...registry.get().current!, left: updated } })
   }
 
   async function deliverAll(): Promise<void> {

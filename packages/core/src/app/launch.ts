@@ -26,7 +26,7 @@ const LOOKS_PER_STORE_CHECK = 15
 
 /** Gets from launch to an open vault, and keeps trying while something is in the way. */
 export function startLaunch(session: Session, ready: Promise<unknown>): Launch {
-  const { platform, registry, state } = session
+  const { platform, registry, state, adopt } = session
   const { keyStore } = platform
   const findVault = createVaultFinder(platform)
   let awaited: Adoption | null = null
@@ -35,11 +35,6 @@ export function startLaunch(session: Session, ready: Promise<unknown>): Launch {
   function show(job: JobOptions, next: AppState): void {
     checkpoint(job, 1)
     if (JSON.stringify(next) !== JSON.stringify(state.get())) session.leave(next)
-  }
-
-  /** An earlier vault is added once its key is back, so with one here it takes unlocking. */
-  function adopt(vault: Adoption, job: JobOptions): Promise<void> {
-    return session.adopt(vault, { ...job, trusted: !vault.joined && !registry.get().current })
   }
 
   const firstRun: Step = async (job) => {
@@ -68,17 +63,26 @@ export function startLaunch(session: Session, ready: Promise<unknown>): Launch {
   const attempts = createAttempts(session, start)
   void attempts.run(start)
 
+  /** An erase that is unfinished comes before whatever the user asks for. */
   async function ask(step: Step): Promise<void> {
     if (session.opened() || state.get().phase === 'erasing') return
-    await attempts.run(step)
+    await attempts.run(async (job) => (registry.get().erasing ? start(job) : step(job)))
   }
 
+  const retry: Step = async (job) => {
+    if (registry.get().erased) registry.update({ erased: false })
+    looksLeft = 0
+    await start(job)
+  }
+
+  const startLocalOnly: Step = async (job) =>
+    adopt({ header: await createKeyAndHeader(platform), link: null, joined: false }, job)
+
   const rebuild: Step = async (job) => {
-    const { current, erasing } = registry.get()
-    if (!current || erasing) return start(job)
+    const { current } = registry.get()
+    if (!current) return start(job)
     registry.update({ current: { ...current, damaged: true } })
-    const { header, link, formerLinks, farewells } = current
-    await adopt({ header, link, formerLinks, farewells, joined: true }, job)
+    await adopt({ header: current.header, link: current.link, joined: true }, job)
   }
 
   function isDamaged(): boolean {
@@ -88,24 +92,12 @@ export function startLaunch(session: Session, ready: Promise<unknown>): Launch {
 
   return {
     setup: {
-      retry: () =>
-        ask(async (job) => {
-          if (registry.get().erased) registry.update({ erased: false })
-          looksLeft = 0
-          await start(job)
-        }),
-      startLocalOnly: () =>
-        ask(async (job) => {
-          if (registry.get().erasing) return start(job)
-          await adopt(
-            { header: await createKeyAndHeader(platform), link: null, joined: false },
-            job,
-          )
-        }),
+      retry: () => ask(retry),
+      startLocalOnly: () => ask(startLocalOnly),
       rebuild: () => ask(rebuild),
     },
     findVault,
-    enter: (vault) => ask((job) => (registry.get().erasing ? start(job) : adopt(vault, job))),
+    enter: (vault) => ask((job) => adopt(vault, job)),
     async homeFor({ header, keyBytes }) {
       if (session.opened() || isDamaged()) return null
       await keyStore.create(header.keyId, keyBytes)

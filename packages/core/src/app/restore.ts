@@ -1,3 +1,4 @@
+import type { BackupCode } from '../backup/errors'
 import { discardKeptBackup } from '../backup/kept'
 import { acceptBackup, type OpenedBackup } from '../backup/open'
 import { addBackup, takeInBackup, type RestoreState } from '../backup/restore'
@@ -74,7 +75,7 @@ export function createRestore(session: Session, launch: Launch): App['restore'] 
       state.set({ step: 'done', ...restored })
     } catch (error) {
       if (job.signal?.aborted) await forget().finally(() => state.set({ step: 'idle' }))
-      else state.set({ step: 'stalled', message: explain(error) })
+      else state.set(stalledBy(error))
     } finally {
       running = null
     }
@@ -82,10 +83,11 @@ export function createRestore(session: Session, launch: Launch): App['restore'] 
     if (session.opened() !== vault) await add()
   }
 
-  function explain(error: unknown): string {
-    if (error instanceof MortiseError) return error.message
+  function stalledBy(error: unknown): RestoreState {
+    const canResume = !hasCode<BackupCode>(error, 'restoreLost')
+    if (error instanceof MortiseError) return { step: 'stalled', message: error.message, canResume }
     platform.reportError(error)
-    return 'Something unexpected interrupted it.'
+    return { step: 'stalled', message: 'Something unexpected interrupted it.', canResume }
   }
 
   async function cancel(): Promise<void> {

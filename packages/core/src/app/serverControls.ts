@@ -10,7 +10,7 @@ import { requireUnlocked, type Session } from './session'
 import type { App } from './types'
 
 export function createServerControls(session: Session, launch: Launch): App['server'] {
-  const { platform, registry, gate } = session
+  const { platform, registry, confirm } = session
 
   async function ownLink(): Promise<ServerLink> {
     requireUnlocked(session)
@@ -25,12 +25,12 @@ export function createServerControls(session: Session, launch: Launch): App['ser
     async offerCode() {
       const link = await ownLink()
       const { header } = registry.get().current!
-      if (!(await gate.confirm('Pair another device with your vault'))) return null
+      if (!(await confirm('Pair another device with your vault'))) return null
       return withKeyBytes(platform, header, (key) => offerPairing(platform, link, { header, key }))
     },
     async revoke(deviceId) {
       const link = await ownLink()
-      if (!(await gate.confirm('Revoke a device’s access'))) return false
+      if (!(await confirm('Revoke a device’s access'))) return false
       await revokeDevice(platform, link, deviceId)
       return true
     },

@@ -3,6 +3,7 @@ import type { JobOptions } from '../lib/job'
 import type { SyncStore } from '../ports/syncStore'
 import { gainAccess, type ServerAccess } from '../server/access'
 import { signOut } from '../server/devices'
+import { ServerError } from '../server/errors'
 import { createServerStore } from '../server/store'
 import { choiceOf, dropTokens, saveToken } from '../server/tokens'
 import { allVaults, serversOf } from '../setup/registry'
@@ -12,7 +13,7 @@ import { storeName, type StoreChoice } from '../sync/places'
 import { isSameVault } from '../sync/stores'
 import type { Launch } from './launch'
 import { requireUnlocked, type Session } from './session'
-import { examineStore, requireUnchanged } from './storeOffer'
+import { confirmJoin, examineStore, requireUnchanged } from './storeOffer'
 
 /** `examineStore` for a device that has no vault, or one that it lacks the key for. */
 async function examineWithoutVault(
@@ -45,11 +46,10 @@ export async function connectToServer(
   launch: Launch,
   access: ServerAccess,
 ): Promise<ServerOffer> {
-  const { platform, registry, gate } = session
+  const { platform, registry } = session
   const open = session.opened() !== null
   if (open) requireUnlocked(session)
-  const own = registry.get().current?.header
-  const { link, vault: paired } = await gainAccess(platform, access, own?.vaultId ?? null)
+  const { link, header, key } = await gainAccess(platform, access)
   const choice = choiceOf(link)
   const store = createServerStore(platform, link)
   let accepting: Promise<void> | null = null
@@ -60,21 +60,21 @@ export async function connectToServer(
     await Promise.allSettled([accepting])
     if (closed) return
     closed = true
-    paired?.key.fill(0)
-    if (!saved) return signOut(platform, link)
-    await dropTokens(platform, { except: serversOf(registry.get().current) })
-    const keyId = paired?.header.keyId
-    if (keyId && !allVaults(registry.get()).some(({ header }) => header.keyId === keyId))
-      await platform.keyStore.forget(keyId, 'device')
+    key?.fill(0)
+    if (saved) await dropTokens(platform, { except: serversOf(registry.get().current) })
+    else await signOut(platform, link)
+    if (header && !allVaults(registry.get()).some((vault) => vault.header.keyId === header.keyId))
+      await platform.keyStore.forget(header.keyId, 'device')
   }
 
   async function examine(): ReturnType<typeof examineStore> {
     const offer = await (open
       ? examineStore(session, choice, store)
       : examineWithoutVault(session, launch, choice, store))
-    // Only a pairing code vouches for another vault, so a server can't slip in one of its choosing.
-    const expected = paired?.header ?? own
-    requireUnchanged(choice, !offer.header || (!!expected && isSameVault(offer.header, expected)))
+    // A server can't slip in a vault of its own choosing.
+    requireUnchanged(choice, !offer.header || (!!header && isSameVault(offer.header, header)))
+    if (access.by === 'setupToken' && offer.abandonedFor === offer.storeName)
+      throw new ServerError('alreadyThere')
     return offer
   }
 
@@ -82,14 +82,13 @@ export async function connectToServer(
     await close()
     throw error
   })
-  const adds = offer.holds === 'otherVault'
 
   async function accept(job?: JobOptions): Promise<void> {
-    if (closed || (adds && !(await gate.confirm(`Add your projects to ${offer.storeName}`))))
-      throw cancelled()
+    if (closed) throw cancelled()
+    await confirmJoin(session, offer)
     await saveToken(platform.keyStore, link)
     saved = true
-    if (paired) await platform.keyStore.create(paired.header.keyId, paired.key)
+    if (header && key) await platform.keyStore.create(header.keyId, key)
     await offer.accept(job)
   }
 
@@ -100,7 +99,7 @@ export async function connectToServer(
   return {
     ...offer,
     waitingForKey: false,
-    needsConsent: open ? !carriesOn : adds,
+    needsConsent: open ? !carriesOn : offer.holds === 'otherVault',
     accept: (job) => (accepting = accept(job)).then(close),
     decline: close,
   }

@@ -10,7 +10,13 @@ import { openVault, type OpenVault } from '../session/openVault'
 import type { DeviceSettings } from '../settings/settings'
 import { finishJoins } from '../setup/join'
 import { loadDeviceId, loadKey } from '../setup/keys'
-import { createRegistry, type Adoption, type Registry, type VaultRecord } from '../setup/registry'
+import {
+  createRegistry,
+  leftFor,
+  type Adoption,
+  type Registry,
+  type VaultRecord,
+} from '../setup/registry'
 import { describeSync, NOTHING_TO_SYNC } from '../sync/describe'
 import type { SyncStatus } from '../sync/status'
 import type { VaultContext } from '../vault/context'
@@ -18,34 +24,41 @@ import { failedState } from './failure'
 import type { AppState } from './types'
 import { createVault } from './vault'
 
-/** Which vault is open, and whether it is unlocked. Only this sets the app's state. */
+/**
+ * Which vault is open, and whether it is unlocked. Only this sets the app's state, and no caller can
+ * vouch for the user: nothing that was written elsewhere, or earlier, shows until `Lock` has passed.
+ */
 export type Session = {
   platform: Platform
   registry: Registry
-  gate: Gate
   state: Observable<AppState>
   status: Observable<SyncStatus>
   opened(): OpenVault | null
   /** Null unless it is unlocked. */
   context(): VaultContext | null
+  /** Asks for biometrics or the passcode again. False when refused. */
+  confirm(reason: string): Promise<boolean>
   /** Closes the vault, if one is open, and shows a state that has none. */
   leave(state: AppState): void
   /** Opens the current vault, locked, and prompts. */
   resume(job: JobOptions): Promise<void>
   /**
-   * Makes this the current vault, and adds the one before to it. It opens unlocked when `trusted`:
-   * the user has just proved who they are, or it holds nothing yet. Cancelling counts only until
-   * the switch.
+   * Makes this the current vault, and adds the one before to it, whose store gets the `farewell`.
+   * Cancelling counts only until the switch.
    */
-  adopt(adoption: Adoption, options: JobOptions & { trusted: boolean }): Promise<void>
+  adopt(adoption: Adoption, job: JobOptions, farewell?: string): Promise<void>
   unlock(how: 'byItself' | 'byTap' | 'byPasscode'): Promise<void>
   lock(): void
   close(): void
 }
 
+const UNLOCK = 'Unlock your vault'
+
+const lockedError = (): MortiseError => new MortiseError('locked', 'The vault is locked.')
+
 export function requireUnlocked(session: Session): VaultContext {
   const context = session.context()
-  if (!context) throw new MortiseError('locked', 'The vault is locked.')
+  if (!context) throw lockedError()
   return context
 }
 
@@ -60,7 +73,8 @@ export function createSession(
   const status = createCell(describeSync(NOTHING_TO_SYNC))
   let opened: OpenVault | null = null
   let unlocked: VaultContext | null = null
-  let locks = 0
+  /** `Lock` has passed whoever has the vault unlocked. */
+  let proven = false
   let closed = false
 
   const showLocked = (): void => state.set({ phase: 'locked', ...gate.screen.get() })
@@ -70,6 +84,7 @@ export function createSession(
   function leave(next: AppState): void {
     opened?.close()
     opened = unlocked = null
+    proven = false
     state.set(next)
   }
 
@@ -79,7 +94,8 @@ export function createSession(
       platform,
       deviceId,
       status,
-      confirm: gate.confirm,
+      confirm,
+      earlierVaults: () => registry.get().joining.length + registry.get().setAside.length,
       // Not at once: the statement that met the damage may be in a transaction, or in a render.
       onDamage: (error) =>
         void Promise.resolve().then(() => opened === vault && leave(failedState(platform, error))),
@@ -88,11 +104,22 @@ export function createSession(
   }
 
   function lock(): void {
-    locks++
     if (state.get().phase !== 'unlocked') return
     unlocked = null
+    proven = false
     opened?.lock()
     showLocked()
+  }
+
+  async function confirm(reason: string): Promise<boolean> {
+    const passed = await gate.confirm(reason)
+    proven ||= passed && unlocked !== null
+    return passed
+  }
+
+  async function requireProof(): Promise<void> {
+    if (!proven && !(await confirm(UNLOCK))) lock()
+    if (!proven) throw lockedError()
   }
 
   function askToUnlock(): void {
@@ -102,7 +129,7 @@ export function createSession(
 
   /** Unlocked when it returns. What it returns resolves once earlier vaults have been added. */
   function enter(vault: OpenVault, key: VaultKey, job: JobOptions = {}): Promise<void> {
-    const context = (unlocked = vault.unlock(key))
+    const context = (unlocked = vault.unlock(key, proven ? null : requireProof))
     state.set({
       phase: 'unlocked',
       vault: createVault(context, settings),
@@ -113,9 +140,10 @@ export function createSession(
   }
 
   /** Nothing has changed when this throws. */
-  function switchTo(adoption: Adoption, deviceId: string): OpenVault {
+  function switchTo(adoption: Adoption, deviceId: string, farewell?: string): OpenVault {
     const { current, joining } = registry.get()
-    const record = { ...adoption, database: `vault-${randomUuid(platform.crypto)}` }
+    const left = leftFor(current, adoption.link, farewell)
+    const record = { ...adoption, left, database: `vault-${randomUuid(platform.crypto)}` }
     const vault = open(record, deviceId)
     try {
       registry.update({
@@ -138,11 +166,11 @@ export function createSession(
   return {
     platform,
     registry,
-    gate,
     state,
     status,
     opened: () => opened,
     context: () => unlocked,
+    confirm,
     leave,
     lock,
 
@@ -155,15 +183,17 @@ export function createSession(
       askToUnlock()
     },
 
-    async adopt(adoption, { trusted, ...job }) {
-      const before = { locks, opened }
+    async adopt(adoption, job, farewell) {
+      const before = opened
       const [deviceId] = await Promise.all([loadDeviceId(platform), gate.refresh()])
       const key = await loadKey(platform, adoption.header)
       try {
         checkpoint(job, 0)
-        if (opened !== before.opened) throw cancelled()
-        const vault = switchTo(adoption, deviceId)
-        const mayEnter = key && trusted && locks === before.locks && !autoLock.overdue()
+        if (opened !== before) throw cancelled()
+        const { current, restoring } = registry.get()
+        const empty = !adoption.joined && !current && !restoring
+        const vault = switchTo(adoption, deviceId, farewell)
+        const mayEnter = key && (proven || empty) && !autoLock.overdue()
         return mayEnter ? enter(vault, key.retain(), job) : askToUnlock()
       } finally {
         key?.release()
@@ -175,13 +205,14 @@ export function createSession(
       if (!vault || !isLocked()) return
       // With no passcode there is nothing to ask, so it opens on a tap, once the warning has shown.
       const warned = how !== 'byItself' && gate.screen.get().method === 'none'
-      const result = await gate.ask('Unlock your vault', { passcode: how === 'byPasscode' })
+      const result = await gate.ask(UNLOCK, { passcode: how === 'byPasscode' })
       if (opened !== vault || !(result === 'ok' || (result === 'unavailable' && warned))) return
       try {
         const key = await loadKey(platform, registry.get().current!.header)
-        if (opened !== vault || !isLocked() || autoLock.overdue()) key?.release()
-        else if (key) void enter(vault, key)
-        else leave({ phase: 'waitingForKey', vaultIn: 'device' })
+        if (opened !== vault || !isLocked() || autoLock.overdue()) return key?.release()
+        if (!key) return leave({ phase: 'waitingForKey', vaultIn: 'device' })
+        proven = true
+        void enter(vault, key)
       } catch (error) {
         if (opened === vault) leave(failedState(platform, error))
       }

@@ -3,8 +3,8 @@ import { cancelled, MortiseError } from '../lib/errors'
 import { checkpoint, type JobOptions } from '../lib/job'
 import type { SyncStore, VaultHeader } from '../ports/syncStore'
 import { hasKey, KEY_POLL_MS, shareKey } from '../setup/keys'
-import { drainStore, planDeparture } from '../setup/moving'
-import type { Farewell } from '../setup/registry'
+import { drainStore, planLeaving } from '../setup/moving'
+import { ownLinks } from '../setup/registry'
 import type { StoreOffer } from '../setup/types'
 import { inWords } from '../sync/causes'
 import { fetchNotice, noticeKey, openNotice, sealNotice } from '../sync/moveNotice'
@@ -21,6 +21,13 @@ export function requireUnchanged(choice: StoreChoice, same: boolean): void {
   )
 }
 
+/** Joining gives this device's projects to whoever has the other vault. */
+export async function confirmJoin(session: Session, offer: StoreOffer): Promise<void> {
+  if (offer.holds !== 'otherVault') return
+  if (!(await session.confirm(`Add your projects to the vault in ${offer.storeName}`)))
+    throw cancelled()
+}
+
 /** A device has one iCloud account at a time, so a change of account leaves nothing within reach. */
 function isMove(from: StoreLink, to: StoreLink): boolean {
   return !isSameStore(from, to) && [from, to].some(({ choice }) => choice.kind === 'server')
@@ -35,22 +42,35 @@ export async function examineStore(
   const { platform, registry } = session
   requireUnlocked(session)
   const vault = session.opened()!
-  const { header: own, link: from } = registry.get().current!
+  const record = registry.get().current!
+  const own = record.header
+  // With sync turned off too, since the other devices are still there.
+  const [from] = ownLinks(record)
   const { account, header } = await inWords(choice, store.status)
   if (header) requireKnownFormat(header)
   const link = { choice, account }
   const other = header && !isSameVault(header, own) ? header : null
-  const [notice, departure] = await Promise.all([
+  const [notice, leaving] = await Promise.all([
     header && !other ? inWords(choice, () => fetchNotice(platform.crypto, store, own)) : null,
-    from && isMove(from, link) ? planDeparture(platform, from, own) : null,
+    from && isMove(from, link) ? planLeaving(platform, { link: from, header: own }) : null,
   ])
-  const leaving = departure && from && { from: storeName(from.choice), as: departure }
+
+  function destinationIn(sealed: string): string {
+    const to = openNotice(requireUnlocked(session).key, own, sealed)
+    return to ? storeName(to) : 'another store'
+  }
 
   function abandonedFor(): string | null {
-    if (notice === null) return null
-    const to = openNotice(requireUnlocked(session).key, own, notice)
-    const name = to ? storeName(to) : 'another store'
-    return leaving?.as === 'first' && leaving.from === name ? null : name
+    if (notice) {
+      const to = destinationIn(notice)
+      const movingBack = leaving?.as === 'first' && storeName(leaving.link.choice) === to
+      return movingBack ? null : to
+    }
+    if (!leaving?.notice) return null
+    const to = destinationIn(leaving.notice)
+    // A server can have several addresses, so finding this very vault there counts as following it.
+    const following = header && (!other || storeName(choice) === to)
+    return following ? null : to
   }
 
   function carryOn({ signal }: JobOptions): void {
@@ -66,40 +86,33 @@ export async function examineStore(
     }
   }
 
-  function farewells(): Farewell[] {
-    const { farewells: earlier = [] } = registry.get().current!
-    const due = earlier.filter((farewell) => !isSameStore(farewell.link, link))
-    if (!from || !departure || departure === 'following') return due
-    const sealed = sealNotice(requireUnlocked(session).key, own, placeOf(choice))
-    return [...due, { link: from, header: own, notice: sealed }]
-  }
-
   async function switchOver(job: JobOptions): Promise<void> {
     const now = await store.status()
     requireUnchanged(choice, now.account === account)
     requireUnchanged(choice, now.header ? isSameVault(now.header, header ?? own) : !header)
     carryOn(job)
-    const due = farewells()
-    if (other) {
-      const adoption = { header: other, link, joined: true, farewells: due }
-      return session.adopt(adoption, { ...job, trusted: true })
-    }
+    const { key } = requireUnlocked(session)
+    const farewell = leaving && !leaving.notice ? sealNotice(key, own, placeOf(choice)) : undefined
+    if (other) return session.adopt({ header: other, link, joined: true }, job, farewell)
     await shareKey(platform, own)
     if (!now.header) requireUnchanged(choice, isSameVault(await store.claim(own), own))
     if (notice !== null) await store.deleteRecords([noticeKey(own)])
     if (session.opened() !== vault) throw cancelled()
-    relink(session, link, due)
+    relink(session, link, farewell)
   }
 
   async function accept(job: JobOptions): Promise<void> {
     if (other) await awaitKey(other, job)
-    if (!from || !departure || departure === 'cutOff') return switchOver(job)
+    if (!leaving || leaving.as === 'cutOff') return switchOver(job)
     carryOn(job)
     // A download that ended after the switch would count its chunk as being in the new store.
     vault.engine.pause()
     try {
       const share = other ? 0.5 : 1
-      await drainStore(requireUnlocked(session), from, partOf(job, 0, share))
+      await drainStore(requireUnlocked(session), leaving.link, partOf(job, 0, share))
+      // Another device may have moved it meanwhile.
+      const now = await planLeaving(platform, { link: leaving.link, header: own })
+      requireUnchanged(leaving.link.choice, !now?.notice || now.notice === leaving.notice)
       await switchOver(partOf(job, share, 1))
     } catch (error) {
       const { current, erasing } = registry.get()
@@ -112,7 +125,7 @@ export async function examineStore(
     header,
     storeName: storeName(choice),
     holds: other ? 'otherVault' : header ? 'thisVault' : 'nothing',
-    leaving,
+    leaving: leaving && { from: storeName(leaving.link.choice), as: leaving.as },
     abandonedFor: abandonedFor(),
     waitingForKey: other !== null && !(await hasKey(platform, other)),
     accept: (job = {}) => inWords(choice, () => accept(job)),

@@ -1,9 +1,9 @@
-import { allLinks } from '../setup/registry'
+import { ownLinks } from '../setup/registry'
 import { ICLOUD } from '../sync/places'
 import type { Errands } from './errands'
 import { relink } from './relink'
 import { requireUnlocked, type Session } from './session'
-import { examineStore } from './storeOffer'
+import { confirmJoin, examineStore } from './storeOffer'
 import type { App } from './types'
 
 export function createSyncControls(session: Session, errands: Errands): App['sync'] {
@@ -16,11 +16,16 @@ export function createSyncControls(session: Session, errands: Errands): App['syn
       const { current } = registry.get()
       const own = current?.link?.choice
       const cloud = platform.cloud && own?.kind !== 'cloud' ? [ICLOUD] : []
-      const known = current ? allLinks(current).map(({ choice }) => choice) : []
+      const known = current ? ownLinks(current).map(({ choice }) => choice) : []
       return [...cloud, ...known.filter((choice) => choice.kind === 'server' && choice !== own)]
     },
-    examine: async (choice = registry.get().current?.link?.choice ?? ICLOUD) =>
-      examineStore(session, choice),
+    async examine(choice = registry.get().current?.link?.choice ?? ICLOUD) {
+      const offer = await examineStore(session, choice)
+      return {
+        ...offer,
+        accept: (job) => confirmJoin(session, offer).then(() => offer.accept(job)),
+      }
+    },
     async turnOff() {
       requireUnlocked(session)
       relink(session, null)

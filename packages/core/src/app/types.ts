@@ -99,16 +99,16 @@ export type App = {
     cancel(): Promise<void>
   }
   erase: {
-    /** The stores that `everywhere` reaches: the vault's own, then those it has left. */
+    /** The stores that `everywhere` reaches: the vault's own, then those left behind. */
     stores(): StorePlace[]
     /** Stays, across launches, until it is dismissed. */
     shortfall: Observable<EraseShortfall | null>
     dismissShortfall(): Promise<void>
-    /** What erasing this device would lose for good. Offer a backup unless it is all zero. */
+    /** What erasing this device would lose for good. Offer a backup first. */
     onlyHere(): OnlyHere
     /**
      * Asks `Lock` itself, and gives false when refused. `everywhere` rejects, with nothing erased
-     * here, when the store can't be reached.
+     * here, when the store can't be reached or the vault has moved out of it.
      */
     run(scope: EraseScope): Promise<boolean>
   }

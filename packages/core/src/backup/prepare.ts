@@ -15,7 +15,7 @@ import { passphraseSchema } from './passphrase'
 import { writeBackup } from './write'
 
 /** `lacking` counts the files that it didn't hold in full. */
-export type LastBackup = { at: number; lacking: number }
+export type LastBackup = { at: number; lacking: number; lackingChanges: number }
 
 export const LAST_BACKUP = 'lastBackup'
 
@@ -26,6 +26,10 @@ export type PreparedBackup = {
   size: number
   /** Files and images whose contents haven't arrived or are damaged. Show them before sharing. */
   lacking: LackingFile[]
+  /** Commits that haven't arrived or are damaged. */
+  lackingChanges: number
+  /** Vaults on this device that couldn't be added to this one in full, and so aren't in it. */
+  earlierVaults: number
   /** Only now does it count as made. After a dismissed sheet it gives false, and can be called again. */
   share(): Promise<boolean>
   /** For when the screen closes. Does nothing once the backup was shared. */
@@ -51,17 +55,22 @@ export async function prepareBackup(
       stopSparing()
       file.release().catch(platform.reportError)
     }
-    const lacking = await writeAndReadBack(vault, at, passphrase, file, job).catch(
-      async (error: unknown) => {
-        release()
-        throw error
-      },
-    )
+    const { lacking, lackingChanges } = await writeAndReadBack(
+      vault,
+      at,
+      passphrase,
+      file,
+      job,
+    ).catch(async (error: unknown) => {
+      release()
+      throw error
+    })
 
     async function offer(): Promise<boolean> {
       const mime = 'application/octet-stream'
       if (!(await platform.sharing.shareFile({ uri: file.uri, name, mime }))) return false
-      writeMeta(vault.db, LAST_BACKUP, { at, lacking: lacking.length } satisfies LastBackup)
+      const last: LastBackup = { at, lacking: lacking.length, lackingChanges }
+      writeMeta(vault.db, LAST_BACKUP, last)
       release()
       return true
     }
@@ -70,6 +79,8 @@ export async function prepareBackup(
       name,
       size: file.size,
       lacking,
+      lackingChanges,
+      earlierVaults: vault.earlierVaults(),
       share: () => (sharing = offer()),
       // A lock closes the screen while the sheet may still be reading the file.
       async discard() {
@@ -85,20 +96,21 @@ async function writeAndReadBack(
   passphrase: string,
   file: ScratchFile,
   job: JobOptions,
-): Promise<LackingFile[]> {
+): Promise<Pick<PreparedBackup, 'lacking' | 'lackingChanges'>> {
   const { platform, key } = vault
   const header = headerFor(vault.vaultId, key)
   const manifest = { header, madeAt, deviceName: platform.device.name }
-  await writeBackup(vault, manifest, passphrase, file, partOf(job, 0, 0.7))
+  const damaged = await writeBackup(vault, manifest, passphrase, file, partOf(job, 0, 0.7))
   const keyBytes = await unwrapVaultKey(platform.crypto, file, passphrase)
   const backup = await openBackup(platform, file, keyBytes, partOf(job, 0.7, 1))
   backup.close()
   const log = vault.logFor(key)
-  return storedItems(log, backup.totals.lacking).map((item) => ({
+  const lacking = storedItems(log, backup.totals.lacking).map((item) => ({
     id: item.id,
     name: titleOf(item),
     projectName: titleOf(log.items.get('project', item.projectId)),
   }))
+  return { lacking, lackingChanges: damaged + log.index.health().missing }
 }
 
 function localDate(at: number): string {

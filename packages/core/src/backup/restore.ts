@@ -19,7 +19,7 @@ export type RestoreState =
   | { step: 'checking'; name: string; size: number; fraction: number }
   /** From here on it finishes by itself, after a kill too. */
   | { step: 'adding'; fraction: number }
-  | { step: 'stalled'; message: string }
+  | { step: 'stalled'; message: string; canResume: boolean }
   | ({ step: 'done' } & Restored)
 
 export type Restored = {

@@ -1,7 +1,10 @@
+import type { Platform } from '../ports/platform'
 import type { VaultHeader } from '../ports/syncStore'
-import { createServerVault, signIn } from './enrol'
+import { hasKey } from '../setup/keys'
+import { createServerVault, signIn, vaultForSignIn } from './enrol'
+import { ServerError } from './errors'
 import { redeemPairing } from './pairing'
-import type { ServerLink, ServerPorts } from './request'
+import type { ServerLink } from './request'
 
 /** What the user typed or scanned. */
 export type ServerAccess = {
@@ -10,23 +13,26 @@ export type ServerAccess = {
   secret: string
 }
 
-/** Only pairing brings a vault's key. */
-export type Admission = { link: ServerLink; vault?: { header: VaultHeader; key: Uint8Array } }
+/** `header` is the vault there, which a key vouches for. Only pairing brings that `key` along. */
+export type Admission = { link: ServerLink; header: VaultHeader | null; key?: Uint8Array }
 
-/** `vaultId` is the vault that this device holds, if any. */
 export async function gainAccess(
-  ports: ServerPorts,
+  platform: Platform,
   { by, address, secret }: ServerAccess,
-  vaultId: string | null,
 ): Promise<Admission> {
   switch (by) {
     case 'setupToken':
-      return { link: await createServerVault(ports, { address, setupToken: secret }) }
-    case 'signInToken':
-      return { link: await signIn(ports, { address, signInToken: secret, vaultId }) }
-    case 'pairingCode': {
-      const { link, ...vault } = await redeemPairing(ports, { address, code: secret })
-      return { link, vault }
+      return {
+        link: await createServerVault(platform, { address, setupToken: secret }),
+        header: null,
+      }
+    case 'signInToken': {
+      const input = { address, signInToken: secret }
+      const header = await vaultForSignIn(platform, input)
+      if (header && !(await hasKey(platform, header))) throw new ServerError('keyMissing')
+      return { link: await signIn(platform, input), header }
     }
+    case 'pairingCode':
+      return redeemPairing(platform, { address, code: secret })
   }
 }

@@ -1,4 +1,5 @@
-import { enrolment } from '../wire/access'
+import type { VaultHeader } from '../ports/syncStore'
+import { enrolment, signInVault } from '../wire/access'
 import { readAddress } from './address'
 import { tidyTyped } from './pairingCode'
 import { request, type ServerLink, type ServerPorts } from './request'
@@ -18,13 +19,21 @@ export function createServerVault(
   return enrol(ports, input.address, '/enrol/create', { secret: input.setupToken.trim() })
 }
 
-/** Spends a token from the server's operator. `vaultId` is the vault that this device holds, if any. */
-export function signIn(
+type SignIn = { address: string; signInToken: string }
+
+/** Which vault a token from the server's operator is for. This leaves it unused. */
+export async function vaultForSignIn(
   ports: ServerPorts,
-  input: { address: string; signInToken: string; vaultId: string | null },
-): Promise<ServerLink> {
-  const json = { secret: tidyTyped(input.signInToken), vaultId: input.vaultId }
-  return enrol(ports, input.address, '/enrol/sign-in', json)
+  input: SignIn,
+): Promise<VaultHeader | null> {
+  const address = await checkServer(ports, input.address)
+  const json = { secret: tidyTyped(input.signInToken) }
+  const answer = await request(ports, { address }, { method: 'POST', path: '/enrol/look', json })
+  return answer.as(signInVault).header
+}
+
+export function signIn(ports: ServerPorts, input: SignIn): Promise<ServerLink> {
+  return enrol(ports, input.address, '/enrol/sign-in', { secret: tidyTyped(input.signInToken) })
 }
 
 async function enrol(

@@ -3,8 +3,11 @@ import { refusalMessages } from '../wire/protocol'
 
 const messages = {
   ...refusalMessages,
+  alreadyThere:
+    'Another device has already moved this vault to that server. Choose Pair, and use a code from that device.',
   badAddress: 'Enter the server’s address, such as https://vault.example.com.',
   insecureAddress: 'The address must start with https://. Plain HTTP would expose your access.',
+  keyMissing: 'This device doesn’t have the key to that token’s vault. The token is still unused.',
   mistypedCode: 'This pairing code has a typo. Compare it with the one on your other device.',
   notMortise: 'That address answered, but not as a Mortise server.',
   notPairingQr: 'That isn’t a Mortise pairing code.',

@@ -7,32 +7,31 @@ import { hasCode } from '../lib/errors'
 import type { Cell } from '../lib/observable'
 import { openLog, type Log } from '../log/log'
 import type { Database } from '../ports/database'
-import type { Platform } from '../ports/platform'
+import { keySharing } from '../setup/keys'
 import type { VaultRecord } from '../setup/registry'
 import { createEngine, type SyncEngine } from '../sync/engine'
 import type { SyncStatus } from '../sync/status'
 import type { VaultContext } from '../vault/context'
+import { askingBeforeArrivals } from './unasked'
 
 /** A vault's database and sync, which stay open across locks. */
 export type OpenVault = {
   db: Database
   engine: SyncEngine
-  /** Takes over the key, until `lock`. */
-  unlock(key: VaultKey): VaultContext
+  /** Takes over the key, until `lock`. `askLater` is for a vault that opens without a prompt. */
+  unlock(key: VaultKey, askLater: (() => Promise<void>) | null): VaultContext
   lock(): void
   close(): void
 }
 
-type Parts = {
-  platform: Platform
+type Parts = Pick<VaultContext, 'platform' | 'confirm' | 'earlierVaults'> & {
   deviceId: string
   status: Cell<SyncStatus>
-  confirm: VaultContext['confirm']
   onDamage(error: unknown): void
 }
 
 export function openVault({ database, header, joined }: VaultRecord, parts: Parts): OpenVault {
-  const { platform, status, confirm } = parts
+  const { platform, status, confirm, earlierVaults } = parts
   const { clock, crypto, reportError } = platform
   const db = guardDatabase(openVaultDatabase(platform.databases, database), parts.onDamage)
   const home = { platform, vaultId: header.vaultId, db }
@@ -74,13 +73,15 @@ export function openVault({ database, header, joined }: VaultRecord, parts: Part
     db,
     engine,
     lock,
-    unlock(key) {
-      const log = openLog({ db, key, crypto, clock, device })
+    unlock(key, askLater) {
+      const opened = openLog({ db, key, crypto, clock, device })
+      const log = askLater ? askingBeforeArrivals(opened, db, askLater) : opened
       const cleanUps: (() => void)[] = []
       unlocked = { key, log, cleanUps }
       engine.attach(log, key)
+      engine.addLane(keySharing(platform, header))
       const onLock = (cleanUp: () => void): void => void cleanUps.push(cleanUp)
-      return { ...home, key, log, sync: engine, confirm, logFor, onLock }
+      return { ...home, key, log, sync: engine, confirm, earlierVaults, logFor, onLock }
     },
     close() {
       lock()

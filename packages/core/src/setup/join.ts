@@ -10,7 +10,7 @@ import type { Database } from '../ports/database'
 import type { VaultContext } from '../vault/context'
 import { loadKey } from './keys'
 import { allVaults, type Registry, type VaultRecord } from './registry'
-import { salvageCommits } from './salvage'
+import { salvageChunks, salvageCommits } from './salvage'
 
 /**
  * Adds this device's earlier vaults to the current one. Every step can be repeated, so a lock or a
@@ -63,8 +63,12 @@ async function absorb(
   try {
     db = guardDatabase(openVaultDatabase(platform.databases, database), () => {})
     context.onLock(db.close)
-    const source = localSource({ platform, vaultId: header.vaultId, db, key })
-    if (damaged) source.eachCommitPage = salvageCommits(db)
+    const home = { platform, vaultId: header.vaultId, db }
+    const source = localSource({ ...home, key })
+    if (damaged) {
+      source.eachCommitPage = salvageCommits(db)
+      source.eachChunk = salvageChunks(home, context)
+    }
     const { unopened } = await absorbVault(source, context, job)
     return !damaged && Object.values(unopened).every((count) => count === 0)
   } catch (error) {

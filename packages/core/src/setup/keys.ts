@@ -1,8 +1,9 @@
 import { randomDeviceId, randomUuid } from '../crypto/ids'
 import { createVaultKey, KEY_LENGTH, type VaultKey } from '../crypto/vaultKey'
-import { MortiseError } from '../lib/errors'
+import { hasCode, MortiseError } from '../lib/errors'
 import type { Platform } from '../ports/platform'
 import type { VaultHeader } from '../ports/syncStore'
+import type { Lane } from '../sync/types'
 import { headerFor, keyFits } from './header'
 
 type Parts = Pick<Platform, 'crypto' | 'keyStore'>
@@ -64,9 +65,26 @@ export async function withKeyBytes<Result>(
   }
 }
 
-/** Writes the synced item again, which an erase or a change of account has taken away. */
-export function shareKey(parts: Parts, header: VaultHeader): Promise<void> {
-  return withKeyBytes(parts, header, (bytes) => parts.keyStore.create(header.keyId, bytes))
+/** Writes the synced item again, if an erase, a keychain reset or a change of account took it away. */
+export async function shareKey(parts: Parts, header: VaultHeader): Promise<void> {
+  if (await parts.keyStore.exists(header.keyId))
+    await withKeyBytes(parts, header, (bytes) => parts.keyStore.create(header.keyId, bytes))
+}
+
+/** Once an unlock. Lanes run only while the store holds the vault, so an erased one's key stays gone. */
+export function keySharing(parts: Parts, header: VaultHeader): Lane {
+  let shared = false
+  return {
+    async step() {
+      try {
+        if (!shared) await shareKey(parts, header)
+        shared = true
+      } catch (error) {
+        if (!hasCode(error, 'keychain')) throw error
+      }
+      return false
+    },
+  }
 }
 
 export async function loadDeviceId({ crypto, keyStore }: Parts): Promise<string> {

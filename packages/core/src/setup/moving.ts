@@ -6,31 +6,34 @@ import { indexAll } from '../files/retained'
 import { reviewContents } from '../files/review'
 import type { JobOptions } from '../lib/job'
 import type { Platform } from '../ports/platform'
-import { StoreError, type RecordKey, type VaultHeader } from '../ports/syncStore'
+import { StoreError, type RecordKey } from '../ports/syncStore'
 import { failedWith, inWords, SyncStopped } from '../sync/causes'
 import { fetchNotice, noticeKey } from '../sync/moveNotice'
 import type { StoreLink } from '../sync/places'
 import { readProgress } from '../sync/progress'
 import { openStore, stillHolds } from '../sync/stores'
 import type { VaultContext } from '../vault/context'
-import type { Farewell } from './registry'
+import type { Holding } from './registry'
 import type { Departure } from './types'
 
 const ALL = -1
 
+/** `notice` is the sealed one that another device has left there. */
+export type Leaving = { link: StoreLink; as: Departure; notice: string | null }
+
 /** Null when that store no longer holds the vault, so that there is nothing to leave. */
-export async function planDeparture(
+export async function planLeaving(
   platform: Platform,
-  link: StoreLink,
-  header: VaultHeader,
-): Promise<Departure | null> {
+  { link, header }: Holding,
+): Promise<Leaving | null> {
   const store = openStore(platform, link.choice)
   try {
     if (!(await stillHolds(store, link, header))) return null
-    return (await fetchNotice(platform.crypto, store, header)) === null ? 'first' : 'following'
+    const notice = await fetchNotice(platform.crypto, store, header)
+    return { link, as: notice === null ? 'first' : 'following', notice }
   } catch (error) {
-    if (error instanceof StoreError || error instanceof SyncStopped) return 'cutOff'
-    throw error
+    if (!(error instanceof StoreError || error instanceof SyncStopped)) throw error
+    return { link, as: 'cutOff', notice: null }
   }
 }
 
@@ -75,8 +78,11 @@ export function drainStore(vault: VaultContext, link: StoreLink, job: JobOptions
   })
 }
 
-export async function deliverFarewell(platform: Platform, farewell: Farewell): Promise<void> {
-  const { link, header, notice } = farewell
+export async function deliverFarewell(
+  platform: Platform,
+  { link, header }: Holding,
+  notice: string,
+): Promise<void> {
   const store = openStore(platform, link.choice)
   if (await stillHolds(store, link, header))
     await store.push([], [{ ...noticeKey(header), bytes: platform.crypto.fromBase64(notice) }])

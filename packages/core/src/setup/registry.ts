@@ -2,27 +2,32 @@ import { readDeviceRow, writeDeviceRow } from '../db/deviceDatabase'
 import { createEmitter } from '../lib/emitter'
 import type { Platform } from '../ports/platform'
 import type { VaultHeader } from '../ports/syncStore'
-import type { ServerChoice, StoreLink } from '../sync/places'
+import { isSameStore, type ServerChoice, type StoreLink } from '../sync/places'
+import { isSameVault } from '../sync/stores'
 import type { EraseScope, EraseShortfall } from './types'
 
-/** A sealed notice of a move, which has yet to reach the store that the vault left. */
-export type Farewell = { link: StoreLink; header: VaultHeader; notice: string }
+/** A store, and the vault that it holds a copy of. */
+export type Holding = {
+  link: StoreLink
+  header: VaultHeader
+  /** A sealed notice of a move, which has yet to reach this store. */
+  farewell?: string
+}
 
 export type VaultRecord = {
   /** The name of its database. */
   database: string
   header: VaultHeader
   link: StoreLink | null
-  /** Where it synced before, latest first, and where copies may still be. */
-  formerLinks?: StoreLink[]
-  farewells?: Farewell[]
+  /** Where it, or a vault that was added to it, synced before. Latest first. */
+  left?: Holding[]
   /** It was made elsewhere, so its history has to be fetched. */
   joined: boolean
   damaged?: true
 }
 
 /** A vault to make the current one. Its key must be in the keychain by then. */
-export type Adoption = Omit<VaultRecord, 'database' | 'damaged'>
+export type Adoption = Pick<VaultRecord, 'header' | 'link' | 'joined'>
 
 /** Which vaults are on this device, and what was under way when the app last stopped. */
 export type DeviceRecord = {
@@ -80,13 +85,33 @@ export function allVaults({ current, joining, setAside }: DeviceRecord): VaultRe
 }
 
 /** Latest first. */
-export function allLinks({ link, formerLinks = [] }: VaultRecord): StoreLink[] {
-  return link ? [link, ...formerLinks] : formerLinks
+export function holdingsOf(vault: VaultRecord | null): Holding[] {
+  if (!vault) return []
+  const { link, header, left = [] } = vault
+  return link ? [{ link, header }, ...left] : left
+}
+
+/** Without those that hold a vault which was added to this one. */
+export function ownLinks(vault: VaultRecord): StoreLink[] {
+  return holdingsOf(vault)
+    .filter(({ header }) => isSameVault(header, vault.header))
+    .map(({ link }) => link)
+}
+
+/** The stores that stay behind when the vault goes on to `next`. The latest gets the `farewell`. */
+export function leftFor(
+  vault: VaultRecord | null,
+  next: StoreLink | null,
+  farewell?: string,
+): Holding[] {
+  const holdings = [...holdingsOf(vault)]
+  if (farewell) holdings[0] = { ...holdings[0]!, farewell }
+  return holdings.filter(({ link }) => !next || !isSameStore(link, next))
 }
 
 /** The servers whose tokens the vault has a use for. */
 export function serversOf(vault: VaultRecord | null): ServerChoice[] {
-  if (!vault) return []
-  const links = [...allLinks(vault), ...(vault.farewells ?? []).map(({ link }) => link)]
-  return links.map(({ choice }) => choice).filter((choice) => choice.kind === 'server')
+  return holdingsOf(vault)
+    .map(({ link }) => link.choice)
+    .filter((choice) => choice.kind === 'server')
 }

@@ -6,12 +6,14 @@ export type EraseScope = 'device' | 'everywhere'
 export type EraseShortfall = { title: string; message: string }
 
 export type OnlyHere = {
-  /** Commits that no store is known to hold. */
+  /** Commits that no store is known to hold whole. */
   changes: number
   /** Files whose contents have not finished syncing. */
   files: number
   /** Earlier vaults kept on this device because they are damaged or lack their key. */
   earlierVaults: number
+  /** No store has just been seen to hold the vault, so all of it may be only here. */
+  unconfirmed: boolean
 }
 
 /**
@@ -30,11 +32,12 @@ export type StoreOffer = {
   holds: 'nothing' | 'thisVault' | 'otherVault'
   /** Accepting moves the vault out of another store, after fetching all that is in it. */
   leaving: { from: string; as: Departure } | null
-  /** The vault has moved on from the offered store, so accepting parts from the devices that went. */
+  /** The vault has moved to this other store, so accepting parts from the devices that went. */
   abandonedFor: string | null
   /** The other vault's key hasn't reached this device: show "Waiting for your keychain to sync". */
   waitingForKey: boolean
   /**
+   * Asks `Lock` before joining another vault, and rejects with `cancelled` when refused.
    * Polls for a key that is still missing, until the job is cancelled. Rejects with `storeChanged`
    * when the store no longer holds what was offered.
    */

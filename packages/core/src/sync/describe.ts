@@ -1,6 +1,6 @@
 import { countOf } from '../lib/words'
-import type { LogHealth } from '../log/indexer'
 import { explain, isStop, wordsFor } from './causes'
+import { noticesOf } from './notices'
 import type { SyncCause, SyncStatus } from './status'
 
 export type SyncFacts = Omit<SyncStatus, 'state' | 'label' | 'problem' | 'notices'> & {
@@ -13,6 +13,8 @@ export const NOTHING_TO_SYNC: SyncFacts = {
   movedTo: null,
   pending: 0,
   pendingFiles: 0,
+  awaitedFiles: 0,
+  spoiled: 0,
   lastSyncAt: null,
   firstSync: null,
   health: { unindexed: 0, missing: 0, newer: 0, unreadable: 0 },
@@ -21,19 +23,13 @@ export const NOTHING_TO_SYNC: SyncFacts = {
 }
 
 export function describeSync(facts: SyncFacts): SyncStatus {
-  const { store, movedTo, pending, pendingFiles, lastSyncAt, firstSync, health, cause } = facts
+  const { busy: _busy, cause, ...shown } = facts
   return {
+    ...shown,
     state: stateOf(facts),
     label: labelOf(facts),
-    problem: cause && { cause, explanation: explain(cause, store, movedTo) },
-    notices: noticesOf(health),
-    store,
-    movedTo,
-    pending,
-    pendingFiles,
-    lastSyncAt,
-    firstSync,
-    health,
+    problem: cause && { cause, explanation: explain(cause, facts.store, facts.movedTo) },
+    notices: noticesOf(facts),
   }
 }
 
@@ -45,7 +41,7 @@ function stateOf({ store, cause, busy, pending }: SyncFacts): SyncStatus['state'
 }
 
 function labelOf(facts: SyncFacts): string {
-  const { store, cause, pending, pendingFiles, firstSync } = facts
+  const { store, cause, pending, pendingFiles, awaitedFiles, spoiled, health, firstSync } = facts
   if (store === null) return 'On this device only'
   const waiting = pending > 0 ? countOf(pending, 'change') : countOf(pendingFiles, 'file')
   const anyWaiting = pending + pendingFiles > 0
@@ -53,15 +49,9 @@ function labelOf(facts: SyncFacts): string {
     const { label } = wordsFor(cause, store)
     return anyWaiting && !isStop(cause) ? `${label} – ${waiting} pending` : label
   }
-  if (stateOf(facts) === 'idle') return anyWaiting ? `${waiting} pending` : 'Up to date'
-  return firstSync ? 'Fetching your vault…' : 'Syncing…'
-}
-
-function noticesOf({ newer, missing, unreadable }: LogHealth): string[] {
-  const notices: string[] = []
-  if (newer > 0) notices.push(`Update Mortise to see ${countOf(newer, 'change')}`)
-  if (missing > 0)
-    notices.push(`Waiting for ${countOf(missing, 'earlier change')} from another device`)
-  if (unreadable > 0) notices.push(`${countOf(unreadable, 'change')} can’t be read`)
-  return notices
+  if (stateOf(facts) !== 'idle') return firstSync ? 'Fetching your vault…' : 'Syncing…'
+  if (anyWaiting) return `${waiting} pending`
+  if (spoiled > 0) return `Synced, except ${countOf(spoiled, 'change')}`
+  if (health.missing > 0) return `Waiting for ${countOf(health.missing, 'change')}`
+  return awaitedFiles > 0 ? `Waiting for ${countOf(awaitedFiles, 'file')}` : 'Up to date'
 }

@@ -1,6 +1,7 @@
 import type { VaultKey } from '../crypto/vaultKey'
-import { countUnsentFiles } from '../db/chunks'
+import { countAwaitedFiles, countUnsentFiles } from '../db/chunks'
 import { lastSeq } from '../db/commits'
+import { countSpoiled } from '../db/mismatches'
 import { outboxSize } from '../db/outbox'
 import { hasCode } from '../lib/errors'
 import type { Cell } from '../lib/observable'
@@ -10,6 +11,7 @@ import type { Platform } from '../ports/platform'
 import type { SyncStore, VaultHeader } from '../ports/syncStore'
 import { connect, type Connection } from './connection'
 import { describeSync, NOTHING_TO_SYNC, type SyncFacts } from './describe'
+import { settleMismatches } from './mismatches'
 import { openNotice } from './moveNotice'
 import { placeOf, type StoreLink } from './places'
 import { readProgress, updateProgress } from './progress'
@@ -64,6 +66,8 @@ export function createEngine({ platform, db, header, joined, status }: Parts): S
       movedTo: notice !== null && unlocked ? openNotice(unlocked.key, header, notice) : null,
       pending: outboxSize(db),
       pendingFiles: countUnsentFiles(db),
+      awaitedFiles: countAwaitedFiles(db),
+      spoiled: countSpoiled(db),
       lastSyncAt,
       firstSync:
         received === null
@@ -101,6 +105,7 @@ export function createEngine({ platform, db, header, joined, status }: Parts): S
 
   async function digest(store: SyncStore): Promise<void> {
     await unlocked?.indexing.hurry()
+    if (unlocked) await settleMismatches({ db, key: unlocked.key, clock: platform.clock }, store)
     await unlocked?.log.index.refetch(store.fetchCommit)
   }
 

@@ -1,4 +1,5 @@
 import { receiveCommits } from '../db/commits'
+import { noteMismatches } from '../db/mismatches'
 import { dequeueCommits, isAnyQueuedThrough, outboxSize, queuedAfter } from '../db/outbox'
 import { cancelled } from '../lib/errors'
 import type { Clock } from '../ports/clock'
@@ -50,7 +51,8 @@ export function createExchange({
     // A page from a store that the vault has left says nothing about its next one.
     if (signal.aborted) throw cancelled()
     db.transaction(() => {
-      receiveCommits(db, commits)
+      // Only a commit that was here already can differ.
+      if (receiveCommits(db, commits) < commits.length) noteMismatches(db, commits)
       dequeueCommits(
         db,
         commits.map((commit) => commit.id),

@@ -1,5 +1,6 @@
 import { doubtStoredChunks } from '../db/chunks'
 import { readMeta, writeMeta } from '../db/meta'
+import { forgetMismatches } from '../db/mismatches'
 import { enqueueEverything } from '../db/outbox'
 import type { Database } from '../ports/database'
 
@@ -28,6 +29,7 @@ export function updateProgress(db: Database, changes: Partial<Progress>): void {
 export function doubtStore(db: Database): void {
   db.transaction(() => {
     enqueueEverything(db)
+    forgetMismatches(db)
     doubtStoredChunks(db)
     updateProgress(db, { ...START, recounting: true })
   })

@@ -17,6 +17,13 @@ export type SyncCause =
   | 'diskFull'
   | 'unexpected'
 
+export type SyncNotice = {
+  about: 'newer' | 'missing' | 'unreadable' | 'spoiled' | 'awaitedFiles'
+  /** "Update Mortise to see 2 changes". */
+  title: string
+  message: string
+}
+
 export type SyncStatus = {
   /** `off` is a local-only vault. `error` keeps trying by itself; `stopped` waits for the user. */
   state: 'off' | 'idle' | 'syncing' | 'offline' | 'error' | 'stopped'
@@ -30,14 +37,18 @@ export type SyncStatus = {
   problem: { cause: SyncCause; explanation: string } | null
   /** Commits still to be sent. */
   pending: number
-  /** Files whose contents are still on their way. */
+  /** Files whose contents are still to be sent. */
   pendingFiles: number
+  /** Files whose contents are still to be downloaded. */
+  awaitedFiles: number
+  /** Commits that are whole here and damaged in the store. */
+  spoiled: number
   lastSyncAt: number | null
   /** Until this device has had the whole vault once. Stores give no total, so `received` grows. */
   firstSync: { received: number; indexed: number } | null
   health: LogHealth
-  /** `health` in words: "Update Mortise to see 2 changes". */
-  notices: string[]
+  /** What this device or the store lacks, in words. */
+  notices: SyncNotice[]
 }
 
 /** Only pairing or signing in again ends this. */

@@ -14,6 +14,8 @@ export type VaultContext = {
   sync: VaultSync
   /** Asks for biometrics or the passcode again. False when refused. */
   confirm(reason: string): Promise<boolean>
+  /** How many other vaults on this device hold something that this one lacks. */
+  earlierVaults(): number
   /** For work that outlives a lock: the log of the present unlock, or else one on the work's own key handle. */
   logFor(key: VaultKey): Log
   /** Runs just before the key is dropped. */

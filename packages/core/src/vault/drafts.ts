@@ -1,4 +1,6 @@
 import { deleteDraft, draftNames, readDraft, writeDraft } from '../db/drafts'
+import { hasCode } from '../lib/errors'
+import type { Database } from '../ports/database'
 import type { VaultContext } from './context'
 
 /** Unsaved editor state, sealed on this device. A name is stored in the clear, so it holds only ids. */
@@ -16,41 +18,51 @@ export function draftPlace(name: string): string {
   return `draft|${name}|body`
 }
 
+// By database and not by unlock, so that a draft that a full disk refused outlasts a lock.
+const sealedDrafts = new WeakMap<Database, Map<string, string>>()
+
 export function createDrafts({ db, key, platform, onLock }: VaultContext): Drafts {
-  const unwritten = new Map<string, unknown>()
+  const unsealed = new Map<string, unknown>()
+  const unwritten = sealedDrafts.get(db) ?? new Map<string, string>()
+  sealedDrafts.set(db, unwritten)
   let cancelTimer: (() => void) | null = null
 
   function flush(): void {
     cancelTimer?.()
     cancelTimer = null
     try {
-      for (const [name, draft] of unwritten) {
-        writeDraft(db, name, key.sealText(draftPlace(name), JSON.stringify(draft)))
+      for (const [name, draft] of unsealed)
+        unwritten.set(name, key.sealText(draftPlace(name), JSON.stringify(draft)))
+      unsealed.clear()
+      for (const [name, sealed] of unwritten) {
+        writeDraft(db, name, sealed)
         unwritten.delete(name)
       }
     } catch (error) {
-      platform.reportError(error)
+      if (!hasCode(error, 'diskFull')) platform.reportError(error)
     }
   }
 
   onLock(platform.presence.subscribe(flush))
   onLock(flush)
+  flush()
 
   return {
     get<Draft>(name: string) {
-      if (unwritten.has(name)) return unwritten.get(name) as Draft
-      const sealed = readDraft(db, name)
+      if (unsealed.has(name)) return unsealed.get(name) as Draft
+      const sealed = unwritten.get(name) ?? readDraft(db, name)
       const json = sealed && key.openText(draftPlace(name), sealed)
       return json ? (JSON.parse(json) as Draft) : null
     },
     put(name, draft) {
-      unwritten.set(name, draft)
+      unsealed.set(name, draft)
       cancelTimer ??= platform.clock.after(WRITE_DELAY_MS, flush)
     },
     discard(name) {
+      unsealed.delete(name)
       unwritten.delete(name)
       deleteDraft(db, name)
     },
-    names: () => Array.from(new Set([...draftNames(db), ...unwritten.keys()])),
+    names: () => Array.from(new Set([...draftNames(db), ...unwritten.keys(), ...unsealed.keys()])),
   }
 }

@@ -9,8 +9,7 @@ const sealedText = z.base64().max(1024)
 
 export const secretRequest = z.object({ secret })
 
-/** `vaultId` is the vault that the device holds, if any. A token for another is left unused. */
-export const signInRequest = z.object({ secret, vaultId: identifier.nullable() })
+export const signInVault = z.object({ header: vaultHeader.nullable() })
 
 export const enrolment = z.object({ deviceId: identifier, token: identifier })
 export type Enrolment = z.infer<typeof enrolment>

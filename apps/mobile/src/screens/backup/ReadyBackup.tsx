@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice'
 import { Row } from '../../components/Row'
 import { useAction } from '../../hooks/useAction'
 import { fileSize } from '../../lib/wording'
+import { listLacking } from './wording'
 
 const NAMED_AT_MOST = 50
 
@@ -16,7 +17,8 @@ type Props = { backup: PreparedBackup; onShared: () => void }
 
 export function ReadyBackup({ backup, onShared }: Props): ReactNode {
   const { run, busy } = useAction()
-  const { lacking } = backup
+  const { lacking, lackingChanges, earlierVaults } = backup
+  const gaps = listLacking(lacking.length, lackingChanges)
   const unnamed = lacking.length - NAMED_AT_MOST
   return (
     <>
@@ -26,11 +28,18 @@ export function ReadyBackup({ backup, onShared }: Props): ReactNode {
       >
         <Row icon={Archive} label={backup.name} detail={fileSize(backup.size)} />
       </Group>
-      {lacking.length > 0 && (
+      {gaps !== '' && (
         <Notice
           tone="warning"
-          title={`It lacks the contents of ${countOf(lacking.length, 'file')}`}
-          message="They haven’t reached this device, or are damaged. Everything else is included."
+          title={`This backup lacks ${gaps}`}
+          message="What is damaged, or hasn’t reached this device, can’t be saved from here. Another device may have it."
+        />
+      )}
+      {earlierVaults > 0 && (
+        <Notice
+          tone="warning"
+          title={`This backup leaves out ${countOf(earlierVaults, 'earlier vault')}`}
+          message="Mortise keeps a vault that is damaged or lacks its key on this device. Only what could be added from it is included."
         />
       )}
       <Button

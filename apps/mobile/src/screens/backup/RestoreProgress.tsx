@@ -11,6 +11,8 @@ export function RestoreProgress(): ReactNode {
   const state = useObserved(restore.state)
   const showFailure = useFailure()
   const cancel = (): void => void restore.cancel().catch(showFailure)
+  const resume = (): void => void restore.resume().catch(showFailure)
+  const dismiss = { label: 'Dismiss', onPress: cancel }
 
   switch (state.step) {
     case 'adding':
@@ -28,10 +30,14 @@ export function RestoreProgress(): ReactNode {
           tone="danger"
           title="The restore hasn’t finished"
           message={state.message}
-          actions={[
-            { label: 'Try again', onPress: () => void restore.resume().catch(showFailure) },
-            { label: 'Stop restoring', onPress: cancel },
-          ]}
+          actions={
+            state.canResume
+              ? [
+                  { label: 'Try again', onPress: resume },
+                  { label: 'Stop restoring', onPress: cancel },
+                ]
+              : [dismiss]
+          }
         />
       )
     case 'done': {
@@ -41,7 +47,7 @@ export function RestoreProgress(): ReactNode {
           tone={whole ? 'success' : 'warning'}
           title={title}
           message={message}
-          actions={[{ label: 'Dismiss', onPress: cancel }]}
+          actions={[dismiss]}
         />
       )
     }

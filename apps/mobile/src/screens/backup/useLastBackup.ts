@@ -1,8 +1,8 @@
-import { countOf } from '@mortise/core/lib/words'
 import { useIsFocused } from '@react-navigation/native'
 import { useNow } from '../../hooks/useNow'
 import { useVault } from '../../hooks/useVault'
 import { relativeTime } from '../../lib/wording'
+import { listLacking } from './wording'
 
 /** In words. */
 export function useLastBackup(): string {
@@ -11,6 +11,6 @@ export function useLastBackup(): string {
   const now = useNow()
   const last = useVault().backups.last()
   if (!last) return 'No backup has been made on this device'
-  const lacking = last.lacking > 0 ? `, without ${countOf(last.lacking, 'file')}` : ''
-  return `Last backup ${relativeTime(last.at, now)}${lacking}`
+  const lacking = listLacking(last.lacking, last.lackingChanges)
+  return `Last backup ${relativeTime(last.at, now)}${lacking && `, without ${lacking}`}`
 }

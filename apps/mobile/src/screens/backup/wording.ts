@@ -30,3 +30,9 @@ export function describeRestore({ report, lacking, resumed }: Restored): Descrip
     whole: gaps.length === 0,
   }
 }
+
+/** Empty when it lacks nothing. */
+export function listLacking(files: number, changes: number): string {
+  const parts = [changes > 0 && countOf(changes, 'change'), files > 0 && countOf(files, 'file')]
+  return parts.filter(Boolean).join(' and ')
+}

@@ -11,7 +11,7 @@ import { useApp, useObserved } from '../../hooks/useApp'
 import { useAttempt } from '../../hooks/useAttempt'
 import { useSheets } from '../../hooks/useSheets'
 import { ExportRow } from '../backup/BackupGroup'
-import { eraseEffect, listOnlyHere } from './wording'
+import { describeLoss, eraseEffect, lastWarning } from './wording'
 
 const SCOPES = {
   device: { label: 'This device only', where: 'from this device' },
@@ -19,20 +19,20 @@ const SCOPES = {
 }
 
 export function EraseScreen(): ReactNode {
-  const { erase } = useApp()
+  const { erase, sync } = useApp()
   const sheets = useSheets()
   const { attempt, busy, failure } = useAttempt()
+  // What exists only here changes as sync goes on.
+  useObserved(sync.status)
+  const onlyHere = erase.onlyHere()
   const stores = erase.stores()
   const [scope, setScope] = useState<EraseScope>('device')
   const { where } = SCOPES[scope]
 
   function ask(): void {
-    const onlyHere = listOnlyHere(erase.onlyHere())
-    const loss =
-      onlyHere && stores.length > 0 ? ` You lose ${onlyHere} that only this device has.` : ''
     sheets.confirm({
       title: `Erase the vault ${where}?`,
-      message: `${eraseEffect(scope, stores)}${loss} This can’t be undone.`,
+      message: lastWarning(scope, stores, erase.onlyHere()),
       confirmLabel: 'Erase now',
       destructive: true,
       onConfirm: () => attempt(() => erase.run(scope)),
@@ -48,14 +48,14 @@ export function EraseScreen(): ReactNode {
               <ChoiceRow
                 key={option}
                 label={SCOPES[option].label}
-                detail={eraseEffect(option, stores)}
+                detail={eraseEffect(option, stores, onlyHere)}
                 checked={option === scope}
                 onPress={() => setScope(option)}
               />
             ))}
           </Group>
         )}
-        <Loss scope={scope} />
+        <Notice {...describeLoss(scope, stores, onlyHere)} />
         <Group title="Before you erase">
           <ExportRow />
         </Group>
@@ -64,20 +64,4 @@ export function EraseScreen(): ReactNode {
       </ScrollBody>
     </Screen>
   )
-}
-
-function Loss({ scope }: { scope: EraseScope }): ReactNode {
-  const { erase, sync } = useApp()
-  // What exists only here shrinks as sync goes on.
-  useObserved(sync.status)
-  const onlyHere = listOnlyHere(erase.onlyHere())
-  const message = 'Without a backup, erasing loses this for good.'
-  if (erase.stores().length === 0)
-    return (
-      <Notice tone="warning" title="The whole vault is only on this device" message={message} />
-    )
-  if (onlyHere)
-    return <Notice tone="warning" title={`Only on this device: ${onlyHere}`} message={message} />
-  if (scope === 'device') return <Notice tone="success" title="Everything here has synced" />
-  return <Notice tone="warning" title="Only a backup or another device can bring it back" />
 }

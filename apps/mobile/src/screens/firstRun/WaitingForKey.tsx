@@ -4,6 +4,7 @@ import { Drawing } from '../../components/Drawing'
 import { Interstitial } from '../../components/Interstitial'
 import { Progress } from '../../components/Progress'
 import { useApp } from '../../hooks/useApp'
+import { KeyOverdue } from '../sync/KeyOverdue'
 import { KEYCHAIN_ADVICE, LOCAL_ONLY_RISK, WAITING_FOR_KEY } from '../sync/wording'
 import { OtherWays } from './OtherWays'
 import { SetupButton } from './SetupButton'
@@ -40,6 +41,7 @@ export function WaitingForKey({ vaultIn }: { vaultIn: keyof typeof WHERE }): Rea
     >
       {keysSync && <Progress label="Looking for the key" detail={KEYCHAIN_ADVICE} />}
       <OtherWays />
+      {vaultIn === 'store' && <KeyOverdue />}
     </Interstitial>
   )
 }

@@ -1,3 +1,4 @@
+import { hidesChanges } from '@mortise/core/sync/notices'
 import type { ReactNode } from 'react'
 import { Button } from '../../components/Button'
 import { CardList } from '../../components/CardList'
@@ -53,7 +54,14 @@ export function HistoryScreen({ route }: ScreenProps<'History'>): ReactNode {
 /** Commits that this device can't open name no project, so any history may lack them. */
 function MissingChanges(): ReactNode {
   const { notices } = useObserved(useApp().sync.status)
-  return notices.map((notice) => (
-    <Notice key={notice} tone="warning" title={notice} message="This list may not be complete." />
-  ))
+  return notices
+    .filter(hidesChanges)
+    .map((notice) => (
+      <Notice
+        key={notice.about}
+        tone="warning"
+        title={notice.title}
+        message="This list may not be complete."
+      />
+    ))
 }

@@ -20,7 +20,7 @@ type Props = {
 
 /** Keeps no draft, so that no code or token is ever stored. */
 export function AccessForm({ by, onChoose, connect }: Props): ReactNode {
-  const { sync } = useApp()
+  const { sync, device } = useApp()
   const { attempt, busy, failure } = useAttempt()
   const [address, setAddress] = useState(() => {
     const { movedTo, store, problem } = sync.status.get()
@@ -29,12 +29,9 @@ export function AccessForm({ by, onChoose, connect }: Props): ReactNode {
   })
   const [secrets, setSecrets] = useState({ pairingCode: '', setupToken: '', signInToken: '' })
   const [triedBy, setTriedBy] = useState(by)
-  // Signing in gives access but no key, so it is of use only with the vault at hand.
-  const ways: By[] = [
-    'pairingCode',
-    'setupToken',
-    ...(useVaultId() ? ['signInToken' as const] : []),
-  ]
+  // Signing in gives access but no key, which takes the vault at hand or a keychain that syncs.
+  const mayHaveKey = useVaultId() !== null || device.system === 'ios'
+  const ways: By[] = ['pairingCode', 'setupToken', ...(mayHaveKey ? ['signInToken' as const] : [])]
   const way = WAYS[by]
   const fault = failure && triedBy === by ? (FIELD_AT_FAULT[failure.code] ?? 'other') : null
 

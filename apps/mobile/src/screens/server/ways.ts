@@ -20,7 +20,8 @@ export const WAYS: Record<ServerAccess['by'], Way> = {
   },
   signInToken: {
     choice: 'Sign in',
-    purpose: 'Get this vault’s access back when no paired device is left.',
+    purpose:
+      'Get access back when no paired device is left. This device must have the vault’s key.',
     field: 'Sign-in token',
     hint: 'The server’s operator gets one by resetting the vault’s access.',
     action: 'Sign in',
@@ -39,7 +40,7 @@ export const FIELD_AT_FAULT: Partial<Record<string, Field>> = {
   badPairingCode: 'secret',
   badSetupToken: 'secret',
   badSignInToken: 'secret',
+  keyMissing: 'secret',
   mistypedCode: 'secret',
-  otherVault: 'secret',
   wrongCodeLength: 'secret',
 } satisfies Partial<Record<ServerCode, Field>>

@@ -9,7 +9,7 @@ export function FirstSyncProgress({ status }: { status: SyncStatus }): ReactNode
   const { received, indexed } = status.firstSync
   return (
     <Progress
-      label="Fetching your vault"
+      label="First sync"
       detail={`${countOf(received, 'change')} received, ${indexed.toLocaleString('en-US')} ready`}
     />
   )

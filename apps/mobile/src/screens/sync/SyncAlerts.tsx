@@ -1,7 +1,9 @@
-import { hasLostAccess } from '@mortise/core/sync/status'
+import { hidesChanges } from '@mortise/core/sync/notices'
+import { hasLostAccess, type SyncNotice } from '@mortise/core/sync/status'
 import type { ReactNode } from 'react'
 import { Notice } from '../../components/Notice'
 import { useApp, useObserved } from '../../hooks/useApp'
+import { useAttention } from '../attention/useAttention'
 import { RestoreProgress } from '../backup/RestoreProgress'
 import { EraseShortfall } from '../erase/EraseShortfall'
 import { FirstSyncProgress } from './FirstSyncProgress'
@@ -22,9 +24,21 @@ export function SyncAlerts({ onDetails }: { onDetails: () => void }): ReactNode 
           actions={[{ label: 'Review', onPress: onDetails }]}
         />
       )}
-      {status.notices.map((notice) => (
-        <Notice key={notice} tone="warning" title={notice} />
-      ))}
+      {status.notices
+        .filter(hidesChanges)
+        .map(({ about, ...words }) =>
+          about === 'unreadable' ? (
+            <WhileUnsettled key={about} {...words} />
+          ) : (
+            <Notice key={about} tone="warning" {...words} />
+          ),
+        )}
     </>
   )
+}
+
+/** The change stays unreadable after its items are settled, which then only the Sync screen says. */
+function WhileUnsettled(words: Omit<SyncNotice, 'about'>): ReactNode {
+  const unsettled = useAttention().some(({ concern }) => concern === 'unreadable')
+  return unsettled && <Notice tone="warning" {...words} />
 }

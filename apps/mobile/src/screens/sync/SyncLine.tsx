@@ -4,20 +4,20 @@ import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { useApp, useObserved } from '../../hooks/useApp'
-import { SYNC_LOOKS } from './looks'
+import { syncLook } from './looks'
 
 export function SyncLine({ onPress }: { onPress: () => void }): ReactNode {
-  const { state, label } = useObserved(useApp().sync.status)
+  const status = useObserved(useApp().sync.status)
   return (
     <Touchable
-      aria-label={`Sync status: ${label}`}
+      aria-label={`Sync status: ${status.label}`}
       feedback="fade"
       onPress={onPress}
       style={styles.line}
     >
-      <Icon {...SYNC_LOOKS[state]} size={16} />
+      <Icon {...syncLook(status)} size={16} />
       <Text variant="subtitle" tone="secondary" style={styles.label}>
-        {label}
+        {status.label}
       </Text>
     </Touchable>
   )

@@ -3,14 +3,15 @@ import type { ReactNode } from 'react'
 import { Icon } from '../../components/Icon'
 import { LinkRow } from '../../components/rows'
 import { useApp, useObserved } from '../../hooks/useApp'
-import { SYNC_LOOKS } from './looks'
+import { syncLook } from './looks'
 
 export function SyncRow(): ReactNode {
   const navigation = useNavigation()
-  const { state, label, problem } = useObserved(useApp().sync.status)
+  const status = useObserved(useApp().sync.status)
+  const { state, label, problem } = status
   return (
     <LinkRow
-      leading={<Icon {...SYNC_LOOKS[state]} />}
+      leading={<Icon {...syncLook(status)} />}
       label="Sync"
       value={label}
       detail={state === 'offline' ? undefined : problem?.explanation}

@@ -15,7 +15,7 @@ import { useNow } from '../../hooks/useNow'
 import { relativeTime } from '../../lib/wording'
 import { color, radius, space, wash } from '../../styles/tokens'
 import { FirstSyncProgress } from './FirstSyncProgress'
-import { SYNC_LOOKS } from './looks'
+import { syncLook } from './looks'
 import { SyncActions } from './SyncActions'
 import { LOCAL_ONLY_RISK } from './wording'
 
@@ -24,19 +24,21 @@ export function SyncScreen(): ReactNode {
   const status = useObserved(sync.status)
   const untold = useObserved(sync.untold)
   const now = useNow()
-  const { store, lastSyncAt, pending, pendingFiles } = status
+  const { store, lastSyncAt, pending } = status
+  const transferring = status.pendingFiles + status.awaitedFiles
   return (
     <Screen title="Sync">
       <ScrollBody>
         <Summary status={status} />
         <FirstSyncProgress status={status} />
-        {status.notices.map((notice) => (
-          <Notice key={notice} tone="warning" title={notice} />
+        {status.notices.map(({ about, ...words }) => (
+          <Notice key={about} tone="warning" {...words} />
         ))}
         {untold !== null && (
           <Notice
+            tone="warning"
             title="Your other devices haven’t been told of the move"
-            message={`Mortise keeps trying to leave word in ${untold}. Meanwhile, move them yourself.`}
+            message={`Mortise keeps trying to leave word in ${untold}. Until then they carry on there without your changes, unless you connect them yourself.`}
           />
         )}
         <SyncActions status={status} />
@@ -51,8 +53,8 @@ export function SyncScreen(): ReactNode {
               label="Waiting to upload"
               value={pending === 0 ? 'nothing' : countOf(pending, 'change')}
             />
-            {pendingFiles > 0 && (
-              <Row label="Still transferring" value={countOf(pendingFiles, 'file')} />
+            {transferring > 0 && (
+              <Row label="Still transferring" value={countOf(transferring, 'file')} />
             )}
           </Group>
         )}
@@ -61,8 +63,9 @@ export function SyncScreen(): ReactNode {
   )
 }
 
-function Summary({ status: { state, label, problem } }: { status: SyncStatus }): ReactNode {
-  const look = SYNC_LOOKS[state]
+function Summary({ status }: { status: SyncStatus }): ReactNode {
+  const { state, label, problem } = status
+  const look = syncLook(status)
   const usual =
     state === 'off'
       ? LOCAL_ONLY_RISK

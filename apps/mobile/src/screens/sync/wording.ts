@@ -14,11 +14,13 @@ type Question = { title: string; message: string; confirmLabel: string }
 export function offerQuestion(offer: StoreOffer): Question {
   const { leaving, abandonedFor } = offer
   const question = arrival(offer)
-  const split =
-    abandonedFor &&
-    `This vault was moved from there to ${abandonedFor}. Devices that went with it won’t get your changes.`
-  const paragraphs = [question.message, leaving && departure(leaving), split]
-  return { ...question, message: paragraphs.filter(Boolean).join('\n\n') }
+  const message = [question.message, leaving && departure(leaving)].filter(Boolean).join('\n\n')
+  if (!abandonedFor) return { ...question, message }
+  return {
+    title: 'Split this vault in two?',
+    message: `It has moved to ${abandonedFor}. If this device syncs with ${offer.storeName}, it and the devices that moved no longer get each other’s changes.\n\n${message}`,
+    confirmLabel: 'Split the vault',
+  }
 }
 
 function arrival({ holds, storeName, leaving }: StoreOffer): Question {
