@@ -147,6 +147,10 @@ test('a lock drops the key, the search index and decrypted files', async () => {
   const pdf = files.list(projectId).find(({ values }) => values.content.type === 'pdf')
   const source = files.source(pdf.id)
   const reads = {
+    projects: () => vault.projects.list(),
+    tags: () => vault.projects.tags(),
+    secrets: () => vault.secrets.rows({ projectId, environment: null }),
+    notes: () => vault.notes.list(projectId),
     file: () => source.read(0, 100),
     cover: () => attachments.dataUri(cover),
     search: () => search.find(MARKER).groups,

@@ -18,6 +18,8 @@ export type VaultKey = {
   requireHeld(): void
   /** A second handle, for work that must finish even if the vault locks. */
   retain(): VaultKey
+  /** For dropping what was decrypted with this handle. */
+  onRelease(forget: () => void): void
   /** Wipes this handle. Using it afterwards throws `locked`. */
   release(): void
 }
@@ -30,6 +32,7 @@ type Material = { bytes: Uint8Array; cipher: Cipher; blinding?: Uint8Array }
 export function createVaultKey(crypto: Crypto, id: string, key: Uint8Array): VaultKey {
   const bytes = new Uint8Array(key)
   let material: Material | null = { bytes, cipher: crypto.cipher(bytes) }
+  const forgetters: (() => void)[] = []
 
   function held(): Material {
     if (!material) throw new MortiseError('locked', 'The vault is locked.')
@@ -59,10 +62,12 @@ export function createVaultKey(crypto: Crypto, id: string, key: Uint8Array): Vau
     },
     requireHeld: () => void held(),
     retain: () => createVaultKey(crypto, id, held().bytes),
+    onRelease: (forget) => void forgetters.push(forget),
     release() {
       material?.bytes.fill(0)
       material?.blinding?.fill(0)
       material = null
+      for (const forget of forgetters.splice(0)) forget()
     },
   }
 }

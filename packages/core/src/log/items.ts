@@ -55,6 +55,11 @@ export function createItems(db: Database, key: VaultKey, values: Values, clock: 
   }
 
   const lists = createLists(db, listed)
+  key.onRelease(() => {
+    decrypted.clear()
+    lists.clear()
+  })
+
   const rowsOf = (entity: Entity, ids: readonly string[]): ShownRow[] =>
     shownRows(db, ids).filter((row) => row.entity === entity)
 

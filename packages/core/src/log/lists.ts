@@ -28,6 +28,7 @@ type Lists = {
   all(entity: string, projectId: string): Item[]
   /** Decrypts a few more, so that `all` has less to do. False when there is no use in calling again. */
   readAhead(entity: string, projectId: string): boolean
+  clear(): void
 }
 
 const AHEAD = 100
@@ -81,5 +82,6 @@ export function createLists(db: Database, toItem: (row: ShownRow) => Item): List
       return items
     },
     readAhead: (entity, projectId) => !read(entity, projectId, AHEAD).complete,
+    clear: () => kept.clear(),
   }
 }
