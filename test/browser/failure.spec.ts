@@ -95,6 +95,7 @@ test('a damaged database is set aside, and the vault is rebuilt from sync', asyn
   await button(phone, 'Try again').click()
   await button(phone, 'Rebuild the vault').click()
   await button(phone, 'Rebuild').click()
+  await expect(phone.getByText('Changes that hadn’t synced may be missing')).toBeVisible()
   await row(phone, 'Harbour').click()
   await row(phone, 'TOKEN').click()
   await expect(phone.getByText(MARKER)).toBeVisible()
@@ -118,6 +119,7 @@ test('a vault that never synced is rebuilt from a backup', async ({ launch }) =>
   const database = await damageDatabase(phone)
   const damaged = await bytesOf(phone, database)
 
+  await expect(phone.getByText('only a backup is sure')).toBeVisible()
   await button(phone, 'Restore a backup').click()
   await phone.chooseFiles(button(phone, 'Choose file'), madeFile('Vault.mortisebackup', backup))
   await field(phone, 'Passphrase').fill(passphrase)

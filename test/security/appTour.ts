@@ -32,6 +32,7 @@ export const APP_TOUR: Record<keyof App, (app: App, tour: AppTour) => unknown> =
     lock()
   },
   state: ({ state, sync }, { watch }) => watch.record('state', [state.get(), sync.status.get()]),
+  shortfall: ({ shortfall }, { watch }) => watch.record('shortfall', shortfall.get()),
   unlock: ({ unlock }) => unlock(),
   async unlockWithPasscode({ lock, unlockWithPasscode }) {
     lock()

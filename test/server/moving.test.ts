@@ -174,7 +174,7 @@ describeServer('moving a vault', (site) => {
     const { store } = await accessOf(await pair(tablet, await setUp(phone, site.address)))
     await phone.app.erase.run('everywhere')
     expect([world.cloud.raw().header, (await store.status()).header]).toEqual([null, null])
-    expect(phone.app.erase.shortfall.get()).toBeNull()
+    expect(phone.app.shortfall.get()).toBeNull()
   })
 
   test('an erase everywhere names a store that it left and can’t reach', async () => {
@@ -183,6 +183,6 @@ describeServer('moving a vault', (site) => {
     phone.faults.cloud.account = null
     await phone.app.erase.run('everywhere')
     expect(phone.state.phase).toBe('erased')
-    expect(phone.app.erase.shortfall.get().message).toContain('iCloud')
+    expect(phone.app.shortfall.get().message).toContain('iCloud')
   })
 })

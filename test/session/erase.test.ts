@@ -124,9 +124,9 @@ test('an interrupted erase that has to be called off says so until that is dismi
   await phone.launch()
   await phone.launch()
   expect(projectNames(phone)).toEqual(['Harbour'])
-  expect(phone.app.erase.shortfall.get().message).toMatch(/called off.*isn’t signed in to iCloud/)
-  await phone.app.erase.dismissShortfall()
-  expect(phone.app.erase.shortfall.get()).toBeNull()
+  expect(phone.app.shortfall.get().message).toMatch(/called off.*isn’t signed in to iCloud/)
+  await phone.app.shortfall.dismiss()
+  expect(phone.app.shortfall.get()).toBeNull()
 })
 
 test.each([

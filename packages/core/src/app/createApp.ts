@@ -26,6 +26,7 @@ export function createApp(device: Platform): App {
   const platform = withLockGrace(device, autoLock.excuse)
   const gate = createGate(platform, autoLock.excuse)
   const session: Session = createSession(platform, gate, autoLock, settings)
+  const { registry } = session
   const clipboard = createSecretClipboard(platform, settings)
   const errands = startErrands(session)
   const launch = startLaunch(session, settings.loaded)
@@ -39,6 +40,11 @@ export function createApp(device: Platform): App {
     lock: session.lock,
     confirm: session.confirm,
     setup: launch.setup,
+    shortfall: {
+      get: () => registry.get().shortfall,
+      subscribe: (listener) => registry.subscribe(() => listener(registry.get().shortfall)),
+      dismiss: async () => registry.update({ shortfall: null }),
+    },
     settings,
     clipboard,
     sync: createSyncControls(session, errands),

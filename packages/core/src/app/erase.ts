@@ -23,7 +23,7 @@ async function eraseStore({ platform, registry }: Session): Promise<void> {
   }
   registry.update({
     erasing: { ...erasing, storePending: false },
-    eraseShortfall: unreached.length > 0 ? leftBehind : null,
+    shortfall: unreached.length > 0 ? leftBehind : null,
   })
 }
 
@@ -42,11 +42,11 @@ export async function resumeErase(session: Session): Promise<void> {
     if (!refusals.some((cause) => hasCode<SyncCause>(error, cause)))
       throw new MortiseError<string>(code, `The erase hasn’t finished. ${message}`)
     // Such a refusal may never end, and nothing here is gone yet, so the vault opens again.
-    const eraseShortfall = {
+    const shortfall = {
       title: 'The vault wasn’t erased',
       message: `It was interrupted and then called off, so everything is still here. ${message}`,
     }
-    return session.registry.update({ erasing: null, eraseShortfall })
+    return session.registry.update({ erasing: null, shortfall })
   }
   await eraseFromDevice(session.platform, session.registry)
 }
@@ -64,7 +64,7 @@ export function createErase(session: Session): App['erase'] {
     if (scope === 'device') await leaveKeyBehind()
     registry.update({
       erasing: { scope, storePending: scope === 'everywhere' },
-      eraseShortfall: null,
+      shortfall: null,
     })
     session.opened()?.engine.pause()
     try {
@@ -96,11 +96,6 @@ export function createErase(session: Session): App['erase'] {
       }
     },
     stores: () => holdingsOf(registry.get().current).map(({ link }) => placeOf(link.choice)),
-    shortfall: {
-      get: () => registry.get().eraseShortfall,
-      subscribe: (listener) => registry.subscribe(() => listener(registry.get().eraseShortfall)),
-    },
-    dismissShortfall: async () => registry.update({ eraseShortfall: null }),
     async run(scope) {
       const where = scope === 'device' ? 'from this device' : 'everywhere'
       if (registry.get().erasing || !(await session.confirm(`Erase your vault ${where}`)))

@@ -95,6 +95,7 @@ export function startLaunch(session: Session, ready: Promise<unknown>): Launch {
       retry: () => ask(retry),
       startLocalOnly: () => ask(startLocalOnly),
       rebuild: () => ask(rebuild),
+      syncs: () => Boolean(registry.get().current?.link),
     },
     findVault,
     enter: (vault) => ask((job) => adopt(vault, job)),

@@ -8,7 +8,7 @@ import type { PairingOffer } from '../server/pairing'
 import type { DeviceServices } from '../session/deviceServices'
 import type { LockScreen } from '../session/gate'
 import type { DeviceSettings } from '../settings/settings'
-import type { EraseScope, EraseShortfall, OnlyHere, ServerOffer, StoreOffer } from '../setup/types'
+import type { EraseScope, Shortfall, OnlyHere, ServerOffer, StoreOffer } from '../setup/types'
 import type { StoreChoice, StorePlace } from '../sync/places'
 import type { SyncStatus } from '../sync/status'
 import type { Vault } from './vault'
@@ -58,7 +58,11 @@ export type App = {
     startLocalOnly(): Promise<void>
     /** Sets the damaged database aside, without deleting it, and fetches the vault from sync. */
     rebuild(): Promise<void>
+    /** False when a rebuild has no store to fetch from. */
+    syncs(): boolean
   }
+  /** Stays, across launches, until it is dismissed. */
+  shortfall: Observable<Shortfall | null> & { dismiss(): Promise<void> }
   settings: DeviceSettings
   clipboard: SecretClipboard
   sync: {
@@ -101,9 +105,6 @@ export type App = {
   erase: {
     /** The stores that `everywhere` reaches: the vault's own, then those left behind. */
     stores(): StorePlace[]
-    /** Stays, across launches, until it is dismissed. */
-    shortfall: Observable<EraseShortfall | null>
-    dismissShortfall(): Promise<void>
     /** What erasing this device would lose for good. Offer a backup first. */
     onlyHere(): OnlyHere
     /**

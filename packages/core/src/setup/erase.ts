@@ -66,5 +66,5 @@ export async function eraseFromDevice(platform: Platform, registry: Registry): P
   await discardKeptBackup(platform)
   await sweepScratch(platform.scratch)
   await platform.reminders.replaceAll([]).catch(platform.reportError)
-  registry.update({ ...NO_VAULTS, erased: true, eraseShortfall: device.eraseShortfall })
+  registry.update({ ...NO_VAULTS, erased: true, shortfall: device.shortfall })
 }

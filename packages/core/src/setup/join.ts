@@ -11,6 +11,13 @@ import type { VaultContext } from '../vault/context'
 import { loadKey } from './keys'
 import { allVaults, type Registry, type VaultRecord } from './registry'
 import { salvageChunks, salvageCommits } from './salvage'
+import type { Shortfall } from './types'
+
+const PARTLY_READ: Shortfall = {
+  title: 'A damaged copy was set aside',
+  message: 'Mortise saved what it could read. Changes that hadn’t synced may be missing.',
+  backupHelps: true,
+}
 
 /**
  * Adds this device's earlier vaults to the current one. Every step can be repeated, so a lock or a
@@ -37,7 +44,7 @@ export async function finishJoins(
       const { joining, setAside } = registry.get()
       registry.update({
         joining: joining.filter((other) => other !== earlier),
-        setAside: whole ? setAside : [...setAside, earlier],
+        ...(!whole && { setAside: [...setAside, earlier], shortfall: PARTLY_READ }),
       })
       if (!allVaults(registry.get()).some(({ header }) => header.keyId === key.id))
         await context.platform.keyStore.forget(key.id, 'device')

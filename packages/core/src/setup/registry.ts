@@ -4,7 +4,7 @@ import type { Platform } from '../ports/platform'
 import type { VaultHeader } from '../ports/syncStore'
 import { isSameStore, type ServerChoice, type StoreLink } from '../sync/places'
 import { isSameVault } from '../sync/stores'
-import type { EraseScope, EraseShortfall } from './types'
+import type { EraseScope, Shortfall } from './types'
 
 /** A store, and the vault that it holds a copy of. */
 export type Holding = {
@@ -39,7 +39,7 @@ export type DeviceRecord = {
   erasing: { scope: EraseScope; storePending: boolean } | null
   /** The user erased this device, and hasn't asked to set it up again. */
   erased: boolean
-  eraseShortfall: EraseShortfall | null
+  shortfall: Shortfall | null
   /** A checked backup is still to be added. `home` is the vault to open for it, failing any other. */
   restoring: { size: number; home: Adoption | null } | null
   /** The id under which this device last gave a server its name. */
@@ -59,7 +59,7 @@ export const NO_VAULTS: DeviceRecord = {
   setAside: [],
   erasing: null,
   erased: false,
-  eraseShortfall: null,
+  shortfall: null,
   restoring: null,
   namedAs: null,
 }
@@ -67,7 +67,8 @@ export const NO_VAULTS: DeviceRecord = {
 export function createRegistry({ databases, reportError }: Platform): Registry {
   const updates = createEmitter()
   let record: DeviceRecord | undefined
-  const get = (): DeviceRecord => (record ??= readDeviceRow<DeviceRecord>(databases) ?? NO_VAULTS)
+  const get = (): DeviceRecord =>
+    (record ??= { ...NO_VAULTS, ...readDeviceRow<DeviceRecord>(databases) })
   return {
     get,
     subscribe: updates.subscribe,

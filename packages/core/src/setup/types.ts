@@ -2,8 +2,8 @@ import type { JobOptions } from '../lib/job'
 
 export type EraseScope = 'device' | 'everywhere'
 
-/** An erase everywhere that was called off, or that left a copy in a store it couldn't reach. */
-export type EraseShortfall = { title: string; message: string }
+/** What an erase, a rebuild or a join has left undone. */
+export type Shortfall = { title: string; message: string; backupHelps?: true }
 
 export type OnlyHere = {
   /** Commits that no store is known to hold whole. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { Drawing } from '../../components/Drawing'
 import { Interstitial } from '../../components/Interstitial'
 import { useApp } from '../../hooks/useApp'
-import { EraseShortfall } from '../erase/EraseShortfall'
+import { Shortfall } from '../sync/Shortfall'
 import { LOCAL_ONLY_RISK } from '../sync/wording'
 import { OtherWays } from './OtherWays'
 import { SetupButton } from './SetupButton'
@@ -30,7 +30,7 @@ export function Erased(): ReactNode {
         </>
       }
     >
-      <EraseShortfall />
+      <Shortfall />
       <OtherWays />
     </Interstitial>
   )

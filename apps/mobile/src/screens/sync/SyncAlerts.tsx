@@ -5,15 +5,15 @@ import { Notice } from '../../components/Notice'
 import { useApp, useObserved } from '../../hooks/useApp'
 import { useAttention } from '../attention/useAttention'
 import { RestoreProgress } from '../backup/RestoreProgress'
-import { EraseShortfall } from '../erase/EraseShortfall'
 import { FirstSyncProgress } from './FirstSyncProgress'
+import { Shortfall } from './Shortfall'
 
 /** For Projects: whatever means that the list may not be the whole vault. */
 export function SyncAlerts({ onDetails }: { onDetails: () => void }): ReactNode {
   const status = useObserved(useApp().sync.status)
   return (
     <>
-      <EraseShortfall />
+      <Shortfall />
       <RestoreProgress />
       <FirstSyncProgress status={status} />
       {(status.state === 'stopped' || hasLostAccess(status)) && (

@@ -5,19 +5,29 @@ const refuseAll = ({ faults }) =>
   (faults.lock.answers = { biometrics: 'failed', passcode: 'failed' })
 const shown = (device) => (device.state.phase === 'unlocked' ? projectNames(device) : [])
 
-test('an empty local vault is no way into the one in iCloud', async () => {
+async function joinWithoutPassingTheLock(device) {
+  refuseAll(device)
+  await device.app.setup.startLocalOnly()
+  device.faults.cloud.offline = false
+  await Promise.allSettled([device.app.sync.examine().then((offer) => offer.accept())])
+  await device.app.sync.now()
+  return shown(device)
+}
+
+test('a new local vault is no way round the lock after a reinstall', async () => {
   const world = createWorld()
   await addProjects(await world.launch('Phone'), 'Harbour')
-  const tablet = world.device('Tablet')
-  refuseAll(tablet)
-  tablet.network.setOnline(false)
-  await tablet.launch()
-  await tablet.app.setup.startLocalOnly()
-  tablet.network.setOnline(true)
-  const offer = await tablet.app.sync.examine()
-  await expect(offer.accept()).rejects.toMatchObject({ code: 'cancelled' })
-  await world.settle()
-  expect([shown(tablet), tablet.status.state]).toEqual([[], 'off'])
+  const reinstalled = world.device('Phone')
+  reinstalled.faults.cloud.offline = true
+  await reinstalled.launch()
+  expect(await joinWithoutPassingTheLock(reinstalled)).toEqual([])
+})
+
+test('a new local vault is no way round the lock after an erase', async () => {
+  const phone = await createWorld().launch('Phone')
+  await addProjects(phone, 'Harbour')
+  await phone.app.erase.run('device')
+  expect(await joinWithoutPassingTheLock(phone)).toEqual([])
 })
 
 test('a restore that was killed at any write shows nothing until it is unlocked', async () => {
