@@ -103,8 +103,10 @@ export const VAULT_TOUR: Record<keyof Vault, (vault: Vault, tour: Tour) => unkno
   },
   async notes({ notes }, tour) {
     const sketch = draw(BLANK_SKETCH, { ink: 'Blue', pen: 'Medium', points: [[1, 1]] })
+    tour.phone.platform.pickers.photos = async () => [pick(tour, 'jpg')]
+    await notes.choosePictures('scan')
     const images = [
-      ...(await notes.addPictures(tour.projectId, 'scan', [{ file: pick(tour, 'jpg') }])),
+      ...(await notes.addPictures(tour.projectId)),
       ...(await notes.addSketch(tour.projectId, sketch)),
     ]
     const lines = [`- [ ] ${MARKER}`, `![](${tour.decoy}/a.png)`, ...images.map(attachmentMarkdown)]
