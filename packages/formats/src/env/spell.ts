@@ -43,7 +43,8 @@ function forNode(value: string): Spelling {
 
 /** dotenv-expand sees values after their quotes are gone, so only `\$` protects a dollar sign. */
 function forExpand(value: string): Spelling {
-  const expands = /\\\$|\$[A-Za-z_]|\$\{[^{}]+\}/.test(value)
+  // The older copy inside Next.js also takes `$2024` and `${a` for names. A price after a space stays portable.
+  const expands = /\\\$|\$[A-Za-z_]|(?:^|[^ ])\$\d|\$\{(?:\w|[^{}]+\})/.test(value)
   const hasQuote = value.includes('"')
   // With a quote inside, dotenv takes the rest of the line up to a #, then strips the outer pair.
   const double =

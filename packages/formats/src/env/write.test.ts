@@ -25,6 +25,11 @@ test('the reader matters for a key that only a shell refuses', () => {
   expect(writeEnvForAll([['app.port', '1']])).toBeNull()
 })
 
+test.each(['Hunter$2024', '$2b$10$9abc', 'a${b'])('keeps Next.js from expanding %s', (value) => {
+  expect(writeEnvForAll([['A', value]])).toBeNull()
+  expect(writeEnv([['A', value]], 'expand').text).toBe(`A="${value.replaceAll('$', '\\$')}"\n`)
+})
+
 test('an example has keys and no values', () => {
   expect(writeEnvExample(['B', 'export A', 'A'])).toEqual({
     text: 'B=\nA=\n',
