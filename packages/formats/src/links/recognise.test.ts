@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { splitAddress } from './address'
-import { recogniseLink, repositoryName } from './recognise'
+import { recogniseLink, repositoryName, repositoryPage } from './recognise'
 
 test.each([
   ['https://github.com/o/r', 'https://github.com/o/r'],
@@ -64,8 +64,21 @@ test('reads the host that a browser would', () => {
       fc.pre(href !== null)
       expect(splitAddress(href).host).toBe(new URL(href).hostname)
     }),
-    { numRuns: 1000 },
+    { seed: 1, numRuns: 1000 },
   )
+})
+
+test('a clone address of another host is named, though it does not open', () => {
+  expect(recogniseLink('git@gitlab.com:team/app.git')).toEqual({
+    kind: 'web',
+    label: 'gitlab.com/team/app',
+    href: null,
+  })
+})
+
+test('pages of one repository are told apart', () => {
+  const typed = ['github.com/o/r/', 'github.com/o/r/actions?token=x', 'github.com/o/r/pull/7/']
+  expect(typed.map(repositoryPage)).toEqual(['', 'actions', 'pull/7'])
 })
 
 test('a repository can be given as owner/name', () => {

@@ -12,6 +12,7 @@ const GITHUB = ['github.com', 'www.github.com']
 const APP_STORE = ['apps.apple.com', 'itunes.apple.com', 'geo.itunes.apple.com']
 const CLONE =
   /^(?:git@github\.com:|(?:(?:git\+)?ssh:\/\/git@|git:\/\/|git\+https:\/\/)github\.com\/)/i
+const OTHER_CLONE = /^git@([\w.-]+):([\w./-]{1,200}?)(?:\.git)?$/
 const REPOSITORY = /^\/([a-z\d][\w-]{0,38})\/(?!\.+(?:\/|$))([\w.-]{1,100}?)(?:\.git)?(?:\/|$)/i
 /** GitHub's own pages, which stand where an owner's name would. */
 const NOT_AN_OWNER =
@@ -22,6 +23,8 @@ const LABEL_LENGTH = 80
 
 export function recogniseLink(typed: string): LinkTarget {
   const text = typed.trim().replace(CLONE, 'https://github.com/')
+  if (OTHER_CLONE.test(text))
+    return { kind: 'web', label: text.replace(OTHER_CLONE, '$1/$2'), href: null }
   const address = splitAddress(text)
   const href = address && hrefOf(text, address)
   if (!address || !href) return { kind: 'web', label: address?.host ?? 'Link', href: null }
@@ -48,6 +51,15 @@ export function repositoryName(typed: string): string | null {
     /^[\w-]+\/[\w.-]+\/?$/.test(text) ? repositoryAddress(text) : text,
   )
   return kind === 'repo' ? label : null
+}
+
+/** What follows owner/repo in a repository's address, such as "pull/7". */
+export function repositoryPage(href: string): string {
+  return readable(splitAddress(href)?.path ?? '')
+    .split('/')
+    .filter(Boolean)
+    .slice(2)
+    .join('/')
 }
 
 export function repositoryAddress(name: string): string {

@@ -1,4 +1,4 @@
-import type { LinkTarget } from '@mortise/formats/links/recognise'
+import { repositoryPage, type LinkTarget } from '@mortise/formats/links/recognise'
 
 export const LINK_SECTIONS = { repo: 'Repositories', appStore: 'App Store', web: 'Links' }
 
@@ -7,5 +7,6 @@ const KINDS = { repo: 'GitHub repository', appStore: 'App Store page', web: 'Web
 /** Where a link leads, without repeating its title. */
 export function destination({ kind, label, href }: LinkTarget, title: string): string {
   if (!href) return 'Copy only: not a web address'
-  return label === title ? KINDS[kind] : label
+  const page = kind === 'repo' ? repositoryPage(href) : ''
+  return (label === title ? KINDS[kind] : label) + (page && ` · ${page}`)
 }
