@@ -15,6 +15,11 @@ type SkipReason = keyof typeof SKIP_REASONS
 /** Lines count from 1. `start` is enough to recognise the line, and stops where a value would begin. */
 export type SkippedLine = { line: number; reason: SkipReason; start: string }
 
+/** `from` is just after the equals sign and `to` inside the value's last line, once line endings are LF. */
+type Entry = { key: string; value: string; from: number; to: number }
+
+type OnEntry = (entry: Entry) => void
+
 export type EnvContents = {
   /** In the order of each key's first line, with the value of its last. */
   entries: Map<string, string>
@@ -41,8 +46,8 @@ export function checkEnvSize(size: number): void {
 }
 
 /** Throws `TextError`. */
-export function readEnv(source: string): EnvContents {
-  const steps = readEnvInSteps(source)
+export function readEnv(source: string, onEntry?: OnEntry): EnvContents {
+  const steps = readEnvInSteps(source, onEntry)
   for (;;) {
     const step = steps.next()
     if (step.done) return step.value
@@ -50,7 +55,7 @@ export function readEnv(source: string): EnvContents {
 }
 
 /** Yields the fraction read so far, so that the caller can let other work run. */
-export function* readEnvInSteps(source: string): Generator<number, EnvContents> {
+export function* readEnvInSteps(source: string, onEntry?: OnEntry): Generator<number, EnvContents> {
   checkEnvSize(source.length)
   refuseNuls(source)
   const text = source.replace(/\r\n?/g, '\n')
@@ -67,25 +72,23 @@ export function* readEnvInSteps(source: string): Generator<number, EnvContents> 
     } else if (found) {
       if (contents.entries.has(found.key)) contents.duplicateKeys.add(found.key)
       contents.entries.set(found.key, found.value)
-      readTo = found.end
+      onEntry?.(found)
+      readTo = found.to
     }
     start = end + 1
   }
   return contents
 }
 
-function readLine(
-  text: string,
-  start: number,
-  end: number,
-): { key: string; value: string; end: number } | SkipReason | null {
+function readLine(text: string, start: number, end: number): Entry | SkipReason | null {
   const line = text.slice(start, end)
   const equals = line.indexOf('=')
   const head = (equals < 0 ? line : line.slice(0, equals)).replace(INVISIBLE, '')
   const key = equals < 0 ? undefined : KEY.exec(head)?.[1]
   if (key !== undefined) {
-    const read = readValue(text, start + equals + 1, end)
-    return typeof read === 'string' ? read : { key, value: read.value, end: read.end }
+    const from = start + equals + 1
+    const read = readValue(text, from, end)
+    return typeof read === 'string' ? read : { key, value: read.value, from, to: read.end }
   }
   if (COMMENT.test(head)) return null
   if (EMPTY.test(head)) return equals < 0 ? null : 'noKey'

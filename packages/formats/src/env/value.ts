@@ -32,7 +32,12 @@ export function readValue(text: string, from: number, lineEnd: number): ReadValu
   } else if (close === text.length || !endsValue(text, close)) return 'unclosedQuote'
 
   const body = text.slice(start + 1, close)
-  return { value: quote === '"' ? body.replace(ESCAPE, unescaped) : body, end: close }
+  return { value: quote === '"' ? withoutEscapes(body) : body, end: close }
+}
+
+/** What the text stands for inside double quotes. */
+export function withoutEscapes(text: string): string {
+  return text.replace(ESCAPE, unescaped)
 }
 
 function unescaped(_escape: string, character: string): string {
