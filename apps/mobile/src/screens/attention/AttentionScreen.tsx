@@ -5,6 +5,8 @@ import { CONCERN_LABELS } from '../../components/ConcernPills'
 import { LinkRow } from '../../components/rows'
 import { Screen } from '../../components/Screen'
 import { EmptyState } from '../../components/states'
+import { Text } from '../../components/Text'
+import { EnvironmentPill } from '../environments/EnvironmentPill'
 import { ENTITY_LOOKS } from '../history/looks'
 import { ExactCopies } from './ExactCopies'
 import { useAttention } from './useAttention'
@@ -21,7 +23,14 @@ export function AttentionScreen(): ReactNode {
           <LinkRow
             {...ENTITY_LOOKS[entity]}
             label={title}
-            detail={CONCERN_LABELS[concern]}
+            detail={
+              <>
+                <Text variant="caption" tone="secondary">
+                  {CONCERN_LABELS[concern]}
+                </Text>
+                <EnvironmentPill entity={entity} id={id} />
+              </>
+            }
             onPress={() => navigation.navigate('Settle', { projectId, entity, id })}
           />
         )}

@@ -7,6 +7,7 @@ import { ScrollBody } from '../../components/ScrollBody'
 import { EmptyState } from '../../components/states'
 import { useQuery } from '../../hooks/useQuery'
 import type { ScreenProps } from '../../stacks/routeTypes'
+import { EnvironmentPill } from '../environments/EnvironmentPill'
 import { historyOf } from '../history/useEntries'
 import { whereabouts } from '../history/wording'
 import { ChangedTwice } from './ChangedTwice'
@@ -39,6 +40,7 @@ export function SettleScreen({ route }: ScreenProps<'Settle'>): ReactNode {
       }
     >
       <ScrollBody>
+        <EnvironmentPill entity={item.entity} id={item.id} />
         {item.concerns.map((concern) => {
           const Body = BODIES[concern]
           return <Body key={concern} item={item} />

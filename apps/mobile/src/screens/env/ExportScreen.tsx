@@ -3,18 +3,21 @@ import { EXPORT_FORMAT_LABELS, type ExportRequest } from '@mortise/core/env/expo
 import type { JobOptions } from '@mortise/core/lib/job'
 import { countOf } from '@mortise/core/lib/words'
 import FileOutput from 'lucide-react-native/icons/file-output'
-import { useCallback, useState, type ReactNode } from 'react'
+import { useCallback, type ReactNode } from 'react'
 import { EditorFrame } from '../../components/EditorFrame'
 import { Group } from '../../components/Group'
+import { Notice } from '../../components/Notice'
 import { Progress } from '../../components/Progress'
 import { Segmented } from '../../components/Segmented'
 import { EmptyState, ErrorState } from '../../components/states'
+import { useKept } from '../../hooks/useKept'
 import { useSlowQuery } from '../../hooks/useSlowQuery'
 import { useVault } from '../../hooks/useVault'
 import { optionsOf } from '../../lib/options'
 import type { ScreenProps } from '../../stacks/routeTypes'
 import { EnvironmentRow } from '../environments/EnvironmentRow'
 import { chosenEnvironment, useEnvironmentNames } from '../environments/useEnvironments'
+import { DeletedNotice } from '../trash/DeletedNotice'
 import { ExportBar } from './ExportBar'
 import { ExportNotices } from './ExportNotices'
 import { ExportText } from './ExportText'
@@ -26,28 +29,44 @@ export function ExportScreen({ route }: ScreenProps<'EnvExport'>): ReactNode {
   const { projectId, secretIds: ids } = route.params
   const vault = useVault()
   const names = useEnvironmentNames(projectId)
-  const [format, setFormat] = useState<ExportRequest['format']>('env')
-  const [environment, setEnvironment] = useState(
+  const [format, setFormat] = useKept<ExportRequest['format']>('exportFormat', 'env')
+  const [environment, setEnvironment] = useKept(
+    'exportEnvironment',
     () => chosenEnvironment(vault, projectId) ?? (ids ? null : (names[0] ?? null)),
   )
   const read = useCallback(
     ({ env }: Vault, job: JobOptions) => env.export({ projectId, environment, format, ids }, job),
     [projectId, environment, format, ids],
   )
-  const { data: result, failure, pending, fraction } = useSlowQuery(read, projectId)
+  const { data, failure, pending, fraction } = useSlowQuery(read, projectId)
+  // Its file would hold the shared secrets alone, under its name.
+  const gone = !ids && environment !== null && !names.includes(environment)
+  const result = gone ? undefined : data
   const ready = result?.status === 'ready' ? result : null
-  const hasEnvironments = !ids && names.length > 0
+  const hasEnvironments = gone || (!ids && names.length > 0)
 
   const header = (
     <>
+      <DeletedNotice projectId={projectId} />
       <Segmented label="Format" options={FORMATS} value={format} onChange={setFormat} />
       {(hasEnvironments || ready?.reader) && (
         <Group>
           {hasEnvironments && (
-            <EnvironmentRow names={names} value={environment} onChange={setEnvironment} />
+            <EnvironmentRow
+              names={names}
+              value={gone ? undefined : environment}
+              onChange={setEnvironment}
+            />
           )}
           {ready?.reader && <ReaderRow projectId={projectId} reader={ready.reader} />}
         </Group>
+      )}
+      {gone && (
+        <Notice
+          tone="warning"
+          title={`${environment} was renamed or deleted`}
+          message="Choose the environment to copy."
+        />
       )}
       {fraction !== undefined && <Progress label="Writing the file" fraction={fraction} />}
       {failure && <ErrorState title="Can’t write the file" message={failure} />}

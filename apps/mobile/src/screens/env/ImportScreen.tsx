@@ -9,9 +9,11 @@ import { CheckRow } from '../../components/rows'
 import { Text } from '../../components/Text'
 import type { ScreenProps } from '../../stacks/routeTypes'
 import { EnvironmentRow } from '../environments/EnvironmentRow'
-import { useEnvironmentNames } from '../environments/useEnvironments'
+import { useEnvironmentNames, usualBeyond } from '../environments/useEnvironments'
 import { RevealButton } from '../secrets/RevealButton'
 import { useConcealing } from '../secrets/useConcealing'
+import { DeletedNotice } from '../trash/DeletedNotice'
+import { ExpandNotice } from './ExpandNotice'
 import { EntryRow, SkippedRow } from './importRows'
 import { ImportSource } from './ImportSource'
 import { countWith, ImportSummary, type Outcome } from './ImportSummary'
@@ -32,17 +34,20 @@ export function ImportScreen({ route }: ScreenProps<'EnvImport'>): ReactNode {
 
   const header = (
     <>
+      <DeletedNotice projectId={projectId} />
       <ImportSource projectId={projectId} form={form} set={set} />
-      {(names.length > 0 || form.environment !== null) && (
+      {(names.length > 0 || form.environment !== null || form.text !== '') && (
         <Group>
           <EnvironmentRow
             names={names}
+            suggested={usualBeyond(names)}
             value={form.environment}
             onChange={(environment) => set({ environment, choices: [] })}
           />
         </Group>
       )}
       {failure && <Notice tone="danger" title="Can’t read this as a .env" message={failure} />}
+      {!failure && <ExpandNotice text={form.text} onExpand={(text) => set({ text })} />}
       {progress && <Progress {...progress} />}
       {preview && preview.rows.length > 0 && (
         <ImportSummary preview={preview} only={only} onChange={setWanted} />

@@ -4,13 +4,14 @@ import type { JobOptions } from '@mortise/core/lib/job'
 import { countOf } from '@mortise/core/lib/words'
 import { matcherFor } from '@mortise/core/secrets/rows'
 import Columns3 from 'lucide-react-native/icons/columns-3'
-import { useCallback, useState, type ReactNode } from 'react'
+import { useCallback, type ReactNode } from 'react'
 import { CardList } from '../../components/CardList'
 import { FilterField } from '../../components/FilterField'
 import { Progress } from '../../components/Progress'
 import { Screen } from '../../components/Screen'
 import { EmptyState, ErrorState } from '../../components/states'
 import { Text } from '../../components/Text'
+import { useKept } from '../../hooks/useKept'
 import { useSlowQuery } from '../../hooks/useSlowQuery'
 import type { ScreenProps } from '../../stacks/routeTypes'
 import { CompareRow } from './CompareRow'
@@ -33,7 +34,7 @@ export function CompareScreen({
     [projectId],
   )
   const { data, failure, fraction } = useSlowQuery(compare, projectId)
-  const [query, setQuery] = useState('')
+  const [query, setQuery] = useKept('compare', '')
   const gaps = useGaps(projectId)
   const rows = data && data.environments.length > 1 ? data.rows : []
   const matches = matcherFor(query)

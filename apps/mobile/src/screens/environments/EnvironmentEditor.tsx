@@ -1,4 +1,3 @@
-import { matchName } from '@mortise/core/environments/scope'
 import { useState, type ReactNode } from 'react'
 import { EditorFrame } from '../../components/EditorFrame'
 import { Chip, Pills } from '../../components/Pill'
@@ -8,9 +7,7 @@ import { useLeave } from '../../hooks/useLeave'
 import { useVault } from '../../hooks/useVault'
 import { useWrite } from '../../hooks/useWrite'
 import type { ScreenProps } from '../../stacks/routeTypes'
-import { environmentAt, useEnvironmentNames } from './useEnvironments'
-
-const USUAL = ['development', 'staging', 'production']
+import { environmentAt, useEnvironmentNames, usualBeyond } from './useEnvironments'
 
 export function EnvironmentEditor({
   route,
@@ -72,7 +69,7 @@ export function EnvironmentEditor({
         autoFocus
       />
       <Pills>
-        {USUAL.filter((usual) => !matchName(names, usual)).map((usual) => (
+        {usualBeyond(names).map((usual) => (
           <Chip key={usual} label={usual} onPress={() => setName(usual)} />
         ))}
       </Pills>

@@ -1,4 +1,5 @@
 import type { Vault } from '@mortise/core/app/vault'
+import { matchName } from '@mortise/core/environments/scope'
 import { useState } from 'react'
 import { useQuery } from '../../hooks/useQuery'
 import { useVault } from '../../hooks/useVault'
@@ -36,4 +37,9 @@ export function chosenEnvironment(vault: Vault, projectId: string): string | nul
 /** A route can't hold a name, which is the user's text, so it holds the environment's place in the list. */
 export function environmentAt(vault: Vault, projectId: string, position: number): string | null {
   return vault.secrets.environmentNames(projectId)[position] ?? null
+}
+
+/** The usual environments that a project with these doesn't have. */
+export function usualBeyond(names: readonly string[]): string[] {
+  return ['development', 'staging', 'production'].filter((usual) => !matchName(names, usual))
 }

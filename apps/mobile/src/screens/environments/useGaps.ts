@@ -29,6 +29,8 @@ export function useGaps(projectId: string): Gaps {
     fills,
     open(row, cell) {
       const { secretId } = cell
+      if (cell.state === 'unsettled')
+        return navigation.navigate('Settle', { projectId, entity: 'secret', id: secretId! })
       if (secretId !== null) return navigation.navigate('SecretEditor', { projectId, secretId })
       const gap = {
         likeId: row.cells.find((other) => other.secretId !== null)!.secretId!,

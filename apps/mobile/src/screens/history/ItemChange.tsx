@@ -8,6 +8,7 @@ import { Icon } from '../../components/Icon'
 import { Pill } from '../../components/Pill'
 import { Row } from '../../components/Row'
 import { space } from '../../styles/tokens'
+import { EnvironmentPill } from '../environments/EnvironmentPill'
 import { FieldChange } from './FieldChange'
 import { ACTION_LOOKS, ENTITY_LOOKS } from './looks'
 
@@ -31,6 +32,7 @@ export const ItemChange = memo(function ItemChange({ item, open, onToggle }: Pro
       <Row
         {...ENTITY_LOOKS[entity]}
         label={title}
+        detail={<EnvironmentPill entity={entity} id={id} />}
         trailing={
           <>
             <Pill label={label} tone={tone} />

@@ -2,6 +2,7 @@ import type { Entity } from '@mortise/core/entities/entities'
 import type { Routes } from '../../stacks/routeTypes'
 import { AttentionScreen } from '../attention/AttentionScreen'
 import { SettleScreen } from '../attention/SettleScreen'
+import { DeletedFilesScreen } from '../trash/DeletedFilesScreen'
 import { RecentlyDeletedScreen } from '../trash/RecentlyDeletedScreen'
 import { ChangeScreen } from './ChangeScreen'
 import { HistoryScreen } from './HistoryScreen'
@@ -16,6 +17,7 @@ declare global {
       Settle: { projectId: string; entity: Entity; id: string }
       Attention: undefined
       RecentlyDeleted: undefined
+      DeletedFiles: { projectId: string }
     }
   }
 }
@@ -27,4 +29,5 @@ export const historyRoutes: Routes = {
   Settle: { screen: SettleScreen, as: 'page' },
   Attention: { screen: AttentionScreen, as: 'page' },
   RecentlyDeleted: { screen: RecentlyDeletedScreen, as: 'page' },
+  DeletedFiles: { screen: DeletedFilesScreen, as: 'page' },
 }

@@ -10,6 +10,7 @@ import { useEditor } from '../../hooks/useEditor'
 import { usePaste } from '../../hooks/usePaste'
 import { useVault } from '../../hooks/useVault'
 import type { ScreenProps } from '../../stacks/routeTypes'
+import { DeletedNotice } from '../trash/DeletedNotice'
 import { LinkIcon } from './LinkIcon'
 import { destination } from './wording'
 
@@ -36,6 +37,7 @@ export function LinkEditor({ route }: ScreenProps<'LinkEditor'>): ReactNode {
 
   return (
     <EditorFrame title={linkId ? 'Edit link' : 'New link'} {...frame}>
+      <DeletedNotice projectId={projectId} id={linkId} among="links" />
       <TextField
         label="Address"
         placeholder="https://"

@@ -9,6 +9,7 @@ import { useCopy } from '../../hooks/useCopy'
 import { useSheets } from '../../hooks/useSheets'
 import { useVault } from '../../hooks/useVault'
 import { useWrite } from '../../hooks/useWrite'
+import { useSettleActions } from '../attention/useSettleActions'
 import { useVisit } from './useVisit'
 
 type LinkActions = {
@@ -24,6 +25,7 @@ export function useLinkActions(linkId: string): LinkActions {
   const visit = useVisit()
   const copy = useCopy()
   const { write } = useWrite()
+  const settleActions = useSettleActions()
 
   function openMenu(): void {
     const link = links.get(linkId)
@@ -46,6 +48,7 @@ export function useLinkActions(linkId: string): LinkActions {
     sheets.actions({
       title,
       actions: [
+        ...settleActions(link),
         ...(link.unreadable ? [] : whenReadable),
         {
           label: 'History',

@@ -1,10 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
-import { useDeferredValue, useState, type ReactNode } from 'react'
+import { useDeferredValue, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { FilterField } from '../../components/FilterField'
 import { IconButton } from '../../components/IconButton'
+import { useKept } from '../../hooks/useKept'
 import type { ScreenProps } from '../../stacks/routeTypes'
 import { size, space } from '../../styles/tokens'
 import { Results } from './Results'
@@ -13,7 +14,7 @@ import { SearchStart } from './SearchStart'
 /** The field is the header, which leaves room for results above a keyboard in landscape. */
 export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
   const { top, left, right } = useSafeAreaInsets()
-  const [typed, setTyped] = useState('')
+  const [typed, setTyped] = useKept('search', '')
   const query = useDeferredValue(typed.trim())
   return (
     <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>

@@ -25,6 +25,7 @@ import { space } from '../../styles/tokens'
 import { handBack } from './useGenerator'
 
 const CHARSETS = optionsOf(CHARSET_LABELS)
+const LAST_RECIPE = 'recipe'
 const LARGE_UP_TO = 64
 const USUAL_LENGTHS = [16, 24, 32, 64, 128]
 
@@ -33,7 +34,10 @@ const errorOf = ({ charset, length }: Recipe): string | undefined =>
 
 export function GeneratorScreen({ route, navigation }: ScreenProps<'Generator'>): ReactNode {
   const vault = useVault()
-  const [recipe, setRecipe] = useState<Recipe>({ charset: 'alphanumeric', length: LENGTHS.initial })
+  const [recipe, setRecipe] = useState<Recipe>(
+    () =>
+      vault.drafts.get<Recipe>(LAST_RECIPE) ?? { charset: 'alphanumeric', length: LENGTHS.initial },
+  )
   const [made, setMade] = useState(() => vault.generator.generate(recipe))
   const { charset, length } = recipe
   const error = errorOf(recipe)
@@ -41,7 +45,9 @@ export function GeneratorScreen({ route, navigation }: ScreenProps<'Generator'>)
   function generate(changes?: Partial<Recipe>): void {
     const next = { ...recipe, ...changes }
     setRecipe(next)
-    if (!errorOf(next)) setMade(vault.generator.generate(next))
+    if (errorOf(next)) return
+    setMade(vault.generator.generate(next))
+    vault.drafts.put(LAST_RECIPE, next)
   }
 
   function accept(): void {

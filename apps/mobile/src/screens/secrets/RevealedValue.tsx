@@ -1,4 +1,5 @@
 import type { Item } from '@mortise/core/log/item'
+import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Notice } from '../../components/Notice'
@@ -12,8 +13,13 @@ import { JwtClaims } from './JwtClaims'
 import { TokenExpiryChip } from './TokenExpiryChip'
 
 /** Under its row, at the card's full width. The value is decrypted only while this is mounted. */
-export function RevealedValue({ secret: { id, values } }: { secret: Item<'secret'> }): ReactNode {
+export function RevealedValue({
+  secret: { id, projectId, values },
+}: {
+  secret: Item<'secret'>
+}): ReactNode {
   const revealed = useQuery((vault) => vault.secrets.tryReveal(id), [id], { itemId: id })
+  const { navigate } = useNavigation()
   const { write } = useWrite()
 
   if (!revealed) {
@@ -23,6 +29,12 @@ export function RevealedValue({ secret: { id, values } }: { secret: Item<'secret
           tone="danger"
           title="This value is unreadable"
           message="Earlier versions are in History."
+          actions={[
+            {
+              label: 'Open History',
+              onPress: () => navigate('History', { projectId, itemId: id }),
+            },
+          ]}
         />
       </View>
     )

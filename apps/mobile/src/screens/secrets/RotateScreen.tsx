@@ -8,14 +8,24 @@ import { Row } from '../../components/Row'
 import { useEditor } from '../../hooks/useEditor'
 import { useQuery } from '../../hooks/useQuery'
 import { useVault } from '../../hooks/useVault'
-import type { ScreenProps } from '../../stacks/routeTypes'
+import type { RouteParams, ScreenProps } from '../../stacks/routeTypes'
+import { DeletedNotice } from '../trash/DeletedNotice'
 import { ExpiryField } from './ExpiryField'
+import { SettleNotice } from './SettleNotice'
 import { useConcealing } from './useConcealing'
 import { ValueCard } from './ValueCard'
 import { ValueField } from './ValueField'
+import { WhenReadable } from './WhenReadable'
 
 export function RotateScreen({ route }: ScreenProps<'RotateSecret'>): ReactNode {
-  const { secretId } = route.params
+  return (
+    <WhenReadable secretId={route.params.secretId}>
+      <RotateForm {...route.params} />
+    </WhenReadable>
+  )
+}
+
+function RotateForm({ projectId, secretId }: RouteParams['RotateSecret']): ReactNode {
   const current = useQuery((vault) => vault.secrets.open(secretId), [secretId], {
     itemId: secretId,
   })
@@ -38,6 +48,8 @@ export function RotateScreen({ route }: ScreenProps<'RotateSecret'>): ReactNode 
 
   return (
     <EditorFrame title="Rotate secret" saveLabel="Rotate" {...frame} onSave={rotate}>
+      <DeletedNotice projectId={projectId} id={secretId} />
+      <SettleNotice secretId={secretId} />
       <Group>
         <Row
           mono

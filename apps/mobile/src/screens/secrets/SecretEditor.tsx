@@ -19,20 +19,30 @@ import {
   environmentAt,
   useEnvironmentNames,
 } from '../environments/useEnvironments'
+import { DeletedNotice } from '../trash/DeletedNotice'
 import { ExpiryField } from './ExpiryField'
 import { SettleNotice } from './SettleNotice'
 import { ValueField } from './ValueField'
+import { WhenReadable } from './WhenReadable'
 
 const KINDS = optionsOf(SECRET_KIND_LABELS)
 
 export function SecretEditor({ route }: ScreenProps<'SecretEditor'>): ReactNode {
-  const { projectId, secretId: id } = route.params
+  return (
+    <WhenReadable secretId={route.params.secretId}>
+      <SecretForm {...route.params} />
+    </WhenReadable>
+  )
+}
+
+function SecretForm(params: RouteParams['SecretEditor']): ReactNode {
+  const { projectId, secretId: id } = params
   const { secrets } = useVault()
   const environments = useEnvironmentNames(projectId)
   const { values, errors, set, frame } = useEditor({
     entity: 'secret',
     draftId: id ?? projectId,
-    open: (vault) => (id ? secrets.open(id) : { values: startingValues(vault, route.params) }),
+    open: (vault) => (id ? secrets.open(id) : { values: startingValues(vault, params) }),
     save: (_vault, typed, from) =>
       id
         ? secrets.save({ entity: 'secret', id, projectId, ...from }, typed)
@@ -53,6 +63,7 @@ export function SecretEditor({ route }: ScreenProps<'SecretEditor'>): ReactNode 
 
   return (
     <EditorFrame title={id ? 'Edit secret' : 'New secret'} {...frame}>
+      <DeletedNotice projectId={projectId} id={id} />
       {id !== undefined && <SettleNotice secretId={id} />}
       <View>
         <TextField

@@ -4,12 +4,13 @@ import { startOfDay } from 'date-fns/startOfDay'
 import Columns3 from 'lucide-react-native/icons/columns-3'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import ListChecks from 'lucide-react-native/icons/list-checks'
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react'
+import { useDeferredValue, useMemo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CardList } from '../../components/CardList'
 import { FilterField } from '../../components/FilterField'
 import { IconButton } from '../../components/IconButton'
 import { EmptyState } from '../../components/states'
+import { useKept } from '../../hooks/useKept'
 import { useNow } from '../../hooks/useNow'
 import { useQuery } from '../../hooks/useQuery'
 import { space } from '../../styles/tokens'
@@ -32,12 +33,12 @@ export function SecretsTab({ projectId }: { projectId: string }): ReactNode {
       entities: ['secret'],
     },
   )
-  const [typed, setTyped] = useState('')
+  const [typed, setTyped] = useKept(`filter:${projectId}`, '')
   const query = useDeferredValue(typed)
   const matching = useMemo(() => filterRows(rows, query), [rows, query])
   const today = startOfDay(useNow()).getTime()
 
-  const { selecting, ids, toggle, select } = useMarks()
+  const { selecting, ids, toggle, select } = useMarks(projectId)
   const selected = selecting ? rows.map(({ secret }) => secret).filter(({ id }) => ids.has(id)) : []
   const ListedRow = selecting ? SelectingRow : RevealingRow
   const all = matching.every(({ secret }) => ids.has(secret.id))

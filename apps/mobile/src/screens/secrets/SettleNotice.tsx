@@ -16,7 +16,7 @@ export function SettleNotice({
 }): ReactNode {
   const navigation = useNavigation()
   const secret = useQuery((vault) => vault.secrets.get(id), [id], { entities: ['secret'] })
-  const [concern] = concernsOf(secret)
+  const [concern] = secret.deleted ? [] : concernsOf(secret)
   if (!concern) return message !== undefined && <Notice tone="warning" title={message} />
   const params: RouteParams['Settle'] = { projectId: secret.projectId, entity: 'secret', id }
   return (

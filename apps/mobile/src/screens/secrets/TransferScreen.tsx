@@ -15,6 +15,7 @@ import { ChoiceRow } from '../../components/rows'
 import { Segmented } from '../../components/Segmented'
 import { EmptyState } from '../../components/states'
 import { useJob } from '../../hooks/useJob'
+import { useKept } from '../../hooks/useKept'
 import { useLeave } from '../../hooks/useLeave'
 import { useQuery } from '../../hooks/useQuery'
 import { useVault } from '../../hooks/useVault'
@@ -34,8 +35,8 @@ export function TransferScreen({ route, navigation }: ScreenProps<'TransferSecre
   const { projectId, secretIds: ids } = route.params
   const { secrets } = useVault()
   const projects = useQuery((vault) => vault.projects.list('name'), [], { entities: ['project'] })
-  const [mode, setMode] = useState<Transfer['mode']>('move')
-  const [to, setTo] = useState<Scope>({ projectId, environment: null })
+  const [mode, setMode] = useKept<Transfer['mode']>('transferMode', 'move')
+  const [to, setTo] = useKept<Scope>('transferTo', { projectId, environment: null })
   const [query, setQuery] = useState('')
   const [skipped, setSkipped] = useState<TransferResult['skipped']>([])
   const environments = useEnvironmentNames(to.projectId)

@@ -27,13 +27,12 @@ type Props = Shown & { on: boolean; onToggle: (id: string) => void }
 
 export const RevealingRow = memo(function RevealingRow({ on, onToggle, ...row }: Props): ReactNode {
   const { secret } = row
-  const { copy, openMenu } = useSecretMenu(secret)
-  const name = nameOf(secret)
+  const { title, copy, openMenu } = useSecretMenu(secret)
   return (
     <>
       <Row
         mono
-        label={name}
+        label={nameOf(secret)}
         detail={<Details {...row} revealed={on} />}
         accessibilityHint={on ? 'Hides the value' : 'Shows the value'}
         onPress={() => onToggle(secret.id)}
@@ -43,14 +42,14 @@ export const RevealingRow = memo(function RevealingRow({ on, onToggle, ...row }:
             <IconButton
               icon={Copy}
               tone="accent"
-              label={`Copy ${name}`}
+              label={`Copy ${title}`}
               disabled={secret.unreadable}
               onPress={copy}
             />
             <IconButton
               icon={Ellipsis}
               tone="secondary"
-              label={`More for ${name}`}
+              label={`More for ${title}`}
               onPress={openMenu}
             />
           </>

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback, useEffect, useMemo } from 'react'
+import { useKept } from '../../hooks/useKept'
 import { useVault } from '../../hooks/useVault'
 import { useConcealing } from './useConcealing'
 
@@ -16,19 +17,20 @@ type Marks = {
 const NONE: Ids = new Set()
 
 /** What a tap on a row turns on and off. */
-export function useMarks(): Marks {
+export function useMarks(projectId: string): Marks {
   const vault = useVault()
   const [revealed, setRevealed] = useConcealing(NONE)
-  const [selected, setSelected] = useState<Ids | null>(null)
+  const [kept, setSelected] = useKept<string[] | null>(`selection:${projectId}`, null)
+  const selected = useMemo(() => kept && new Set(kept), [kept])
   const selecting = selected !== null
 
   // A selection ends when it has been moved, copied or deleted, and outlasts a Cancel.
   useEffect(
     () =>
       vault.subscribe(({ local, items }) => {
-        if (local && items.some(({ entity }) => entity === 'secret')) setSelected(null)
+        if (selecting && local && items.some(({ entity }) => entity === 'secret')) setSelected(null)
       }),
-    [vault],
+    [vault, selecting, setSelected],
   )
 
   return {
@@ -36,19 +38,19 @@ export function useMarks(): Marks {
     ids: selected ?? revealed,
     toggle: useCallback(
       (id) => {
-        if (selecting) setSelected((ids) => ids && toggled(ids, id))
+        if (selecting) setSelected((ids) => ids && Array.from(toggled(ids, id)))
         else setRevealed((ids) => toggled(ids, id))
       },
-      [selecting, setRevealed],
+      [selecting, setSelected, setRevealed],
     ),
     select(ids) {
       setRevealed(NONE)
-      setSelected(ids && new Set(ids))
+      setSelected(ids && Array.from(ids))
     },
   }
 }
 
-function toggled(ids: Ids, id: string): Ids {
+function toggled(ids: Iterable<string>, id: string): Ids {
   const next = new Set(ids)
   if (!next.delete(id)) next.add(id)
   return next

@@ -1,4 +1,3 @@
-import { concernsOf } from '@mortise/core/history/attention'
 import type { Item } from '@mortise/core/log/item'
 import { useNavigation } from '@react-navigation/native'
 import FolderInput from 'lucide-react-native/icons/folder-input'
@@ -6,35 +5,32 @@ import Pencil from 'lucide-react-native/icons/pencil'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import History from 'lucide-react-native/icons/rotate-ccw-clock'
 import Trash from 'lucide-react-native/icons/trash'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { CONCERN_LABELS } from '../../components/ConcernPills'
 import type { SheetAction } from '../../components/overlays/sheetBodies'
 import { useCopy } from '../../hooks/useCopy'
 import { useSheets } from '../../hooks/useSheets'
 import { useVault } from '../../hooks/useVault'
 import { useWrite } from '../../hooks/useWrite'
 import { nameOf } from '../../lib/titles'
+import { useSettleActions } from '../attention/useSettleActions'
 import { FOR_OTHER_DEVICES } from './forOtherDevices'
 
-export function useSecretMenu(secret: Item<'secret'>): { copy: () => void; openMenu: () => void } {
+export function useSecretMenu(secret: Item<'secret'>): {
+  title: string
+  copy: () => void
+  openMenu: () => void
+} {
   const { secrets, trash } = useVault()
   const { navigate } = useNavigation()
   const sheets = useSheets()
   const copy = useCopy()
   const { write } = useWrite()
   const { id: secretId, projectId } = secret
-  const title = nameOf(secret)
+  const settleActions = useSettleActions()
+  const { environment } = secret.values
+  const title = nameOf(secret) + (environment === null ? '' : ` in ${environment}`)
   const value = (): string => secrets.open(secretId).values.value
 
   function openMenu(): void {
-    const settle: SheetAction = {
-      label: 'Settle',
-      detail: concernsOf(secret)
-        .map((concern) => CONCERN_LABELS[concern])
-        .join(' · '),
-      icon: TriangleAlert,
-      onPress: () => navigate('Settle', { projectId, entity: 'secret', id: secretId }),
-    }
     const whenReadable: SheetAction[] = [
       {
         label: 'Edit',
@@ -56,7 +52,7 @@ export function useSecretMenu(secret: Item<'secret'>): { copy: () => void; openM
     sheets.actions({
       title,
       actions: [
-        ...(settle.detail ? [settle] : []),
+        ...settleActions(secret),
         ...(secret.unreadable ? [] : whenReadable),
         {
           label: 'History',
@@ -73,5 +69,5 @@ export function useSecretMenu(secret: Item<'secret'>): { copy: () => void; openM
     })
   }
 
-  return { copy: () => copy(title, value), openMenu }
+  return { title, copy: () => copy(title, value), openMenu }
 }

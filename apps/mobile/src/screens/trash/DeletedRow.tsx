@@ -14,7 +14,9 @@ import { Pill, Pills } from '../../components/Pill'
 import { Row } from '../../components/Row'
 import { Text } from '../../components/Text'
 import { useSheets } from '../../hooks/useSheets'
+import { useVault } from '../../hooks/useVault'
 import { useWrite } from '../../hooks/useWrite'
+import { EnvironmentPill } from '../environments/EnvironmentPill'
 import { ENTITY_LOOKS } from '../history/looks'
 import { historyOf } from '../history/useEntries'
 import { whereabouts } from '../history/wording'
@@ -33,6 +35,7 @@ export const DeletedRow = memo(function DeletedRow({ item }: { item: DeletedItem
           <Text variant="caption" tone="secondary" numberOfLines={2}>
             {whereabouts(item)}
           </Text>
+          <EnvironmentPill entity={entity} id={item.id} />
           {(editedAfterDelete || contents === 'removed') && (
             <Pills>
               {editedAfterDelete && (
@@ -48,16 +51,17 @@ export const DeletedRow = memo(function DeletedRow({ item }: { item: DeletedItem
         </>
       }
       trailing={<Icon icon={Ellipsis} />}
-      onPress={() => sheets.actions({ title, actions })}
+      onPress={() => sheets.actions({ title, actions: actions() })}
     />
   )
 })
 
-function useActions(item: DeletedItem): SheetAction[] {
+function useActions(item: DeletedItem): () => SheetAction[] {
+  const { files } = useVault()
   const navigation = useNavigation()
   const { write } = useWrite()
   const removeContents = useRemoveContents()
-  const actions: (SheetAction | false)[] = [
+  const actions = (): (SheetAction | false)[] => [
     item.contents !== 'removed' && {
       label: 'Restore',
       detail: restoreDetail(item),
@@ -81,8 +85,16 @@ function useActions(item: DeletedItem): SheetAction[] {
       destructive: true,
       onPress: () => removeContents(item),
     },
+    item.entity === 'project' &&
+      files.list(item.id).length > 0 && {
+        label: 'Remove files permanently',
+        detail: 'Choose among the files that were in it.',
+        icon: Shredder,
+        destructive: true,
+        onPress: () => navigation.navigate('DeletedFiles', { projectId: item.id }),
+      },
   ]
-  return actions.filter((action) => action !== false)
+  return () => actions().filter((action) => action !== false)
 }
 
 function restoreDetail({ entity, inDeletedProject }: DeletedItem): string | undefined {

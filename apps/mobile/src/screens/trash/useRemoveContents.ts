@@ -6,7 +6,7 @@ import { useVault } from '../../hooks/useVault'
 import { fileSize } from '../../lib/wording'
 
 /** Asks first: this is the one edit that History can't take back. */
-export function useRemoveContents(): (file: DeletedItem) => void {
+export function useRemoveContents(): (file: Pick<DeletedItem, 'id' | 'title'>) => void {
   const { files } = useVault()
   const sheets = useSheets()
   const toast = useToast()
