@@ -51,8 +51,10 @@ test.each([
       const trouble = troubles.find((each) => each.key === name)?.trouble
       const found = results.map((result) => result[file][index])
       const exact = found.every((each) => each === wanted)
+      const forNextJs =
+        reader === 'expand' && trouble === 'expansion' && /\$(?:\d|\{\w)/.test(wanted)
       // Whether a final backslash is misread depends on python-dotenv's version.
-      return exact === !trouble || trouble === 'finalBackslash'
+      return exact === !trouble || forNextJs || trouble === 'finalBackslash'
         ? []
         : JSON.stringify({ name, wanted, found, trouble, text })
     }),

@@ -43,22 +43,25 @@ function forNode(value: string): Spelling {
 
 /** dotenv-expand sees values after their quotes are gone, so only `\$` protects a dollar sign. */
 function forExpand(value: string): Spelling {
-  // The older copy inside Next.js also takes `$2024` and `${a` for names. A price after a space stays portable.
-  const expands = /\\\$|\$[A-Za-z_]|(?:^|[^ ])\$\d|\$\{(?:\w|[^{}]+\})/.test(value)
+  const expands = /\\\$|\$[A-Za-z_]|\$\{[^{}]+\}/.test(value)
+  // Its older copy inside Next.js takes these for names too. A price after a space counts as portable.
+  const nextExpands = /(?:^|[^ ])\$\d|\$\{\w/.test(value)
   const hasQuote = value.includes('"')
   // With a quote inside, dotenv takes the rest of the line up to a #, then strips the outer pair.
   const double =
     hasQuote && /[#\n\u2028\u2029]/.test(value)
       ? null
       : inDotenvDoubleQuotes(value, escaped(value, /\$/g))
-  const text = expands
-    ? double
-    : (inQuotes("'", value) ??
-      (hasQuote ? null : double) ??
-      inQuotes('`', value) ??
-      bare(value) ??
-      double)
-  return text ? { text } : misread(value, expands ? 'expansion' : 'quoting')
+  const text =
+    expands || (nextExpands && double)
+      ? double
+      : (inQuotes("'", value) ??
+        (hasQuote ? null : double) ??
+        inQuotes('`', value) ??
+        bare(value) ??
+        double)
+  if (!text) return misread(value, expands ? 'expansion' : 'quoting')
+  return nextExpands && !double ? { text, trouble: 'expansion' } : { text }
 }
 
 function forPython(value: string, doubleQuoteFollows: boolean): Spelling {
