@@ -45,7 +45,7 @@ describe('in a filled vault', () => {
     })
     await notes.create(projectId, {
       title: 'Hosts',
-      text: '| Dublin | first |\n| Virginia | second |\n\nWait for\nquiet.\n\n## Then',
+      text: '| Dublin | first |\n| Virginia | second |\n\nWait for\nquiet.\n\n## Then\n- [ ] Run `make deploy` **now**, per [the guide](https://wiki.example)',
     })
     decrypted = jest.spyOn(phone.key, 'openText')
     search = createSearch(phone)
@@ -66,7 +66,9 @@ describe('in a filled vault', () => {
     ['증서 ガイ', ['인‹증서› ‹ガイ›ド.jpg'.normalize('NFD')]],
     ['環境の', ['手順 | 本番‹環境の›鍵 🚀 Photo']],
     ['鍵 🚀', ['手順 | 本番環境の‹鍵› ‹🚀› Photo']],
-    ['dublin', ['Hosts | | ‹Dublin› | first |']],
+    ['dublin', ['Hosts | ‹Dublin› · first']],
+    ['deploy', ['Hosts | Run make ‹deploy› now, per the guide']],
+    ['wiki', [expect.stringContaining('https://‹wiki›.example')]],
     ['wait', ['Hosts | ‹Wait› for quiet.']],
     ['zanzibar', ['Long | Ask for ‹zanzibar›']],
     ...['hunter2', 'dead', 'stripe zanzibar', '', ' .*( '].map((query) => [query, []]),

@@ -1,3 +1,4 @@
+import { plainLines } from '@mortise/formats/markdown/plain'
 import { foldTracked, originalPosition, type Folded } from './fold'
 import { startsWord } from './words'
 
@@ -11,6 +12,8 @@ export type Snippet = Highlighted & { at: number }
 
 const BEFORE = 24
 const AFTER = 96
+/** Enough on either side to hold the marks that pair with those near the match. */
+const AROUND = 200
 /** A blank line, or one that starts with markup. Run together, blocks read as noise. */
 const NEXT_BLOCK = /\n[ \t\r]*(?:[\n#>|*+-]|```|\d+\. )/
 
@@ -42,6 +45,20 @@ export function highlight(text: string, terms: readonly string[]): Highlighted {
 
 /** One line around the first match of the longest term that the text has. */
 export function snippetOf(text: string, folded: Folded, terms: readonly string[]): Snippet | null {
+  const at = firstMatch(folded, terms)
+  if (at < 0) return null
+  const near = text.slice(Math.max(0, at - AROUND), at)
+  const [rest = ''] = text.slice(at, at + AROUND).split(NEXT_BLOCK, 1)
+  const written = (near.slice(near.lastIndexOf('\n') + 1) + rest).replace(/\s+/g, ' ').trim()
+  // A match in a link's address is there only as it was written.
+  for (const line of [...plainLines(written, 1), written]) {
+    const found = firstMatch(foldTracked(line), terms)
+    if (found >= 0) return { ...highlight(cutAround(line, found), terms), at }
+  }
+  return null
+}
+
+function firstMatch(folded: Folded, terms: readonly string[]): number {
   let match = -1
   let longest = 0
   for (const term of terms) {
@@ -50,19 +67,16 @@ export function snippetOf(text: string, folded: Folded, terms: readonly string[]
     match = found
     longest = term.length
   }
-  if (match < 0) return null
+  return match < 0 ? match : originalPosition(folded, match)
+}
 
-  const at = originalPosition(folded, match)
-  const near = text.slice(Math.max(0, at - BEFORE), at)
-  const line = near.slice(near.lastIndexOf('\n') + 1)
-  const cut = line === near && at > BEFORE
-  const before = cut ? `…${line.replace(/^\S* |^[\udc00-\udfff]/, '')}` : line.trimStart()
-  const end = at + Math.max(AFTER, longest)
-  const rest = text.slice(at, end).replace(/[\ud800-\udbff]$/, '')
-  const [block = ''] = rest.split(NEXT_BLOCK, 1)
-  const after = block.trimEnd() + (block === rest && end < text.length ? '…' : '')
-  const shown = highlight((before + after).replace(/\s\s+|\n/g, ' '), terms)
-  return { text: shown.text, ranges: shown.ranges, at }
+function cutAround(line: string, at: number): string {
+  const before = line.slice(Math.max(0, at - BEFORE), at)
+  const after = line.slice(at, at + AFTER).replace(/[\ud800-\udbff]$/, '')
+  return (
+    (at > BEFORE ? `…${before.replace(/^\S* |^[\udc00-\udfff]/, '')}` : before) +
+    (at + AFTER < line.length ? `${after.trimEnd()}…` : after)
+  )
 }
 
 function nextMatch(folded: string, term: string, from: number, anywhere: boolean = false): number {
