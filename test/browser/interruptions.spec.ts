@@ -1,5 +1,5 @@
 import { editSecret, secretsOf } from './historySteps'
-import { checkbox, openNewProject, radio, secretAction, text, valuesOf } from './secretSteps'
+import { openNewProject, radio, secretAction, text, valuesOf } from './secretSteps'
 import { expect, test } from './support/fixtures'
 import { button, field, heading, lockNow, projectAction, row } from './support/steps'
 

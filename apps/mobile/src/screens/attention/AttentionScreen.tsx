@@ -19,6 +19,7 @@ export function AttentionScreen(): ReactNode {
         items={useAttention()}
         keyOf={(item) => item.matter}
         sectionOf={(item) => item.projectName}
+        groupOf={(item) => item.projectId}
         renderRow={({ projectId, entity, id, title, concern }) => (
           <LinkRow
             {...ENTITY_LOOKS[entity]}

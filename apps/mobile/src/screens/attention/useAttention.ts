@@ -7,7 +7,8 @@ export function useAttention(): AttentionItem[] {
   return useQuery(
     (vault) =>
       Array.from(new Map(vault.attention.list().map((item) => [item.matter, item])).values()).sort(
-        (a, b) => a.projectName.localeCompare(b.projectName),
+        (a, b) =>
+          a.projectName.localeCompare(b.projectName) || a.projectId.localeCompare(b.projectId),
       ),
     [],
   )

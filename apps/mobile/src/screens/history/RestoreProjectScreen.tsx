@@ -12,6 +12,7 @@ import { Progress } from '../../components/Progress'
 import { Row } from '../../components/Row'
 import { Screen } from '../../components/Screen'
 import { EmptyState, ErrorState } from '../../components/states'
+import { Text } from '../../components/Text'
 import { useJob } from '../../hooks/useJob'
 import { useQuery } from '../../hooks/useQuery'
 import { useSlowQuery } from '../../hooks/useSlowQuery'
@@ -19,6 +20,7 @@ import { useVault } from '../../hooks/useVault'
 import { useUndoBanner } from '../../hooks/useWrite'
 import type { ScreenProps } from '../../stacks/routeTypes'
 import { floatingShadow, radius } from '../../styles/tokens'
+import { EnvironmentPill } from '../environments/EnvironmentPill'
 import { CommitHeading } from './CommitHeading'
 import { ENTITY_LOOKS } from './looks'
 
@@ -84,7 +86,16 @@ export function RestoreProjectScreen({
           <Row
             {...ENTITY_LOOKS[step.entity]}
             label={step.title}
-            detail={step.fields.join(', ') || undefined}
+            detail={
+              <>
+                {step.fields.length > 0 && (
+                  <Text variant="caption" tone="secondary">
+                    {step.fields.join(', ')}
+                  </Text>
+                )}
+                <EnvironmentPill entity={step.entity} id={step.id} />
+              </>
+            }
           />
         )}
         header={

@@ -33,6 +33,7 @@ export const Results = memo(function Results({ query }: { query: string }): Reac
       items={groups.flatMap(({ projectName, hits }) => hits.map((hit) => ({ projectName, hit })))}
       keyOf={({ hit }) => hit.item.id}
       sectionOf={({ projectName }) => projectName}
+      groupOf={({ hit }) => hit.item.projectId}
       renderRow={({ hit }) => <HitRow hit={hit} />}
       header={
         total > 0 && (
