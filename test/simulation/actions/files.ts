@@ -59,6 +59,9 @@ const removeContents: Action = {
     const file = random.pick(stored.filter((each) => !live.includes(each)))
     if (!file) return
     const intents = set(file, { removed: true, deleted: true })
+    const project = view.things.find(({ id }) => id === file.projectId)!
+    if (view.shown(project, 'deleted') && !view.editedAfterDelete(project))
+      intents.push(...set(project, { deleted: true }))
     await expectSave(turn, intents, (vault) => vault.files.removeContents(file.id))
   },
 }

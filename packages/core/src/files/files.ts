@@ -82,13 +82,15 @@ export function createFiles(context: VaultContext): Files {
     async removeContents(id) {
       const file = get(id)
       if (file.values.removed) return
-      if (!file.deleted && !log.items.get('project', file.projectId).deleted)
+      const project = log.items.get('project', file.projectId)
+      if (!file.deleted && !project.deleted)
         throw new MortiseError('invalid', 'Delete the file before removing its contents.')
       await outlastLock(context, async (vault) => {
         // Deleted again, or the marker would count as an edit after its deletion.
         await log.commit(`Removed the contents of ${titleOf(file)} permanently`, [
           setFields(file, { removed: true }),
           setDeleted(file, true),
+          ...(project.deleted && !project.editedAfterDelete ? [setDeleted(project, true)] : []),
         ])
         await reviewContents(vault)
       })
