@@ -16,9 +16,10 @@ export function offerQuestion(offer: StoreOffer): Question {
   const question = arrival(offer)
   const message = [question.message, leaving && departure(leaving)].filter(Boolean).join('\n\n')
   if (!abandonedFor) return { ...question, message }
+  const joining = offer.holds === 'otherVault' ? `\n\n${question.message}` : ''
   return {
     title: 'Split this vault in two?',
-    message: `It has moved to ${abandonedFor}. If this device syncs with ${offer.storeName}, it and the devices that moved no longer get each other’s changes.\n\n${message}`,
+    message: `It has moved to ${abandonedFor}. If this device syncs with ${offer.storeName}, it and the devices that moved no longer get each other’s changes.${joining}`,
     confirmLabel: 'Split the vault',
   }
 }
