@@ -2,7 +2,7 @@ import type { PrivateKey } from '@mortise/formats/signing/privateKey'
 import Copy from 'lucide-react-native/icons/copy'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Group } from '../../components/Group'
 import { IconButton } from '../../components/IconButton'
@@ -11,6 +11,7 @@ import { ScrollBody } from '../../components/ScrollBody'
 import { SecretText } from '../../components/SecretText'
 import { useCopy } from '../../hooks/useCopy'
 import { space } from '../../styles/tokens'
+import { useConcealing } from '../secrets/useConcealing'
 import { FactRow } from './FactRow'
 
 const NO_KEY_ID =
@@ -18,7 +19,7 @@ const NO_KEY_ID =
 
 export function KeyViewer({ privateKey }: { privateKey: PrivateKey }): ReactNode {
   const { key, keyId, pem } = privateKey
-  const [revealed, setRevealed] = useState(false)
+  const [revealed, setRevealed] = useConcealing(false)
   const copy = useCopy()
   return (
     <ScrollBody>
