@@ -1,4 +1,4 @@
-import { createContext, useEffect, useRef, useState, type ReactNode } from 'react'
+import { createContext, useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -30,21 +30,11 @@ export function ToastHost({
   const insets = useSafeAreaInsets()
   const spare = useWindowDimensions().width - left - insets.left - insets.right - MAX_WIDTH
   const margin = Math.max(0, spare / 2)
-  const toasts = useRef<Toasts>(null)
-  const [toast, show] = useState<Toast | null>(null)
-  const aboveBar = useBarOffset() + size.bar
-  // The library lifts its toasts over the keyboard on iOS only.
-  const keyboard = useKeyboardState(({ isVisible, height }) =>
-    isVisible && Platform.OS === 'android' ? height : 0,
+  const [{ toast, count }, setLatest] = useState({ toast: null as Toast | null, count: 0 })
+  const show = useCallback<ShowToast>(
+    (next) => setLatest((last) => ({ toast: next, count: last.count + 1 })),
+    [],
   )
-
-  useEffect(() => {
-    const host = toasts.current
-    if (!host || !toast) return
-    const duration = toast.action || toast.tone === 'danger' ? DECIDE_MS : GLANCE_MS
-    const id = host.show(toast.message, { data: toast, duration })
-    return () => host.hide(id)
-  }, [toast])
 
   return (
     <ToastContext value={show}>
@@ -53,21 +43,39 @@ export function ToastHost({
         <View
           style={[styles.area, { left: left + insets.left + margin, right: insets.right + margin }]}
         >
-          <Toasts
-            ref={toasts}
-            offsetBottom={Math.max(aboveBar, keyboard) + space.md}
-            animationDuration={useReducedMotion() ? 0 : 180}
-            // On iOS the swipe takes over at the first point of movement, which would swallow taps on Undo.
-            swipeEnabled={false}
-            // `hide` misses a toast that was shown in the same frame.
-            renderToast={({ data, open, onHide }) => (
-              <>{toast && data === toast && <Banner {...toast} open={open} onHide={onHide} />}</>
-            )}
-          />
+          {toast && <OneToast key={count} toast={toast} />}
         </View>
       </TopLayer>
     </ToastContext>
   )
+}
+
+/** Each has a container of its own, since the library loses one of two changes made in the same frame. */
+function OneToast({ toast }: { toast: Toast }): ReactNode {
+  const container = useRef<Toasts>(null)
+  useEffect(() => {
+    const duration = toast.action || toast.tone === 'danger' ? DECIDE_MS : GLANCE_MS
+    container.current?.show(toast.message, { duration })
+  }, [toast])
+
+  return (
+    <Toasts
+      ref={container}
+      offsetBottom={Math.max(useBarOffset() + size.bar, useUnavoidedKeyboard()) + space.md}
+      animationDuration={useReducedMotion() ? 0 : 180}
+      // On iOS the swipe takes over at the first point of movement, which would swallow taps on Undo.
+      swipeEnabled={false}
+      renderToast={({ open, onHide }) => <Banner {...toast} open={open} onHide={onHide} />}
+    />
+  )
+}
+
+/** The library avoids a keyboard only on iOS, and only one that it has seen open. */
+function useUnavoidedKeyboard(): number {
+  const height = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0))
+  const [avoided, setAvoided] = useState(false)
+  if (Platform.OS === 'ios' && height === 0 && !avoided) setAvoided(true)
+  return avoided ? 0 : height
 }
 
 const styles = StyleSheet.create({
