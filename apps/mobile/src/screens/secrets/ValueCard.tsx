@@ -3,10 +3,10 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Group } from '../../components/Group'
 import { IconButton } from '../../components/IconButton'
+import { RevealButton } from '../../components/RevealButton'
 import { SecretText } from '../../components/SecretText'
 import { useCopy } from '../../hooks/useCopy'
 import { space } from '../../styles/tokens'
-import { RevealButton } from './RevealButton'
 
 type Props = {
   label: string
