@@ -29,6 +29,7 @@ describe('in a filled vault', () => {
     await phone.projects.create({ name: 'Ledger', tags: ['payments'] })
     for (const name of ['STRIPE_SECRET_KEY', 'MONKEY', 'MONGODB_URL', 'githubToken'])
       await phone.secrets.create(projectId, { name, value: 'payments hunter2' })
+    await phone.secrets.create(projectId, { name: 'QUEUE', value: '1', environment: 'production' })
     await createLinks(phone).create(projectId, {
       url: 'example.org',
       title: 'Straße Cafe\u0301 İzmir',
@@ -56,6 +57,11 @@ describe('in a filled vault', () => {
     ['payments', ['Site | ‹payments›', 'Ledger | ‹payments›']],
     ['stripe key', ['‹STRIPE›_SECRET_‹KEY›']],
     ['key', ['STRIPE_SECRET_‹KEY›', 'MON‹KEY›']],
+    ...['shop stripe', 'stripe shop'].map((query) => [query, ['‹STRIPE›_SECRET_KEY']]),
+    ['ledger stripe', []],
+    ['stripeSecretKey', ['‹STRIPE›_‹SECRET›_‹KEY›']],
+    ['queue prod', ['‹QUEUE› | ‹prod›uction']],
+    ['example.org', [expect.stringContaining('| ‹example›.‹org›')]],
     ['db', ['MONGO‹DB›_URL']],
     ['token', ['github‹Token›']],
     ...['strpie', 'sripe', 'xtripe', 'tsripe', 'striipe', 'srti'].map((typo) => [

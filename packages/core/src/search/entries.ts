@@ -1,3 +1,4 @@
+import { recogniseLink } from '@mortise/formats/links/recognise'
 import { withoutImageIds } from '@mortise/formats/markdown/attachments'
 import type { ItemRef } from '../entities/entities'
 import { titleOf, type Item } from '../log/item'
@@ -25,13 +26,21 @@ export function readEntries(items: Items, entity: Searchable, ids: readonly stri
     case 'project':
       return items.many(entity, ids).flatMap((item) => entryOf(item, { tags: item.values.tags }))
     case 'secret':
-      return items
-        .many(entity, ids)
-        .flatMap((item) => entryOf(item, { environment: item.values.environment }))
+      return items.many(entity, ids).flatMap((item) =>
+        entryOf(item, {
+          environment: item.values.environment,
+          text: item.values.environment ?? '',
+        }),
+      )
     case 'note':
       return items
         .manyFull(entity, ids)
         .flatMap((item) => entryOf(item, { text: withoutImageIds(item.values.text) }))
+    case 'link':
+      return items.many(entity, ids).flatMap((item) => {
+        const { label, href } = recogniseLink(item.values.url)
+        return entryOf(item, href && label !== item.values.title ? { text: label } : {})
+      })
     default:
       return items.many(entity, ids).flatMap((item) => entryOf(item, {}))
   }

@@ -6,12 +6,13 @@ import { foldTracked } from './fold'
 import { followLog } from './follow'
 import { highlight, snippetOf, type Highlighted, type Snippet } from './highlight'
 import { createTextIndex } from './textIndex'
+import { findWidely } from './widen'
 
 export type HitDetails = {
   title: Highlighted
   /** Those of a project's tags that matched. */
   tags: Highlighted[]
-  /** Where a note's text matched. */
+  /** Where a note's text, a link's address or a secret's environment matched. */
   snippet: Snippet | null
   /** Tells secrets of the same name apart. */
   environment: string | null
@@ -69,7 +70,7 @@ export function createSearch(context: VaultContext): Search {
     find(query, limit = 50) {
       const complete = follower.topUp()
       if (!complete) follower.catchUp().catch(context.platform.reportError)
-      const { best, total, terms } = index.find(query, limit, isShown)
+      const { best, total, terms } = findWidely(index, query, limit, isShown)
       const groups = new Map<string, HitGroup>()
       for (const entry of best) {
         const { projectId } = entry.item

@@ -42,7 +42,7 @@ function describe({ item }: Hit, { title, tags, snippet, environment }: HitDetai
     detail: (
       <Text variant="caption" tone="secondary" numberOfLines={2}>
         {snippet ? <Marked {...snippet} /> : entityRule(item.entity).label}
-        {environment !== null && ` · ${environment}`}
+        {environment !== null && !snippet && ` · ${environment}`}
         {tags.map((tag, index) => (
           <Fragment key={tag.text}>
             {index === 0 ? ' tagged ' : ', '}
