@@ -57,6 +57,9 @@ test('a Laravel file pasted as production is exported as production, or not at a
   )
   await expect(text(phone, 'production was renamed or deleted')).toBeVisible()
   await expect(button(phone, 'Copy')).toBeHidden()
+  await button(phone, 'Close').click()
+  await projectAction(phone, 'History')
+  await expect(button(phone, /^Imported/)).toContainText('live › APP_NAME')
 })
 
 test('an editor says when the other device deletes its secret, and keeps what was typed', async ({

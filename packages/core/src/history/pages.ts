@@ -5,7 +5,7 @@ import { entityRule } from '../entities/entities'
 import { readCaptions } from '../log/captions'
 import type { FieldChange } from '../log/commit'
 import { stampsOf } from '../log/heads'
-import { refOf, titleOf, toItem } from '../log/item'
+import { refOf, titleOf, toItem, type Item } from '../log/item'
 import { requireRow } from '../log/items'
 import { commitIdOf, commitStamp, END_OF_TIME, isPlacedBy, type Stamp } from '../log/stamp'
 import type { VaultContext } from '../vault/context'
@@ -113,7 +113,7 @@ function describeVersions(
   const items = new Map(
     shownRows(db, Array.from(new Set(wanted.map(([, id]) => id))))
       .filter((row) => entityRule(row.entity)?.title !== undefined)
-      .map((row) => [row.id, { row, title: titleOf(toItem(log.values, row, false)) }]),
+      .map((row) => [row.id, { row, title: placeOf(toItem(log.values, row, false)) }]),
   )
   return versionsOf(db, projectId, wanted).flatMap(({ stamp, item: id, fields }) => {
     const item = items.get(id)
@@ -125,6 +125,12 @@ function describeVersions(
     }
     return { stamp, action: actionOf(context, stamp, change), path: pathOf(change, item.title) }
   })
+}
+
+/** With its environment, since several may hold a secret of one name. */
+function placeOf(item: Item): string {
+  const { environment } = item.values as { environment?: string | null }
+  return environment ? `${environment} › ${titleOf(item)}` : titleOf(item)
 }
 
 function commonAction([first = 'changed', ...rest]: readonly ItemAction[]): ItemAction {
