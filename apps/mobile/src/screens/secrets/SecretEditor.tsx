@@ -121,6 +121,9 @@ function SecretForm(params: RouteParams['SecretEditor']): ReactNode {
       <TextField
         multiline
         label="Note"
+        autoCorrect={false}
+        spellCheck={false}
+        autoComplete="off"
         placeholder="Where it is used, or how to rotate it"
         value={values.note}
         error={errors.note}
