@@ -1,22 +1,29 @@
 import { MortiseError } from '@mortise/core/lib/errors'
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { Button } from '../components/Button'
+import { Button, type Action } from '../components/Button'
 import { Drawing } from '../components/Drawing'
 import { ErrorBoundary } from '../components/ErrorBoundary'
 import { Interstitial } from '../components/Interstitial'
+import { useApp } from '../hooks/useApp'
 
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation()
+  const app = useApp()
+
+  /** With nothing to go back to, Search still reaches every item, and Settings a backup. */
+  function waysOn(): Action[] {
+    if (navigation.canGoBack()) return [{ label: 'Go back', onPress: navigation.goBack }]
+    if (app.state.get().phase !== 'unlocked') return []
+    return (['Search', 'Settings'] as const).map((name) => ({
+      label: name,
+      onPress: () => navigation.navigate(name),
+    }))
+  }
+
   return (
     <ErrorBoundary
-      fallback={(error, retry) => (
-        <Crashed
-          error={error}
-          onRetry={retry}
-          onBack={navigation.canGoBack() ? navigation.goBack : undefined}
-        />
-      )}
+      fallback={(error, retry) => <Crashed error={error} onRetry={retry} ways={waysOn()} />}
     >
       {children}
     </ErrorBoundary>
@@ -32,9 +39,9 @@ export function AppBoundary({ children }: { children: ReactNode }): ReactNode {
   )
 }
 
-type CrashedProps = { error: unknown; onRetry: () => void; onBack?: () => void }
+type CrashedProps = { error: unknown; onRetry: () => void; ways?: Action[] }
 
-function Crashed({ error, onRetry, onBack }: CrashedProps): ReactNode {
+function Crashed({ error, onRetry, ways = [] }: CrashedProps): ReactNode {
   return (
     <Interstitial
       picture={<Drawing pose="askew" />}
@@ -46,8 +53,14 @@ function Crashed({ error, onRetry, onBack }: CrashedProps): ReactNode {
       }
       actions={
         <>
-          {onBack && <Button label="Go back" onPress={onBack} />}
-          <Button label="Try again" kind={onBack ? 'plain' : 'primary'} onPress={onRetry} />
+          {ways.map((way, index) => (
+            <Button key={way.label} {...way} kind={index > 0 ? 'secondary' : 'primary'} />
+          ))}
+          <Button
+            label="Try again"
+            kind={ways.length > 0 ? 'plain' : 'primary'}
+            onPress={onRetry}
+          />
         </>
       }
     />
