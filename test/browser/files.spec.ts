@@ -68,7 +68,7 @@ test('a file reaches the other device, which can rename and delete it', async ({
   await row(phone, 'Key ID').click()
   await expect.poll(phone.clipboard).toBe('TESTKEY001')
   await expect(phone.getByText('BEGIN PRIVATE KEY')).toHaveCount(0)
-  await button(phone, 'Reveal private key').click()
+  await button(phone, 'Show private key').click()
   await expect(phone.getByText('BEGIN PRIVATE KEY')).toBeVisible()
   expect(await phone.accessibilityViolations()).toEqual([])
 

@@ -2,6 +2,8 @@ import { editSecret, press, secretsOf, version } from './historySteps'
 import { expect, test } from './support/fixtures'
 import { addProject, button, field, heading, projectAction, row } from './support/steps'
 
+const attentionAlert = (device) => button(device, /^\d+ items? needs? attention/)
+
 /** Both devices hold API_KEY, make their edits offline, and then sync. */
 async function apart({ phone, tablet }, edit) {
   const id = await addProject(phone, 'Harbour', { API_KEY: 'first' })
@@ -13,7 +15,7 @@ async function apart({ phone, tablet }, edit) {
 }
 
 async function review(device, concern) {
-  await button(device, 'Review').click()
+  await attentionAlert(device).click()
   await row(device, concern).first().click()
 }
 
@@ -30,7 +32,7 @@ test('acceptance check 7: offline edits to different fields of one secret both s
     await expect
       .poll(() => secretsOf(device, id))
       .toMatchObject([{ value: 'rotated', note: 'From the dashboard' }])
-    await expect(button(device, 'Review')).toBeHidden()
+    await expect(attentionAlert(device)).toBeHidden()
   }
   await row(tablet, 'Harbour').click()
   await projectAction(tablet, 'History')
@@ -63,7 +65,7 @@ test('two rotations are offered masked, one is picked, and Undo offers both agai
   await expect(button(phone, 'Use this one')).toHaveCount(2)
   await expect(theirs).toContainText('Current')
   await expect.poll(() => secretsOf(tablet, id)).toMatchObject([{ value: 'right' }])
-  await expect(button(tablet, 'Review')).toBeVisible()
+  await expect(attentionAlert(tablet)).toBeVisible()
 })
 
 test('a note whose line was changed twice leads to its editor', async ({ phone, tablet }) => {
@@ -97,7 +99,7 @@ test('a name made twice is settled by dropping copies, keeping one, or renaming'
     await phone.withVault(add, [id, 'left'])
     await tablet.withVault(add, [id, 'right'])
   })
-  await button(phone, 'Review').click()
+  await attentionAlert(phone).click()
   await expect(row(phone, 'Same name twice')).toHaveCount(3)
   expect(await phone.accessibilityViolations()).toEqual([])
   await button(phone, 'Keep one of each').click()
@@ -141,7 +143,7 @@ test('an edit against a delete is flagged, and comes back with the edit', async 
   await button(phone, 'Undo').click()
   await button(phone, 'Restore with the edit').click()
   await expect.poll(() => secretsOf(tablet, id)).toMatchObject([{ value: 'rotated' }])
-  await expect(button(tablet, 'Review')).toBeHidden()
+  await expect(attentionAlert(tablet)).toBeHidden()
 })
 
 test('a damaged change makes its item Unreadable until it is restored, and a newer one asks for an update', async ({

@@ -67,7 +67,7 @@ test('a note is written with the toolbar, previewed, ticked, deleted and brought
   await expect(row(phone, 'Runbook')).toContainText('StepsUpdated just now')
   expect(await phone.accessibilityViolations()).toEqual([])
 
-  await button(phone, 'Actions for Runbook').click()
+  await button(phone, 'More for Runbook').click()
   await row(phone, 'Delete').click()
   await expect(heading(phone, 'No notes yet')).toBeVisible()
   await button(phone, 'Undo').click()

@@ -91,7 +91,7 @@ test('a vault moves to a server, an Android device pairs by typing, and is revok
   await expect(button(phone, /^Revoke/)).toHaveCount(0)
   await expectAccessible(phone)
   await preview.advanceClock(5000)
-  await button(tablet, 'Review').click()
+  await button(tablet, /^Sync needs your decision/).click()
   await expect(heading(tablet, 'Access revoked')).toBeVisible()
   await expect(row(tablet, 'Harbour')).toBeVisible()
   await button(tablet, 'Pair this device again').click()

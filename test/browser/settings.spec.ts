@@ -67,7 +67,7 @@ test.describe('when another device erases the vault everywhere', () => {
     await addProject(tablet, 'Harbour')
     await expect(row(phone, 'Harbour')).toBeVisible()
     await tablet.withHardware((hardware) => hardware.process.app.erase.run('everywhere'))
-    await button(phone, 'Review').click()
+    await button(phone, /^Sync needs your decision/).click()
   })
 
   test('sync stops, and uploads again only when asked', async ({ phone, preview }) => {

@@ -41,7 +41,7 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
         const last = section !== sectionAt(index + 1)
         const title = first && sectionOf?.(item)
         return (
-          <View style={first && index > 0 && styles.below}>
+          <View style={first && (index > 0 ? styles.below : Boolean(title) && styles.top)}>
             {title ? <SectionTitle title={title} /> : null}
             <View style={[styles.cell, first && styles.first, last && styles.last]}>
               {!first && <Separator />}
@@ -67,6 +67,7 @@ export function CardList<Item>(props: Props<Item>): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: space.md, marginBottom: space.md },
+  top: { marginTop: space.xs },
   below: { marginTop: space.xl },
   empty: { flexGrow: 1 },
   cell: { backgroundColor: color.panel, overflow: 'hidden' },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { column, useIsShort } from '../styles/layout'
 import { color, size, space } from '../styles/tokens'
@@ -36,6 +36,7 @@ export function Screen({
   children,
 }: Props): ReactNode {
   const navigation = useNavigation()
+  const { fontScale } = useWindowDimensions()
   const short = useIsShort()
   const { top, left, right } = useSafeAreaInsets()
   return (
@@ -48,7 +49,7 @@ export function Screen({
         <View style={styles.titles}>
           <Text
             role="heading"
-            variant={short || title.length > LONG_TITLE ? 'heading' : 'title'}
+            variant={short || title.length * fontScale > LONG_TITLE ? 'heading' : 'title'}
             numberOfLines={short ? 1 : 2}
             maxFontSizeMultiplier={MAX_SCALE}
           >

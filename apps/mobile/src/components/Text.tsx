@@ -15,7 +15,11 @@ export function Text({
   return (
     <NativeText
       {...props}
-      style={[font[variant], { color: ink[tone], textAlign: centered ? 'center' : 'left' }, style]}
+      style={[
+        font[variant],
+        { color: ink[tone], textAlign: centered ? 'center' : 'left', minWidth: 0 },
+        style,
+      ]}
     />
   )
 }

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useAnnouncement } from '../hooks/useAnnouncement'
+import { useConcealing } from '../hooks/useConcealing'
 import { font, space } from '../styles/tokens'
 import { exactText } from './exactText'
 import { Icon } from './Icon'
@@ -29,7 +30,7 @@ export function TextField({
   style,
   ...input
 }: Props): ReactNode {
-  const [shown, setShown] = useState(false)
+  const [shown, setShown] = useConcealing(false)
   useAnnouncement(error)
   return (
     <View style={styles.field}>

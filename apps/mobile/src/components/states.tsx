@@ -20,8 +20,9 @@ export function EmptyState({
   secondaryAction,
   ...drawing
 }: Props): ReactNode {
-  // On a short screen, the drawing would push the button out of sight.
-  const roomy = useWindowDimensions().height >= size.tallFrom
+  const { height, fontScale } = useWindowDimensions()
+  // On a short screen or with large text, the drawing would push the button out of sight.
+  const roomy = height / fontScale >= size.tallFrom
   return (
     <View style={styles.state}>
       {roomy && (

@@ -16,7 +16,7 @@ export function AttentionAlert(): ReactNode {
       tone="warning"
       title={countOf(items.length, 'item needs attention', 'items need attention')}
       message={Array.from(concerns).join(' · ')}
-      actions={[{ label: 'Review', onPress: () => open('Attention') }]}
+      onPress={() => open('Attention')}
     />
   )
 }

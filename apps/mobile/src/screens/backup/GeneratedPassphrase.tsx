@@ -1,9 +1,8 @@
-import Copy from 'lucide-react-native/icons/copy'
 import { useState, type ReactNode } from 'react'
 import { Button } from '../../components/Button'
 import { Buttons } from '../../components/Buttons'
+import { CopyButton } from '../../components/CopyButton'
 import { Group } from '../../components/Group'
-import { IconButton } from '../../components/IconButton'
 import { Row } from '../../components/Row'
 import { CheckRow } from '../../components/rows'
 import { useCopy } from '../../hooks/useCopy'
@@ -28,11 +27,7 @@ export function GeneratedPassphrase({
           mono
           label={passphrase}
           actions={
-            <IconButton
-              icon={Copy}
-              label="Copy the passphrase"
-              onPress={() => copy('the passphrase', passphrase)}
-            />
+            <CopyButton what="the passphrase" onPress={() => copy('the passphrase', passphrase)} />
           }
         />
         <CheckRow label="I have saved it somewhere safe" checked={saved} onChange={setSaved} />

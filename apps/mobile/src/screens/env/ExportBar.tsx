@@ -2,8 +2,7 @@ import type { TextFile } from '@mortise/core/env/export'
 import Copy from 'lucide-react-native/icons/copy'
 import Share from 'lucide-react-native/icons/share'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { BarPill, FloatingBar } from '../../components/FloatingBar'
 import { useAction } from '../../hooks/useAction'
@@ -25,7 +24,6 @@ export function ExportBar({ file, what, stale }: Props): ReactNode {
   const copy = useCopy()
   const sheets = useSheets()
   const { run, busy } = useAction()
-  const { left, right } = useSafeAreaInsets()
 
   function share(): void {
     sheets.actions({
@@ -43,32 +41,27 @@ export function ExportBar({ file, what, stale }: Props): ReactNode {
   }
 
   return (
-    <View style={[styles.safe, { left, right }]}>
-      <FloatingBar>
-        <BarPill>
-          <Button
-            label="Share"
-            kind="plain"
-            icon={Share}
-            busy={busy}
-            onPress={share}
-            disabled={stale}
-            style={styles.half}
-          />
-          <Button
-            label="Copy"
-            icon={Copy}
-            onPress={() => copy(what, file.text)}
-            disabled={stale}
-            style={styles.half}
-          />
-        </BarPill>
-      </FloatingBar>
-    </View>
+    <FloatingBar>
+      <BarPill>
+        <Button
+          label="Share"
+          kind="plain"
+          icon={Share}
+          busy={busy}
+          onPress={share}
+          disabled={stale}
+          style={styles.half}
+        />
+        <Button
+          label="Copy"
+          icon={Copy}
+          onPress={() => copy(what, file.text)}
+          disabled={stale}
+          style={styles.half}
+        />
+      </BarPill>
+    </FloatingBar>
   )
 }
 
-const styles = StyleSheet.create({
-  safe: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
-  half: { flex: 1 },
-})
+const styles = StyleSheet.create({ half: { flex: 1 } })

@@ -87,17 +87,22 @@ export function ExportScreen({ route }: ScreenProps<'EnvExport'>): ReactNode {
   )
 
   return (
-    <>
-      <EditorFrame fill title="Copy as .env" cancelLabel="Close">
-        <ExportText text={ready?.count ? ready.file.text : ''} header={header} />
-      </EditorFrame>
-      {ready && ready.count > 0 && (
-        <ExportBar
-          file={ready.file}
-          stale={pending}
-          what={countOf(ready.count, format === 'example' ? 'key' : 'secret')}
-        />
-      )}
-    </>
+    <EditorFrame
+      fill
+      title="Copy as .env"
+      cancelLabel="Close"
+      bar={
+        ready &&
+        ready.count > 0 && (
+          <ExportBar
+            file={ready.file}
+            stale={pending}
+            what={countOf(ready.count, format === 'example' ? 'key' : 'secret')}
+          />
+        )
+      }
+    >
+      <ExportText text={ready?.count ? ready.file.text : ''} header={header} />
+    </EditorFrame>
   )
 }

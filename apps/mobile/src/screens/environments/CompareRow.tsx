@@ -4,13 +4,15 @@ import EqualNot from 'lucide-react-native/icons/equal-not'
 import Plus from 'lucide-react-native/icons/plus'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Icon } from '../../components/Icon'
 import { Chip, Pills } from '../../components/Pill'
 import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { ink, radius, space, wash } from '../../styles/tokens'
 import type { Gaps } from './useGaps'
+
+const CELL_WIDTH = 78
 
 const LOOKS = {
   missing: { word: 'Missing', tone: 'danger', icon: Plus },
@@ -65,6 +67,7 @@ function Cell({
   cell: { environment, state, shared, variant },
   onPress,
 }: CellProps): ReactNode {
+  const { fontScale } = useWindowDimensions()
   const { tone, icon, word } = LOOKS[state]
   const which =
     state === 'different'
@@ -77,7 +80,11 @@ function Cell({
       aria-label={`${name} in ${environment}: ${word}${which ? `, ${which}` : ''}`}
       feedback="fade"
       onPress={onPress}
-      style={[styles.cell, { backgroundColor: wash(tone) }, state === 'missing' && styles.gap]}
+      style={[
+        styles.cell,
+        { flexBasis: CELL_WIDTH * fontScale, backgroundColor: wash(tone) },
+        state === 'missing' && styles.gap,
+      ]}
     >
       <Text variant="small" tone="secondary" numberOfLines={1} centered>
         {environment}
@@ -104,7 +111,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: space.xs,
   },
-  cell: { flexGrow: 1, flexBasis: 78, gap: 2, padding: space.xs, borderRadius: radius.card - 2 },
+  cell: { flexGrow: 1, gap: 2, padding: space.xs, borderRadius: radius.card - 2 },
   gap: { borderWidth: 1, borderStyle: 'dashed', borderColor: ink.danger },
   state: {
     flexDirection: 'row',

@@ -70,7 +70,7 @@ export function CompareScreen({
             {rows.length > 0 && (
               <>
                 <FilterField label="Filter keys" value={query} onChangeText={setQuery} />
-                <Text variant="caption" tone="secondary">
+                <Text variant="caption" tone="secondary" centered>
                   Values stay hidden. The same letter in a row means the same value.
                 </Text>
               </>

@@ -16,9 +16,7 @@ import ListTree from 'lucide-react-native/icons/list-tree'
 import Table from 'lucide-react-native/icons/table'
 import Type from 'lucide-react-native/icons/type'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
-import { Icon } from '../../components/Icon'
-import { radius, wash } from '../../styles/tokens'
+import { IconTile } from '../../components/IconTile'
 
 const ICONS: Partial<Record<string, LucideIcon>> = {
   cert: Award,
@@ -42,9 +40,5 @@ const FOR_SIGNING = ['cert', 'p12', 'p8', 'profile']
 
 export function FileIcon({ type, mime }: { type: string; mime?: string }): ReactNode {
   const tone = FOR_SIGNING.includes(type) ? 'accent' : 'secondary'
-  return (
-    <View style={{ padding: 10, borderRadius: radius.card, backgroundColor: wash(tone) }}>
-      <Icon icon={ICONS[type] ?? (mime === 'text/plain' ? FileText : File)} tone={tone} />
-    </View>
-  )
+  return <IconTile icon={ICONS[type] ?? (mime === 'text/plain' ? FileText : File)} tone={tone} />
 }

@@ -1,11 +1,10 @@
 import { statusOf } from '@mortise/core/expiry/status'
 import type { VaultFile } from '@mortise/core/files/files'
 import { useNavigation } from '@react-navigation/native'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import { memo, type ReactNode } from 'react'
 import { ConcernPills } from '../../components/ConcernPills'
 import { ExpiryPill } from '../../components/ExpiryPill'
-import { IconButton } from '../../components/IconButton'
+import { MoreButton } from '../../components/MoreButton'
 import { Pills } from '../../components/Pill'
 import { Row } from '../../components/Row'
 import { Text } from '../../components/Text'
@@ -38,14 +37,7 @@ export const FileRow = memo(
         }
         onPress={() => navigation.navigate('FileViewer', { projectId, fileId })}
         onLongPress={() => onActions(file)}
-        actions={
-          <IconButton
-            icon={Ellipsis}
-            tone="secondary"
-            label={`Actions for ${nameOf(file)}`}
-            onPress={() => onActions(file)}
-          />
-        }
+        actions={<MoreButton name={nameOf(file)} onPress={() => onActions(file)} />}
       />
     )
   },

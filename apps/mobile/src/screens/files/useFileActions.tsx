@@ -1,10 +1,10 @@
 import type { VaultFile } from '@mortise/core/files/files'
 import { isCopyableText } from '@mortise/core/files/text'
 import { useNavigation } from '@react-navigation/native'
-import Clock from 'lucide-react-native/icons/clock'
 import Copy from 'lucide-react-native/icons/copy'
 import Info from 'lucide-react-native/icons/info'
 import Pencil from 'lucide-react-native/icons/pencil'
+import History from 'lucide-react-native/icons/rotate-ccw-clock'
 import Share from 'lucide-react-native/icons/share'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ComponentProps } from 'react'
@@ -66,7 +66,7 @@ export function useFileActions(onDeleted?: () => void): FileActions {
       },
       {
         label: 'History',
-        icon: Clock,
+        icon: History,
         onPress: () => navigation.navigate('History', { projectId, itemId: id }),
       },
       {

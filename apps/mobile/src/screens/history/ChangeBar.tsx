@@ -1,20 +1,16 @@
 import type { CommitDiff } from '@mortise/core/history/diff'
 import { countOf } from '@mortise/core/lib/words'
 import { useNavigation } from '@react-navigation/native'
-import type { LucideIcon } from 'lucide-react-native'
 import History from 'lucide-react-native/icons/rotate-ccw-clock'
 import Undo from 'lucide-react-native/icons/undo-2'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { Button, type Action } from '../../components/Button'
+import { BarButton } from '../../components/BarButton'
+import { Button } from '../../components/Button'
 import { BarPill, FloatingBar } from '../../components/FloatingBar'
-import { Icon } from '../../components/Icon'
-import { Text } from '../../components/Text'
-import { Touchable } from '../../components/Touchable'
 import { useSheets } from '../../hooks/useSheets'
 import { useToast } from '../../hooks/useToast'
 import { useWrite } from '../../hooks/useWrite'
-import { radius, space } from '../../styles/tokens'
 
 export function ChangeBar({ diff, projectId }: { diff: CommitDiff; projectId: string }): ReactNode {
   const { commitId } = diff
@@ -62,25 +58,4 @@ export function ChangeBar({ diff, projectId }: { diff: CommitDiff; projectId: st
   )
 }
 
-function BarButton({ icon, label, onPress }: Action & { icon: LucideIcon }): ReactNode {
-  return (
-    <Touchable onPress={() => onPress()} style={styles.button}>
-      <Icon icon={icon} tone="accent" />
-      <Text variant="small" centered maxFontSizeMultiplier={1.3}>
-        {label}
-      </Text>
-    </Touchable>
-  )
-}
-
-const styles = StyleSheet.create({
-  wide: { flex: 1 },
-  button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.bar,
-  },
-})
+const styles = StyleSheet.create({ wide: { flex: 1 } })

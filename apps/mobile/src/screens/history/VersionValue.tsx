@@ -1,16 +1,15 @@
 import type { Vault } from '@mortise/core/app/vault'
 import { MortiseError } from '@mortise/core/lib/errors'
-import Copy from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { IconButton } from '../../components/IconButton'
+import { CopyButton } from '../../components/CopyButton'
 import { RevealButton } from '../../components/RevealButton'
 import { SecretText } from '../../components/SecretText'
 import { Text } from '../../components/Text'
+import { useConcealing } from '../../hooks/useConcealing'
 import { useCopy } from '../../hooks/useCopy'
 import { useVault } from '../../hooks/useVault'
 import { space } from '../../styles/tokens'
-import { useConcealing } from '../secrets/useConcealing'
 import { shortened } from './wording'
 
 type Props = {
@@ -43,12 +42,7 @@ export function VersionValue({ what, masked, read }: Props): ReactNode {
       <View style={styles.tools}>
         {masked && <RevealButton what={what} revealed={revealed} onChange={setRevealed} />}
         {(hidden || Boolean(text)) && (
-          <IconButton
-            icon={Copy}
-            label={`Copy ${what}`}
-            tone="secondary"
-            onPress={() => copy(what, readOrRefuse)}
-          />
+          <CopyButton what={what} onPress={() => copy(what, readOrRefuse)} />
         )}
       </View>
     </View>

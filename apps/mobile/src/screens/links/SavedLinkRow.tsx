@@ -1,6 +1,5 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import type { ReactNode } from 'react'
-import { IconButton } from '../../components/IconButton'
+import { MoreButton } from '../../components/MoreButton'
 import { Row, type RowProps } from '../../components/Row'
 import { useLinkActions } from './useLinkActions'
 
@@ -11,14 +10,7 @@ export function SavedLinkRow({ linkId, ...row }: RowProps & { linkId: string }):
       {...row}
       onPress={open}
       onLongPress={openMenu}
-      actions={
-        <IconButton
-          icon={Ellipsis}
-          tone="secondary"
-          label={`More for ${row.label}`}
-          onPress={openMenu}
-        />
-      }
+      actions={<MoreButton name={row.label} onPress={openMenu} />}
     />
   )
 }

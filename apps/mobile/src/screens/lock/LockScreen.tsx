@@ -63,6 +63,11 @@ export function LockScreen({ lock }: { lock: Lock }): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  shield: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: space.xl },
+  shield: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.xl,
+  },
   fallback: { position: 'absolute', alignSelf: 'center' },
 })

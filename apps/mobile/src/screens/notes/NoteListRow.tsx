@@ -1,11 +1,12 @@
 import type { NoteRow } from '@mortise/core/notes/notes'
 import { useNavigation } from '@react-navigation/native'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import History from 'lucide-react-native/icons/history'
+import NotebookText from 'lucide-react-native/icons/notebook-text'
 import Trash from 'lucide-react-native/icons/trash'
 import { memo, type ReactNode } from 'react'
 import { ConcernPills } from '../../components/ConcernPills'
-import { IconButton } from '../../components/IconButton'
+import { IconTile } from '../../components/IconTile'
+import { MoreButton } from '../../components/MoreButton'
 import { Row } from '../../components/Row'
 import { Text } from '../../components/Text'
 import { useSheets } from '../../hooks/useSheets'
@@ -48,12 +49,13 @@ export const NoteListRow = memo(function NoteListRow({ note, now }: Props): Reac
   return (
     <Row
       label={title}
+      leading={<IconTile icon={NotebookText} />}
       onPress={open}
       onLongPress={showActions}
       detail={
         <>
           {note.excerpt !== '' && (
-            <Text variant="body" tone="secondary" numberOfLines={1}>
+            <Text variant="caption" tone="secondary" numberOfLines={1}>
               {note.excerpt}
             </Text>
           )}
@@ -63,14 +65,7 @@ export const NoteListRow = memo(function NoteListRow({ note, now }: Props): Reac
           <ConcernPills item={note} />
         </>
       }
-      actions={
-        <IconButton
-          icon={Ellipsis}
-          label={`Actions for ${title}`}
-          tone="secondary"
-          onPress={showActions}
-        />
-      }
+      actions={<MoreButton name={title} onPress={showActions} />}
     />
   )
 })

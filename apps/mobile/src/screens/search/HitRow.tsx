@@ -1,10 +1,9 @@
 import { entityRule } from '@mortise/core/entities/entities'
 import type { Hit, HitDetails } from '@mortise/core/search/search'
 import { useNavigation } from '@react-navigation/native'
-import Copy from 'lucide-react-native/icons/copy'
 import { Fragment, memo, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
-import { IconButton } from '../../components/IconButton'
+import { CopyButton } from '../../components/CopyButton'
 import { Row, type RowProps } from '../../components/Row'
 import { LinkRow } from '../../components/rows'
 import { Text } from '../../components/Text'
@@ -65,7 +64,7 @@ function SecretHit({ id, environment, ...row }: SecretProps): ReactNode {
     <Row
       {...row}
       onLongPress={copyValue}
-      actions={<IconButton icon={Copy} tone="accent" label={`Copy ${name}`} onPress={copyValue} />}
+      actions={<CopyButton what={name} onPress={copyValue} />}
     />
   )
 }

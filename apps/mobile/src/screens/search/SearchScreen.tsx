@@ -7,7 +7,8 @@ import { FilterField } from '../../components/FilterField'
 import { IconButton } from '../../components/IconButton'
 import { useKept } from '../../hooks/useKept'
 import type { ScreenProps } from '../../stacks/routeTypes'
-import { size, space } from '../../styles/tokens'
+import { column } from '../../styles/layout'
+import { space } from '../../styles/tokens'
 import { Results } from './Results'
 import { SearchStart } from './SearchStart'
 
@@ -39,11 +40,9 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
+    ...column,
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: size.readable,
     paddingVertical: space.sm,
     paddingLeft: space.xs,
     paddingRight: space.lg,

@@ -6,16 +6,16 @@ import FolderInput from 'lucide-react-native/icons/folder-input'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { BarButton } from '../../components/BarButton'
 import type { Action } from '../../components/Button'
 import { BarPill, FloatingBar } from '../../components/FloatingBar'
-import { Icon } from '../../components/Icon'
 import type { SheetAction } from '../../components/overlays/sheetBodies'
 import { Chip } from '../../components/Pill'
 import { Text } from '../../components/Text'
-import { Touchable } from '../../components/Touchable'
 import { useSheets } from '../../hooks/useSheets'
 import { useWrite } from '../../hooks/useWrite'
-import { radius, size, space } from '../../styles/tokens'
+import { column } from '../../styles/layout'
+import { space } from '../../styles/tokens'
 
 type CountProps = { count: number; all: Action; onDone: () => void }
 
@@ -66,22 +66,14 @@ export function SelectionActions({ projectId, selected }: ActionsProps): ReactNo
   return (
     <FloatingBar>
       <BarPill role="toolbar">
-        {actions.map(({ label, icon, destructive, onPress }) => {
-          const tone = destructive ? 'danger' : 'accent'
-          return (
-            <Touchable
-              key={label}
-              disabled={busy || selected.length === 0}
-              onPress={onPress}
-              style={styles.action}
-            >
-              <Icon icon={icon} tone={tone} />
-              <Text variant="small" tone={tone} centered maxFontSizeMultiplier={1.3}>
-                {label}
-              </Text>
-            </Touchable>
-          )
-        })}
+        {actions.map(({ destructive, ...action }) => (
+          <BarButton
+            key={action.label}
+            {...action}
+            tone={destructive ? 'danger' : 'accent'}
+            disabled={busy || selected.length === 0}
+          />
+        ))}
       </BarPill>
     </FloatingBar>
   )
@@ -89,14 +81,12 @@ export function SelectionActions({ projectId, selected }: ActionsProps): ReactNo
 
 const styles = StyleSheet.create({
   count: {
+    ...column,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    alignSelf: 'center',
-    gap: space.sm,
-    width: '100%',
-    maxWidth: size.readable,
+    columnGap: space.sm,
     paddingHorizontal: space.lg,
   },
-  grow: { flex: 1 },
-  action: { flex: 1, alignItems: 'center', gap: 1, borderRadius: radius.bar },
+  grow: { flexGrow: 1 },
 })

@@ -1,8 +1,7 @@
-import Copy from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { CopyButton } from '../../components/CopyButton'
 import { Group } from '../../components/Group'
-import { IconButton } from '../../components/IconButton'
 import { RevealButton } from '../../components/RevealButton'
 import { SecretText } from '../../components/SecretText'
 import { useCopy } from '../../hooks/useCopy'
@@ -27,12 +26,7 @@ export function ValueCard({ label, value, revealed, onReveal, footer }: Props): 
           <SecretText value={revealed ? value : null} />
         </View>
         <RevealButton what={what} revealed={revealed} onChange={onReveal} />
-        <IconButton
-          icon={Copy}
-          tone="accent"
-          label={`Copy ${what}`}
-          onPress={() => copy(`the ${what}`, value)}
-        />
+        <CopyButton what={what} onPress={() => copy(`the ${what}`, value)} />
       </View>
     </Group>
   )

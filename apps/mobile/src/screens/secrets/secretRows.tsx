@@ -1,14 +1,13 @@
 import { SECRET_KIND_LABELS } from '@mortise/core/entities/secret'
 import { statusOf } from '@mortise/core/expiry/status'
 import type { SecretRow } from '@mortise/core/secrets/rows'
-import Copy from 'lucide-react-native/icons/copy'
-import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import Layers from 'lucide-react-native/icons/layers'
 import { memo, type ReactNode } from 'react'
 import { ConcernPills } from '../../components/ConcernPills'
+import { CopyButton } from '../../components/CopyButton'
 import { ExpiryPill } from '../../components/ExpiryPill'
-import { IconButton } from '../../components/IconButton'
+import { MoreButton } from '../../components/MoreButton'
 import { Pill, Pills } from '../../components/Pill'
 import { Row } from '../../components/Row'
 import { CheckRow } from '../../components/rows'
@@ -39,19 +38,8 @@ export const RevealingRow = memo(function RevealingRow({ on, onToggle, ...row }:
         onLongPress={copy}
         actions={
           <>
-            <IconButton
-              icon={Copy}
-              tone="accent"
-              label={`Copy ${title}`}
-              disabled={secret.unreadable}
-              onPress={copy}
-            />
-            <IconButton
-              icon={Ellipsis}
-              tone="secondary"
-              label={`More for ${title}`}
-              onPress={openMenu}
-            />
+            <CopyButton what={title} disabled={secret.unreadable} onPress={copy} />
+            <MoreButton name={title} onPress={openMenu} />
           </>
         }
       />

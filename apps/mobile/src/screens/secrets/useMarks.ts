@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo } from 'react'
+import { useConcealing } from '../../hooks/useConcealing'
 import { useKept } from '../../hooks/useKept'
 import { useVault } from '../../hooks/useVault'
-import { useConcealing } from './useConcealing'
 
 type Ids = ReadonlySet<string>
 

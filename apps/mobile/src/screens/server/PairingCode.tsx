@@ -1,9 +1,8 @@
 import type { PairingOffer } from '@mortise/core/server/pairing'
 import { storeName } from '@mortise/core/sync/places'
-import Copy from 'lucide-react-native/icons/copy'
 import { useEffect, useState, type ReactNode } from 'react'
+import { CopyButton } from '../../components/CopyButton'
 import { Group } from '../../components/Group'
-import { IconButton } from '../../components/IconButton'
 import { Row } from '../../components/Row'
 import { SecretText } from '../../components/SecretText'
 import { Text } from '../../components/Text'
@@ -30,11 +29,7 @@ export function PairingCode({ offer, onEnd }: Props): ReactNode {
           label="Pairing code"
           detail={<SecretText value={inTwoLines} />}
           actions={
-            <IconButton
-              icon={Copy}
-              label="Copy the pairing code"
-              onPress={() => copy('the pairing code', code)}
-            />
+            <CopyButton what="the pairing code" onPress={() => copy('the pairing code', code)} />
           }
         />
         <TimeLeft until={offer.expiresAt} />

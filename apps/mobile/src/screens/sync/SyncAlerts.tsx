@@ -21,7 +21,7 @@ export function SyncAlerts({ onDetails }: { onDetails: () => void }): ReactNode 
           tone="warning"
           title="Sync needs your decision"
           message="Everything on this device is safe meanwhile."
-          actions={[{ label: 'Review', onPress: onDetails }]}
+          onPress={onDetails}
         />
       )}
       {status.notices

@@ -1,17 +1,15 @@
 import type { PrivateKey } from '@mortise/formats/signing/privateKey'
-import Copy from 'lucide-react-native/icons/copy'
-import Eye from 'lucide-react-native/icons/eye'
-import EyeOff from 'lucide-react-native/icons/eye-off'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { CopyButton } from '../../components/CopyButton'
 import { Group } from '../../components/Group'
-import { IconButton } from '../../components/IconButton'
+import { RevealButton } from '../../components/RevealButton'
 import { Row } from '../../components/Row'
 import { ScrollBody } from '../../components/ScrollBody'
 import { SecretText } from '../../components/SecretText'
+import { useConcealing } from '../../hooks/useConcealing'
 import { useCopy } from '../../hooks/useCopy'
 import { space } from '../../styles/tokens'
-import { useConcealing } from '../secrets/useConcealing'
 import { FactRow } from './FactRow'
 
 const NO_KEY_ID =
@@ -41,18 +39,8 @@ export function KeyViewer({ privateKey }: { privateKey: PrivateKey }): ReactNode
           detail={!revealed && <SecretText value={null} />}
           actions={
             <>
-              <IconButton
-                icon={revealed ? EyeOff : Eye}
-                tone="secondary"
-                label={revealed ? 'Hide private key' : 'Reveal private key'}
-                onPress={() => setRevealed(!revealed)}
-              />
-              <IconButton
-                icon={Copy}
-                tone="secondary"
-                label="Copy private key"
-                onPress={() => copy('the private key', pem)}
-              />
+              <RevealButton what="private key" revealed={revealed} onChange={setRevealed} />
+              <CopyButton what="private key" onPress={() => copy('the private key', pem)} />
             </>
           }
         />
