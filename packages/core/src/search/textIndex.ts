@@ -1,4 +1,5 @@
 import { fold } from './fold'
+import { partRunOn } from './runOn'
 import { corrections } from './typos'
 import { createVocabulary, type Vocabulary } from './vocabulary'
 import { wordsOf } from './words'
@@ -14,6 +15,8 @@ export type TextIndex<Entry> = {
   set(id: string, entry: Entry | null): void
   /** Entries that have every word of the query. */
   find(query: string, limit: number, isShown: (entry: Entry) => boolean): Matches<Entry>
+  /** With spaces between the indexed words that it runs together. */
+  part(word: string): string
 }
 
 const WHOLE_WORD = 3
@@ -64,6 +67,8 @@ export function createTextIndex<Entry extends Indexed>(): TextIndex<Entry> {
         best.push(entries[SLOTS - 1 - (order[at]! % SLOTS)]!)
       return { best, total, terms }
     },
+
+    part: (word) => partRunOn(vocabulary, fold(word)),
   }
 }
 

@@ -7,6 +7,7 @@ export type Place = 'inName' | 'inText'
 export type Vocabulary = {
   add(text: string, place: Place, slot: number): void
   remove(text: string, place: Place, slot: number): void
+  has(text: string): boolean
   containing(part: string): Word[]
   startingWith(part: string): Word[]
 }
@@ -56,6 +57,7 @@ export function createVocabulary(): Vocabulary {
       words.delete(text)
       for (let at = 0; at < text.length; at++) takeOut(byPair.get(pairAt(text, at))!, word)
     },
+    has: (text) => words.has(text),
     containing: (part) => underRarestPair(part, 1).filter((word) => word.text.includes(part)),
     startingWith: (part) => underRarestPair(part, 0).filter((word) => word.text.startsWith(part)),
   }

@@ -3,7 +3,7 @@ import type { Matches, TextIndex } from './textIndex'
 
 const MOST_WORDS = 8
 
-/** For a query that finds nothing as typed: parts its camel case, and lets some words name the project. */
+/** For a query that finds nothing as typed: parts words that run together, and lets some name the project. */
 export function findWidely(
   index: TextIndex<Entry>,
   query: string,
@@ -15,7 +15,8 @@ export function findWidely(
   const words = query
     .trim()
     .replace(/([a-z\d])([A-Z])/g, '$1 $2')
-    .split(/\s+/)
+    .split(/\s+/, MOST_WORDS + 1)
+    .flatMap((word) => index.part(word).split(' '))
   if (words.length < 2 || words.length > MOST_WORDS) return asTyped
   const parted = index.find(words.join(' '), limit, isShown)
   if (parted.total > 0) return parted
