@@ -76,3 +76,16 @@ test('a list that is read in slices takes in what changes meanwhile', async () =
   const names = (await listing).map(({ values }) => values.name)
   expect(names).toEqual(['FIRST', ...text.match(/KEY_\d+/g), 'LAST'])
 })
+
+test('a list that was read in part forgets a twin that was renamed further on', async () => {
+  const { phone, tablet, projectId } = await createPair()
+  await phone.secrets.create(projectId, { name: 'TWIN', value: '1' })
+  for (let n = 0; n < 100; n++) await phone.secrets.create(projectId, { name: `K${n}`, value: '' })
+  const { id } = await tablet.secrets.create(projectId, { name: 'TWIN', value: '2' })
+  await exchange(phone, tablet)
+  const { items } = secondLog(phone)
+  const cancelled = items.listInSlices('secret', projectId, { signal: { aborted: true } })
+  await expect(cancelled).rejects.toMatchObject({ code: 'cancelled' })
+  await phone.secrets.save(phone.secrets.open(id), { name: 'SETTLED' })
+  expect(items.list('secret', projectId).filter((item) => item.duplicate)).toEqual([])
+})

@@ -9,6 +9,7 @@ type Kept = {
   lastPlace: string
   /** Nothing comes after `lastPlace`. */
   complete: boolean
+  hasTwins: boolean
   changed: Set<string>
 }
 
@@ -40,13 +41,15 @@ export function createLists(db: Database, toItem: (row: ShownRow) => Item): List
 
   function put(list: Kept, row: ShownRow): void {
     list.entries.set(row.id, { place: row.place, item: toItem(row) })
+    list.hasTwins ||= row.twin === 1
   }
 
   /** False when a change reaches past its own item: to another of the same name, or to the order. */
   function patch(list: Kept): boolean {
     for (const row of list.changed.size > 0 ? shownRows(db, Array.from(list.changed)) : []) {
       const before = list.entries.get(row.id)
-      if (row.twin || before?.item.duplicate) return false
+      const mayHaveBeenTwin = before ? before.item.duplicate : list.hasTwins && !list.complete
+      if (row.twin || mayHaveBeenTwin) return false
       if (row.deleted !== null) list.entries.delete(row.id)
       else if (before?.place === row.place) put(list, row)
       else if (!before && row.place > list.lastPlace) list.complete = false
@@ -61,7 +64,13 @@ export function createLists(db: Database, toItem: (row: ShownRow) => Item): List
     const watched = changedSinceListed.get(db) ?? new Map<string, Set<string>>()
     let list = kept.get(name)
     if (!list || watched.get(name) !== list.changed || list.changed.size > AHEAD || !patch(list)) {
-      list = { entries: new Map(), lastPlace: '', complete: false, changed: new Set() }
+      list = {
+        entries: new Map(),
+        lastPlace: '',
+        complete: false,
+        hasTwins: false,
+        changed: new Set(),
+      }
       kept.set(name, list)
       changedSinceListed.set(db, watched.set(name, list.changed))
     }
