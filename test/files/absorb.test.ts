@@ -55,3 +55,16 @@ it('hands out no copy of contents that pass their tags but not their SHA-256', a
   await writeChunk(replica, { ...chunk, bytes: replica.key.sealBytes(chunkPlace(chunk), other) })
   await expect(replica.files.share(chunk.entityId)).rejects.toMatchObject({ code: 'unreadable' })
 })
+
+it('heals a damaged commit without indexing the others again', async () => {
+  const [phone, tablet] = [createReplica('Phone'), createReplica('Tablet')]
+  await phone.projects.create({ name: 'Whole' })
+  const { id } = await phone.projects.create({ name: 'Damaged' })
+  const [whole, damaged] = phone.commits()
+  await tablet.receive([whole, { id: damaged.id, data: damaged.data.slice(0, -8) }])
+
+  const touched = new Set()
+  tablet.subscribe(({ items }) => items.forEach((item) => touched.add(item.id)))
+  expect((await absorbVault(localSource(phone), tablet)).healed).toBe(1)
+  expect([tablet.projects.get(id).values.name, touched]).toEqual(['Damaged', new Set([id])])
+})

@@ -1,6 +1,5 @@
 import type { VaultKey } from '../crypto/vaultKey'
 import { chunkState, isChunkHere } from '../db/chunks'
-import { replaceCommit } from '../db/commits'
 import { readDraft, writeDraft } from '../db/drafts'
 import { enqueueCommit } from '../db/outbox'
 import { chunkPlace, keepChunk, openLocalChunk } from '../files/chunks'
@@ -51,7 +50,10 @@ export async function absorbVault(
       // Before any chunk, since the index says which contents were removed permanently.
       await indexAll(target, keys.to)
     }
-    heal(target, keys.to, cures)
+    for (const cure of cures) {
+      heal(target, keys.to, cure)
+      await pause(0.4)
+    }
     report.healed = cures.length
     await source.eachChunk(async (record, done) => {
       await absorbChunk(target, keys, record, report)
@@ -66,14 +68,10 @@ export async function absorbVault(
   }
 }
 
-function heal(target: AbsorbTarget, key: VaultKey, cures: readonly SealedCommit[]): void {
-  if (cures.length === 0) return
+function heal(target: AbsorbTarget, key: VaultKey, cure: SealedCommit): void {
   target.db.transaction(() => {
-    for (const commit of cures) {
-      replaceCommit(target.db, commit)
-      enqueueCommit(target.db, commit.id)
-    }
-    target.logFor(key).index.rebuild()
+    enqueueCommit(target.db, cure.id)
+    target.logFor(key).index.heal(cure)
   })
 }
 

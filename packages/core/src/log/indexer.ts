@@ -35,6 +35,8 @@ export type Indexer = {
   catchUp(options: { pullFinished: boolean }): Promise<void>
   /** Gives each commit that failed its tag one more chance. */
   refetch(fetch: (commitId: string) => Promise<SealedCommit | null>): Promise<void>
+  /** Puts a whole copy in the place of a commit that is damaged here. */
+  heal(whole: SealedCommit): void
   /** Builds the index again from the commits, all or nothing. */
   rebuild(): void
   health(): LogHealth
@@ -146,6 +148,8 @@ export function createIndexer(parts: Parts): Indexer {
         parts.announce(items)
       }
     },
+
+    heal: (whole) => parts.announce(db.transaction(() => heal(whole))),
 
     rebuild: () => parts.announce(db.transaction(reindex)),
 
