@@ -39,6 +39,23 @@ describeServer('operating the server', (site) => {
     }
   })
 
+  test('it leaves another application’s database alone', async () => {
+    const taken = await createScratchDatabase(site.database.url)
+    try {
+      await taken.query('create table devices (serial int primary key)')
+      await expect(site.start({ DATABASE_URL: taken.url })).rejects.toThrow('of its own')
+      expect(await taken.query('show tables')).toHaveLength(1)
+    } finally {
+      await taken.drop()
+    }
+  })
+
+  test('an option that the driver refuses is blamed on its setting', async () => {
+    const url = new URL(site.database.url)
+    url.searchParams.set('ssl', 'true')
+    await expect(site.start({ DATABASE_URL: url.href })).rejects.toThrow('DATABASE_URL')
+  })
+
   test('a migration that was killed is finished by the next start', async () => {
     await site.database.query('drop table invitations')
     await site.database.query('delete from kysely_migration')

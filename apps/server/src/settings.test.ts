@@ -15,6 +15,7 @@ test.each([
   ['DATABASE_URL', 'hunter2'],
   ['DATABASE_URL', 'postgres://app:hunter2@db/mortise'],
   ['DATABASE_URL', 'mysql://app:hunter2@db'],
+  ['DATABASE_URL', 'mysql://app:hunter2%sure@db/mortise'],
   ['SETUP_TOKEN', undefined],
   ['SETUP_TOKEN', 'hunter2'],
   ['PORT', '70000'],

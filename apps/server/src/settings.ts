@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
-const DATABASE_HINT = 'must be the address of a MySQL database: mysql://user:password@host/name'
+const DATABASE_HINT =
+  'must be the address of a MySQL database, mysql://user:password@host/name, with the password percent-encoded'
 const TOKEN_HINT = 'must be a secret of 20 to 200 characters. Make one with: openssl rand -hex 16'
 
 function wholeNumber(least: number, most: number, fallback: number): z.ZodType<number> {
@@ -8,10 +9,19 @@ function wholeNumber(least: number, most: number, fallback: number): z.ZodType<n
   return z.coerce.number(error).int(error).min(least, error).max(most, error).default(fallback)
 }
 
+function isDecodable(url: string): boolean {
+  try {
+    decodeURIComponent(url)
+    return true
+  } catch {
+    return false
+  }
+}
+
 const databaseSettings = z.object({
   DATABASE_URL: z
     .url({ protocol: /^mysql$/, error: DATABASE_HINT, abort: true })
-    .refine((url) => new URL(url).pathname.length > 1, DATABASE_HINT),
+    .refine((url) => new URL(url).pathname.length > 1 && isDecodable(url), DATABASE_HINT),
 })
 
 const serverSettings = databaseSettings.extend({
