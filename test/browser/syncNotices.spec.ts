@@ -22,3 +22,17 @@ test('an unreadable change leaves Projects once its item is settled, and stays u
   await button(phone, /^Sync status/).click()
   await expect(notice).toBeVisible()
 })
+
+test('an unreadable change that added an item stays on Projects until it is dismissed', async ({
+  tablet,
+  launch,
+  preview,
+}) => {
+  await addProject(tablet, 'Harbour', { A: '1' })
+  await expect.poll(async () => (await preview.cloudRecords()).commits).toHaveLength(2)
+  await preview.corruptLatestCommit()
+  const phone = await launch('phone')
+  await expect(phone.getByText('Something that was added may be missing')).toBeVisible()
+  await button(phone, 'Dismiss').click()
+  await expect(phone.getByText('1 change can’t be read')).toBeHidden()
+})

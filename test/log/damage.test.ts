@@ -37,6 +37,34 @@ test('a flipped bit makes the item Unreadable, and its earlier versions stay in 
   expect([valueOf(tablet, ref), tablet.attention.list()]).toEqual(['first', []])
 })
 
+test('restoring the project to before a damaged commit makes its item readable', async () => {
+  const { phone, tablet, projectId, ref } = await withDamagedEdit()
+  await phone.secrets.create(projectId, { name: 'LATER', value: '1' })
+  await tablet.receive(phone.commits())
+  const [after, before] = tablet.history.ofProject(projectId).entries
+  expect(await tablet.history.previewRestore(projectId, after.commitId)).toEqual([])
+  expect(await tablet.history.previewRestore(projectId, before.commitId)).toMatchObject([
+    { title: 'API_KEY', action: 'change', fields: ['Value'] },
+    { title: 'LATER', action: 'delete' },
+  ])
+  await tablet.history.restoreProject(projectId, before.commitId)
+  expect([valueOf(tablet, ref), tablet.attention.list()]).toEqual(['first', []])
+})
+
+test('a damaged commit that no item shows is counted until the user has seen it', async () => {
+  const { phone, tablet, projectId } = await withDamagedEdit()
+  expect(tablet.attention.untraced()).toBe(0)
+  await phone.secrets.create(projectId, { name: 'NEW', value: '1' })
+  await tablet.receive([flipBit(phone.commits().at(-1))])
+  expect(tablet.attention.untraced()).toBe(1)
+  tablet.attention.dismissUntraced()
+  expect(tablet.attention.untraced()).toBe(0)
+
+  await phone.secrets.create(projectId, { name: 'NEWER', value: '2' })
+  await tablet.receive([{ id: phone.commits().at(-1).id, data: 'no header either' }])
+  expect(tablet.attention.untraced()).toBe(1)
+})
+
 test('a second fetch that is whole repairs the item', async () => {
   const { tablet, ref, whole } = await withDamagedEdit()
   await tablet.log.index.refetch(async () => whole)

@@ -70,6 +70,27 @@ export function recordDamage(db: Database, stamp: string, itemIds: readonly stri
   )
 }
 
+export function itemsDamagedAfter(db: Database, project: string, stamp: string): string[] {
+  return db
+    .all<{ item: string }>(
+      'SELECT item FROM damage CROSS JOIN items ON id = item WHERE project = ? AND stamp > ?',
+      [project, stamp],
+    )
+    .map((row) => row.item)
+}
+
+/** Unreadable commits that touch an item which this device doesn't have, or that don't say. */
+export function untracedCommits(db: Database): string[] {
+  return db
+    .all<{ id: string }>(
+      `SELECT id FROM held WHERE reason IN ('damaged', 'otherKey') AND id NOT IN (
+         SELECT substr(stamp, -36) FROM damage LEFT JOIN items i ON i.id = item
+         GROUP BY stamp HAVING count(i.id) = count(*)
+       )`,
+    )
+    .map((row) => row.id)
+}
+
 /** For a commit that was unreadable and is whole now. Gives the items it spoiled, or null if it isn't held. */
 export function releaseDamaged(db: Database, commitId: string): string[] | null {
   if (db.all('SELECT 1 FROM held WHERE id = ?', [commitId]).length === 0) return null

@@ -1,4 +1,6 @@
+import { untracedCommits } from '../db/held'
 import { troubledRows } from '../db/items'
+import { readMeta, writeMeta } from '../db/meta'
 import { entityRule, fieldRule, type ItemRef } from '../entities/entities'
 import { refOf, titleOf, toItem, type Item } from '../log/item'
 import type { VaultContext } from '../vault/context'
@@ -26,8 +28,14 @@ export type Attention = {
   of(item: ItemRef): ItemConcerns
   /** What an Unreadable item can go back to. */
   lastReadable(item: ItemRef): ReadableVersion | null
+  /** Counts unreadable changes that no item stands for, such as one that added a secret. */
+  untraced(): number
+  /** Leaves those that there are now out of that count, on this device. */
+  dismissUntraced(): void
   twins: Twins
 }
+
+const DISMISSED = 'dismissedUntraced'
 
 export function createAttention(context: VaultContext): Attention {
   const { db, log } = context
@@ -63,6 +71,11 @@ export function createAttention(context: VaultContext): Attention {
     },
 
     lastReadable: (item) => lastReadable(context, item),
+    untraced() {
+      const dismissed = new Set(readMeta<string[]>(db, DISMISSED))
+      return untracedCommits(db).filter((id) => !dismissed.has(id)).length
+    },
+    dismissUntraced: () => writeMeta(db, DISMISSED, untracedCommits(db)),
     twins: createTwins(context),
   }
 }

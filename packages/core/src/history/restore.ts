@@ -1,3 +1,4 @@
+import { itemsDamagedAfter } from '../db/held'
 import { shownRows, type ShownRow } from '../db/items'
 import { itemsChangedAfter } from '../db/versions'
 import {
@@ -12,7 +13,7 @@ import {
 import type { JobOptions } from '../lib/job'
 import type { Edit, FieldWrite } from '../log/edits'
 import { sameStamps, stampsOf } from '../log/heads'
-import { refOf, titleOf, toItem } from '../log/item'
+import { isSpoiled, refOf, titleOf, toItem } from '../log/item'
 import { sameValue, UNREADABLE, type Values } from '../log/values'
 import type { Receipt } from '../log/writer'
 import { commitFresh, inSlices } from '../vault/bulk'
@@ -67,26 +68,31 @@ async function planRestore(
 ): Promise<{ row: ShownRow; edit: Edit }[]> {
   const { db, log } = context
   const past = await headsAt(context, projectId, stamp, job)
-  const plan = await inSlices(context, itemsChangedAfter(db, projectId, stamp), job, (ids) =>
+  const changed = new Set(
+    itemsChangedAfter(db, projectId, stamp).concat(itemsDamagedAfter(db, projectId, stamp)),
+  )
+  const plan = await inSlices(context, Array.from(changed), job, (ids) =>
     shownRows(db, ids)
       .filter((row) => entityRule(row.entity)?.title !== undefined)
-      .map((row) => ({ row, edit: wayBack(log.values, row, past.get(row.id)) }))
+      .map((row) => ({ row, edit: wayBack(log.values, row, past.get(row.id), stamp) }))
       .filter(({ edit }) => edit.fields.length > 0 || edit.deleted !== undefined),
   )
   return plan.sort((a, b) => (a.row.place < b.row.place ? -1 : 1))
 }
 
-function wayBack(values: Values, row: ShownRow, past: PastHeads | undefined): Edit {
+function wayBack(values: Values, row: ShownRow, past: PastHeads | undefined, stamp: string): Edit {
   const target = refOf(row)
   const isDeleted = row.deleted !== null
   if (!past || wasDeleted(values, past))
     return { target, fields: [], deleted: isDeleted ? undefined : true }
   const heads = values.headsOf(row)
+  const spoiledSince = isSpoiled(row, heads) && row.damagedAt! > stamp
   const fields = Object.keys(heads).flatMap((field): FieldWrite | [] => {
     const rule = fieldRule(row.entity, field)
     if (!rule || rule.permanent || field === TOMBSTONE) return []
-    if (sameStamps(stampsOf(heads[field]), stampsOf(past.heads[field]))) return []
-    const now = values.shown(target, field, heads[field])
+    const unknown = spoiledSince && field === entityRule(target.entity).substance
+    if (!unknown && sameStamps(stampsOf(heads[field]), stampsOf(past.heads[field]))) return []
+    const now = unknown ? UNREADABLE : values.shown(target, field, heads[field])
     const then = values.shown(target, field, past.heads[field])
     if (then === UNREADABLE) return []
     if (setOf(field) === null) return sameValue(now, then) ? [] : { field, value: then }

@@ -1,8 +1,11 @@
 import { hidesChanges } from '@mortise/core/sync/notices'
 import { hasLostAccess, type SyncNotice } from '@mortise/core/sync/status'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { Notice } from '../../components/Notice'
+import { useAction } from '../../hooks/useAction'
 import { useApp, useObserved } from '../../hooks/useApp'
+import { useQuery } from '../../hooks/useQuery'
+import { useVault } from '../../hooks/useVault'
 import { useAttention } from '../attention/useAttention'
 import { RestoreProgress } from '../backup/RestoreProgress'
 import { FirstSyncProgress } from './FirstSyncProgress'
@@ -28,7 +31,7 @@ export function SyncAlerts({ onDetails }: { onDetails: () => void }): ReactNode 
         .filter(hidesChanges)
         .map(({ about, ...words }) =>
           about === 'unreadable' ? (
-            <WhileUnsettled key={about} {...words} />
+            <WhileUnsettled key={words.title} {...words} />
           ) : (
             <Notice key={about} tone="warning" {...words} />
           ),
@@ -39,6 +42,23 @@ export function SyncAlerts({ onDetails }: { onDetails: () => void }): ReactNode 
 
 /** The change stays unreadable after its items are settled, which then only the Sync screen says. */
 function WhileUnsettled(words: Omit<SyncNotice, 'about'>): ReactNode {
+  const { attention } = useVault()
+  const { run } = useAction()
+  const [dismissals, setDismissals] = useState(0)
   const unsettled = useAttention().some(({ concern }) => concern === 'unreadable')
-  return unsettled && <Notice tone="warning" {...words} />
+  const untraced = useQuery((vault) => vault.attention.untraced(), [dismissals])
+  if (untraced === 0) return unsettled && <Notice tone="warning" {...words} />
+
+  async function dismiss(): Promise<void> {
+    attention.dismissUntraced()
+    setDismissals(dismissals + 1)
+  }
+  return (
+    <Notice
+      tone="warning"
+      title={words.title}
+      message={`Something that was added may be missing here. ${words.message}`}
+      actions={unsettled ? undefined : [{ label: 'Dismiss', onPress: () => run(dismiss) }]}
+    />
+  )
 }
