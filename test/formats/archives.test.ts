@@ -82,3 +82,17 @@ test('a tar.gz reports progress and can be cancelled', async () => {
   const pause = async (fraction) => fraction > 0.5 && Promise.reject(stop)
   await expect(open('a.tgz', bytes, { pause })).rejects.toBe(stop)
 })
+
+test('a part of a split ZIP says that it is one', async () => {
+  const whole = Buffer.from(zipOf({ a: randomBytes(2000), b: randomBytes(2000) }))
+  const first = Buffer.concat([Buffer.from('PK\x07\x08'), whole.subarray(0, 3000)])
+  const last = whole.subarray(3000)
+  // The end record gives this part's number, that of the directory's part, and its offset there.
+  const end = last.length - 22
+  last.writeUInt16LE(1, end + 4)
+  last.writeUInt16LE(1, end + 6)
+  last.writeUInt32LE(last.readUInt32LE(end + 16) - 3000, end + 16)
+  const refusal = { code: 'unsupported', message: expect.stringContaining('split') }
+  await expect(open('a.z01', first)).rejects.toMatchObject(refusal)
+  await expect(open('a.zip', last)).rejects.toMatchObject(refusal)
+})

@@ -182,3 +182,20 @@ test('a page allows only the script that it was given, and follows the text size
     /script-src \S+ 'nonce-ab'".*font-size:32px.*<script nonce="ab">1<\/script>/s,
   )
 })
+
+test.each([
+  ['XML', `<plist><dict>${xmlPair('__proto__', 'a')}</dict></plist>`],
+  ['OpenStep', '{ __proto__ = a; }'],
+  [
+    'binary',
+    Buffer.from(
+      'YnBsaXN0MDDRAQJZX19wcm90b19fUWEICxUAAAAAAAABAQAAAAAAAAADAAAAAAAAAAAAAAAAAAAAFw==',
+      'base64',
+    ),
+  ],
+])('a __proto__ key in a property list (%s) is named as the cause', async (_, plist) => {
+  await expect(open('a.plist', plist)).rejects.toMatchObject({
+    code: 'unsupported',
+    message: expect.stringContaining('a key named __proto__'),
+  })
+})

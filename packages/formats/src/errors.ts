@@ -28,13 +28,13 @@ export function unsupported(message: string): FormatError {
 
 /**
  * Runs a library's parser, whose own errors may quote the file. Synchronous, so that a failed read
- * or a cancellation is never taken for damage.
+ * or a cancellation is never taken for damage. `explain` can name another cause than damage.
  */
-export function parsing<Result>(parse: () => Result): Result {
+export function parsing<Result>(parse: () => Result, explain: () => FormatError = corrupt): Result {
   try {
     return parse()
   } catch (error) {
     if (error instanceof TextError) throw unsupported(error.message)
-    throw error instanceof FormatError ? error : corrupt()
+    throw error instanceof FormatError ? error : explain()
   }
 }

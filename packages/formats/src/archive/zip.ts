@@ -1,17 +1,23 @@
+import { latin1toString } from '@exodus/bytes/single-byte.js'
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js'
 import { unzipSync, type UnzipFileInfo } from 'fflate'
-import { corrupt, overLimit, parsing } from '../errors'
+import { corrupt, overLimit, parsing, unsupported } from '../errors'
 import { LIMITS, megabytes } from '../limits'
-import type { ByteSource } from '../source'
+import { type ByteSource, readUpTo } from '../source'
 import { checkEntryCount, type ArchiveEntry } from './entry'
 import { findZipDirectory } from './zipDirectory'
 
 const UNIX_LINK = 0xa
+const FIRST_PART = 'PK\x07\x08'
+const SPLIT = 'It is one part of a split archive. Join the parts, and add that file.'
 
 export async function listZip(source: ByteSource): Promise<ArchiveEntry[]> {
   const directory = await findZipDirectory(source)
-  if (!directory) throw corrupt()
-  const { start, end, prefix, count } = directory
+  if (!directory) {
+    const marker = latin1toString(await readUpTo(source, 0, FIRST_PART.length))
+    throw marker === FIRST_PART ? unsupported(SPLIT) : corrupt()
+  }
+  const { start, end, prefix, count, split } = directory
   checkEntryCount(count)
   if (end - start > LIMITS.zipDirectoryBytes) {
     throw overLimit(`Its list of entries is over ${megabytes(LIMITS.zipDirectoryBytes)}.`)
@@ -33,6 +39,9 @@ export async function listZip(source: ByteSource): Promise<ArchiveEntry[]> {
     })
     return false
   }
-  parsing(() => unzipSync(blank, { filter, filenameDecoder: utf8toStringLoose }))
+  parsing(
+    () => unzipSync(blank, { filter, filenameDecoder: utf8toStringLoose }),
+    () => (split ? unsupported(SPLIT) : corrupt()),
+  )
   return entries
 }

@@ -9,6 +9,8 @@ type ZipDirectory = {
   /** Bytes before the archive that its offsets don't count, such as a self-extractor. */
   prefix: number
   count: number
+  /** Earlier parts of the archive are in other files. */
+  split: boolean
 }
 
 const END = 'PK\x05\x06'
@@ -48,7 +50,8 @@ async function searchTail(source: ByteSource, length: number): Promise<ZipDirect
     if (start < offset) continue
     const found =
       size === 0 ? start === 0 : latin1toString(await source.read(start, 4)) === 'PK\x01\x02'
-    if (found) return { start, end: base + at + END_BYTES, prefix: start - offset, count }
+    const split = (zip64 ? view.getUint32(at64 + 16, true) : view.getUint16(at + 4, true)) > 0
+    if (found) return { start, end: base + at + END_BYTES, prefix: start - offset, count, split }
   }
   return null
 }

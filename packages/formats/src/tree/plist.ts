@@ -1,7 +1,7 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js'
 import { parse, parseBinary, parseOpenStep, type ParseOperations } from 'plist'
 import type { FormatCrypto } from '../crypto'
-import { overLimit, parsing } from '../errors'
+import { corrupt, type FormatError, overLimit, parsing, unsupported } from '../errors'
 import { grouped, LIMITS } from '../limits'
 import { readText } from '../plainText'
 import { readUpTo, readWhole, type ByteSource } from '../source'
@@ -19,14 +19,29 @@ const operations: Partial<ParseOperations> = {
 export async function readPlist(source: ByteSource, crypto: FormatCrypto): Promise<TreeDocument> {
   if (latin1toString(await readUpTo(source, 0, 6)) === 'bplist') {
     const bytes = await readWhole(source, LIMITS.plistBytes, 'binary property lists')
-    return { tree: parsing(() => toTree(parseBinary(bytes, { operations }), crypto)), notice: null }
+    const value = parsing(
+      () => parseBinary(bytes, { operations }),
+      () => whyRefused(latin1toString(bytes)),
+    )
+    return { tree: parsing(() => toTree(value, crypto)), notice: null }
   }
   const { text, notice } = await readText(source)
   const isXml = text.trimStart().startsWith('<')
-  const value = parsing(() =>
-    isXml ? parse(rootOfPlist(text, !notice), { operations }) : parseOpenStep(text, { operations }),
+  const value = parsing(
+    () =>
+      isXml
+        ? parse(rootOfPlist(text, !notice), { operations })
+        : parseOpenStep(text, { operations }),
+    () => whyRefused(text),
   )
   return { tree: parsing(() => toTree(value, crypto)), notice }
+}
+
+/** The parser turns this one key down, even though it would go into a map. */
+function whyRefused(text: string): FormatError {
+  return text.includes('__proto__')
+    ? unsupported('It has a key named __proto__, which Mortise can’t show.')
+    : corrupt()
 }
 
 /** A value that a binary list refers to many times is converted once, but counted each time. */
