@@ -64,3 +64,14 @@ test('it asks once for that, and not for its own work', async () => {
   await addProjects(tablet, 'C')
   expect([shown(phone), phone.faults.lock.prompts.length]).toEqual([['A', 'B', 'C'], 1])
 })
+
+test('a vault that opened empty locks when the prompt for its first arrival breaks', async () => {
+  const { world, phone, tablet } = await createPair()
+  phone.platform.reportError = () => {}
+  jest.spyOn(phone.platform.lock, 'authenticate').mockRejectedValueOnce(new Error('No activity'))
+  await addProjects(tablet, 'Harbour')
+  expect(phone.state.phase).toBe('locked')
+  await phone.app.unlock()
+  await world.settle()
+  expect(shown(phone)).toEqual(['Harbour'])
+})

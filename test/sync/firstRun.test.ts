@@ -143,6 +143,23 @@ describe('a database whose key is missing', () => {
     expect(projectNames(phone)).toEqual(['Harbour', 'Unsent'])
   })
 
+  test.each([
+    ['survives in iCloud, never having been added,', false],
+    ['goes from iCloud, having been added,', true],
+  ])('%s when the new local vault is erased everywhere', async (_, added) => {
+    const { world, phone } = await restoredPhone()
+    const { keyId } = world.cloud.raw().header
+    await phone.app.setup.startLocalOnly()
+    phone.faults.cloud.offline = false
+    phone.faults.keychain.delayed = !added
+    await phone.launch()
+    await phone.app.erase.run('everywhere')
+    expect([world.cloud.raw().header !== null, world.syncedKeys.has(keyId)]).toEqual([
+      !added,
+      !added,
+    ])
+  })
+
   test('is kept beside a new local vault, and added to it when the key is back', async () => {
     const { world, phone } = await restoredPhone()
     await phone.app.setup.startLocalOnly()

@@ -19,6 +19,7 @@ import {
 } from '../setup/registry'
 import { describeSync, NOTHING_TO_SYNC } from '../sync/describe'
 import type { SyncStatus } from '../sync/status'
+import { isSameVault } from '../sync/stores'
 import type { VaultContext } from '../vault/context'
 import { failedState } from './failure'
 import type { AppState } from './types'
@@ -118,8 +119,10 @@ export function createSession(
   }
 
   async function requireProof(): Promise<void> {
-    if (!proven && !(await confirm(UNLOCK))) lock()
-    if (!proven) throw lockedError()
+    if (!proven) await confirm(UNLOCK).catch(platform.reportError)
+    if (proven) return
+    lock()
+    throw lockedError()
   }
 
   function askToUnlock(): void {
@@ -142,7 +145,9 @@ export function createSession(
   /** Nothing has changed when this throws. */
   function switchTo(adoption: Adoption, deviceId: string, farewell?: string): OpenVault {
     const { current, joining } = registry.get()
-    const left = leftFor(current, adoption.link, farewell)
+    // The stores of a vault that won't open are not the new one's to erase, until it has been added.
+    const takenAlong = opened !== null || (current && isSameVault(current.header, adoption.header))
+    const left = takenAlong ? leftFor(current, adoption.link, farewell) : []
     const record = { ...adoption, left, database: `vault-${randomUuid(platform.crypto)}` }
     const vault = open(record, deviceId)
     try {

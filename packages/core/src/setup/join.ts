@@ -9,7 +9,7 @@ import type { JobOptions } from '../lib/job'
 import type { Database } from '../ports/database'
 import type { VaultContext } from '../vault/context'
 import { loadKey } from './keys'
-import { allVaults, type Registry, type VaultRecord } from './registry'
+import { allVaults, withStoresOf, type Registry, type VaultRecord } from './registry'
 import { salvageChunks, salvageCommits } from './salvage'
 import type { Shortfall } from './types'
 
@@ -41,8 +41,9 @@ export async function finishJoins(
       const whole = await absorb(context, earlier, key, { signal, onProgress })
       if (whole && !signal.aborted) await discard(context, registry, earlier)
       if (signal.aborted) return
-      const { joining, setAside } = registry.get()
+      const { current, joining, setAside } = registry.get()
       registry.update({
+        current: withStoresOf(earlier, current!),
         joining: joining.filter((other) => other !== earlier),
         ...(!whole && { setAside: [...setAside, earlier], shortfall: PARTLY_READ }),
       })

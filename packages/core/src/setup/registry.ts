@@ -110,6 +110,13 @@ export function leftFor(
   return holdings.filter(({ link }) => !next || !isSameStore(link, next))
 }
 
+export function withStoresOf(added: VaultRecord, vault: VaultRecord): VaultRecord {
+  const further = holdingsOf(added).filter(
+    ({ link }) => !holdingsOf(vault).some((known) => isSameStore(known.link, link)),
+  )
+  return { ...vault, left: [...(vault.left ?? []), ...further] }
+}
+
 /** The servers whose tokens the vault has a use for. */
 export function serversOf(vault: VaultRecord | null): ServerChoice[] {
   return holdingsOf(vault)
