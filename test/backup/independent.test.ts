@@ -1,5 +1,7 @@
-import { createDecipheriv, createHash, hkdfSync, scryptSync } from 'node:crypto'
+import { createDecipheriv, createHash, createHmac, hkdfSync, scryptSync } from 'node:crypto'
+import { readFileSync } from 'node:fs'
 import { addFile, MB, noise, projectOf, sha256 } from '../files/support'
+import { FORMAT_1 } from '../fixtures/format1'
 import { createWorld } from '../support/world'
 import { exportBackup, PASSPHRASE } from './support'
 
@@ -108,4 +110,21 @@ it('can be decrypted without the app', async () => {
   }
   expect(chunks.map((chunk) => chunk.length)).toEqual([1_048_576, 7])
   expect(sha256(Buffer.concat(chunks))).toBe(sha256(contents))
+})
+
+it('names set members and marks deletions in the format 1 backup as documented', () => {
+  const { vaultKey, frames } = readFrames(readFileSync(FORMAT_1.backup), PASSPHRASE)
+  const values = currentValues(
+    vaultKey,
+    frames[2]!.flatMap((payload) => JSON.parse(payload.toString())),
+  )
+  const placeOf = (value: string) => Object.keys(values).find((place) => values[place] === value)!
+  const [, project] = placeOf('Harbour').split('|')
+  const key = Buffer.from(hkdfSync('sha256', vaultKey, '', 'mortise|blind', 32))
+  const hash = createHmac('sha256', key).update(`["${project}","tags","old"]`).digest('hex')
+  expect(values[`project|${project}|tags:${hash.slice(0, 24)}`]).toEqual({
+    text: 'old',
+    present: false,
+  })
+  expect(values[placeOf('OLD_TOKEN').replace(/name$/, 'deleted')]).toEqual({ saw: 1 })
 })
