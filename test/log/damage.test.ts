@@ -141,6 +141,19 @@ test('a later readable version makes the item work again', async () => {
   expect(valueOf(tablet, ref)).toBe('third')
 })
 
+test('versions on either side of a damaged commit aren’t said to be concurrent', async () => {
+  const { phone, tablet, ref } = await withDamagedEdit()
+  await edit(phone, ref, { value: 'third' })
+  await tablet.receive(phone.commits())
+  expect(tablet.attention.of(ref)).toMatchObject({ concerns: ['conflict'], acrossDamage: true })
+
+  const [conflict] = tablet.conflicts.of(ref)
+  await tablet.conflicts.pick(conflict, conflict.rivals[0])
+  await edit(phone, ref, { value: 'fourth' })
+  await tablet.receive(phone.commits())
+  expect(tablet.attention.of(ref)).toMatchObject({ concerns: ['conflict'], acrossDamage: false })
+})
+
 test('a store can’t move an old value to a new clock', async () => {
   const { phone, tablet, ref } = await createPair()
   await edit(phone, ref, { value: 'old' })

@@ -79,6 +79,18 @@ export function itemsDamagedAfter(db: Database, project: string, stamp: string):
     .map((row) => row.item)
 }
 
+export function isDamagedBetween(
+  db: Database,
+  item: string,
+  after: string,
+  before: string,
+): boolean {
+  return (
+    db.all('SELECT 1 FROM damage WHERE item = ? AND stamp > ? AND stamp < ?', [item, after, before])
+      .length > 0
+  )
+}
+
 /** Unreadable commits that touch an item which this device doesn't have, or that don't say. */
 export function untracedCommits(db: Database): string[] {
   return db

@@ -1,8 +1,9 @@
-import { untracedCommits } from '../db/held'
+import { isDamagedBetween, untracedCommits } from '../db/held'
 import { troubledRows } from '../db/items'
 import { readMeta, writeMeta } from '../db/meta'
 import { entityRule, fieldRule, type ItemRef } from '../entities/entities'
 import { refOf, titleOf, toItem, type Item } from '../log/item'
+import { requireRow } from '../log/items'
 import type { VaultContext } from '../vault/context'
 import { nameItem, type NamedItem } from './describe'
 import { lastReadable, type ReadableVersion } from './lastReadable'
@@ -20,6 +21,8 @@ export type ItemConcerns = NamedItem & {
   concerns: Concern[]
   /** Its merged text holds both devices' lines, to be settled in its editor. */
   inText: boolean
+  /** An unreadable change lies between the rival versions, so the later may simply follow from it. */
+  acrossDamage: boolean
 }
 
 /** What the user has to settle, across the vault. It reads only the projects that have something. */
@@ -63,10 +66,14 @@ export function createAttention(context: VaultContext): Attention {
 
     of({ entity, id }) {
       const item = log.items.get(entity, id)
+      const heads = log.values.headsOf(requireRow(db, id))
       return {
         ...nameItem(context, id),
         concerns: concernsOf(item),
         inText: item.conflicts.some((field) => fieldRule(entity, field)?.lines),
+        acrossDamage: item.conflicts.some((field) =>
+          isDamagedBetween(db, id, heads[field]![0]![0], heads[field]!.at(-1)![0]),
+        ),
       }
     },
 
