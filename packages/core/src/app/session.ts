@@ -1,6 +1,6 @@
 import { randomUuid } from '../crypto/ids'
 import type { VaultKey } from '../crypto/vaultKey'
-import { cancelled, MortiseError } from '../lib/errors'
+import { cancelled, vaultLocked } from '../lib/errors'
 import { checkpoint, type JobOptions } from '../lib/job'
 import { createCell, type Observable } from '../lib/observable'
 import type { Platform } from '../ports/platform'
@@ -55,11 +55,9 @@ export type Session = {
 
 const UNLOCK = 'Unlock your vault'
 
-const lockedError = (): MortiseError => new MortiseError('locked', 'The vault is locked.')
-
 export function requireUnlocked(session: Session): VaultContext {
   const context = session.context()
-  if (!context) throw lockedError()
+  if (!context) throw vaultLocked()
   return context
 }
 
@@ -122,7 +120,7 @@ export function createSession(
     if (!proven) await confirm(UNLOCK).catch(platform.reportError)
     if (proven) return
     lock()
-    throw lockedError()
+    throw vaultLocked()
   }
 
   function askToUnlock(): void {

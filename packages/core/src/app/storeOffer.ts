@@ -1,6 +1,5 @@
-import { partOf } from '../files/progress'
 import { cancelled, MortiseError } from '../lib/errors'
-import { checkpoint, type JobOptions } from '../lib/job'
+import { checkpoint, type JobOptions, partOf } from '../lib/job'
 import type { SyncStore, VaultHeader } from '../ports/syncStore'
 import { hasKey, KEY_POLL_MS, shareKey } from '../setup/keys'
 import { drainStore, planLeaving } from '../setup/moving'

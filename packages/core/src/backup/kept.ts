@@ -1,5 +1,4 @@
-import { pauseFor } from '../files/progress'
-import type { JobOptions } from '../lib/job'
+import { type JobOptions, pauseFor } from '../lib/job'
 import type { Platform } from '../ports/platform'
 import { backupError } from './errors'
 import type { BackupFile } from './head'

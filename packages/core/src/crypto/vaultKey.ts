@@ -1,4 +1,4 @@
-import { MortiseError } from '../lib/errors'
+import { vaultLocked } from '../lib/errors'
 import type { Cipher, Crypto } from '../ports/crypto'
 
 /**
@@ -35,7 +35,7 @@ export function createVaultKey(crypto: Crypto, id: string, key: Uint8Array): Vau
   const forgetters: (() => void)[] = []
 
   function held(): Material {
-    if (!material) throw new MortiseError('locked', 'The vault is locked.')
+    if (!material) throw vaultLocked()
     return material
   }
 

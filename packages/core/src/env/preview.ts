@@ -1,10 +1,10 @@
 import { SKIP_REASONS, type SkippedLine } from '@mortise/formats/env/read'
 import { byName, inEffect, resolveScope, type Scope } from '../environments/scope'
-import type { JobOptions } from '../lib/job'
+import { type JobOptions, partOf } from '../lib/job'
 import type { Base } from '../log/edits'
 import type { FullItem } from '../log/item'
 import { noticesFor } from '../secrets/hints'
-import { inSlices, stage } from '../vault/bulk'
+import { inSlices } from '../vault/bulk'
 import type { VaultContext } from '../vault/context'
 import { readEnvText } from './source'
 
@@ -51,7 +51,7 @@ export async function previewImport(
   const { log, platform } = context
   await log.items.listInSlices('secret', target.projectId, job)
   const scope = resolveScope(log, target)
-  const file = await readEnvText(platform.clock, text, stage(job, 0, 0.2))
+  const file = await readEnvText(platform.clock, text, partOf(job, 0, 0.2))
   const saved = byName(inEffect(log.items.list('secret', scope.projectId), scope.environment))
   const counts = { new: 0, changed: 0, same: 0, conflicting: 0 }
   const leftOut = new Set<string>()
@@ -73,7 +73,7 @@ export async function previewImport(
     return { key, value, status, conflicts, notices, bases }
   }
 
-  const rows = await inSlices(context, Array.from(file.entries), stage(job, 0.2, 1), (slice) => {
+  const rows = await inSlices(context, Array.from(file.entries), partOf(job, 0.2, 1), (slice) => {
     const ids = slice.flatMap(([key]) => saved.get(key) ?? []).map(({ id }) => id)
     const holders = byName(log.items.manyFull('secret', ids))
     return slice.map(([key, value]) => toRow(key, value, holders.get(key) ?? []))

@@ -1,14 +1,13 @@
 import { readSigningSummary } from '@mortise/formats/signing/summary'
 import { MAX_NAME_LENGTH } from '../entities/file'
 import { MortiseError } from '../lib/errors'
-import { checkpoint, type JobOptions } from '../lib/job'
+import { checkpoint, type JobOptions, partOf, pauseFor } from '../lib/job'
 import { countOf } from '../lib/words'
 import { createItem, type Edit } from '../log/edits'
 import type { Receipt } from '../log/writer'
 import type { OutsideFile } from '../ports/disk'
 import type { VaultContext } from '../vault/context'
 import { discardStaged } from './chunks'
-import { partOf, pauseFor } from './progress'
 import { MAX_FILE_SIZE, runImport, stageFile, strictSource } from './stage'
 
 export type AddedFiles = {

@@ -4,7 +4,7 @@ import { hasCode } from '../lib/errors'
 import type { Database } from '../ports/database'
 import type { Disk } from '../ports/disk'
 import type { RecordKey, SealedRecord } from '../ports/syncStore'
-import { arrivals } from './arrivals'
+import { chunkNews } from './chunkNews'
 
 export const CHUNK_SIZE = 1024 * 1024
 
@@ -56,7 +56,7 @@ export async function keepChunk(
 ): Promise<void> {
   await writeChunk(home, record)
   if (!setChunkState(home.db, record, state)) await deleteItemChunks(home, record.entityId)
-  arrivals(home.db).emit(record.entityId)
+  chunkNews(home.db).emit(record.entityId)
 }
 
 export function deleteItemChunks(home: ChunkHome, itemId: string): Promise<void> {

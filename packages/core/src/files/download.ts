@@ -1,6 +1,6 @@
 import { isChunkHere, setChunkState, moveChunks } from '../db/chunks'
 import { StoreError, type RecordKey, type SyncStore } from '../ports/syncStore'
-import { arrivals } from './arrivals'
+import { chunkNews } from './chunkNews'
 import { chunkPlace, keepChunk, openLocalChunk, type OpenChunk } from './chunks'
 import type { RetainedVault } from './retained'
 
@@ -19,7 +19,7 @@ export async function downloadChunk(
     return { sealed, plain }
   }
   moveChunks(vault.db, [chunk], 'wanted', 'damaged')
-  arrivals(vault.db).emit(chunk.entityId)
+  chunkNews(vault.db).emit(chunk.entityId)
   return 'damaged'
 }
 
@@ -37,7 +37,7 @@ export async function obtainChunk(
   // What the store is known to hold can still be downloaded later. Anything else was the only copy.
   moveChunks(vault.db, [chunk], 'synced', fetched === 'damaged' ? 'damaged' : 'wanted')
   if (isChunkHere(vault.db, chunk)) setChunkState(vault.db, chunk, 'damaged')
-  arrivals(vault.db).emit(chunk.entityId)
+  chunkNews(vault.db).emit(chunk.entityId)
   return fetched
 }
 

@@ -9,7 +9,7 @@ import { sortByName } from '../projects/order'
 import { forgetPassword, rememberedPassword } from '../signing/identity'
 import type { VaultContext } from '../vault/context'
 import { addFiles, type AddedFiles, type AddOptions } from './add'
-import { arrivals } from './arrivals'
+import { chunkNews } from './chunkNews'
 import { createCopies } from './copies'
 import { createImports, type Imports } from './imports'
 import { createIncoming, type Incoming } from './incoming'
@@ -103,7 +103,7 @@ export function createFiles(context: VaultContext): Files {
     source,
     arrival: (id) => arrivalOf(context, id),
     onArrival(listener) {
-      const stop = arrivals(context.db).subscribe(listener)
+      const stop = chunkNews(context.db).subscribe(listener)
       context.onLock(stop)
       return stop
     },

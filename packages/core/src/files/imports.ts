@@ -1,5 +1,6 @@
 import { hasCode, MortiseError } from '../lib/errors'
 import { createCell, type Cell, type Observable } from '../lib/observable'
+import { onePer } from '../lib/onePer'
 import { countOf } from '../lib/words'
 import type { Database } from '../ports/database'
 import type { OutsideFile } from '../ports/disk'
@@ -27,14 +28,13 @@ export type Imports = Observable<readonly Import[]> & {
 }
 
 // By database and not by unlock, since an import carries on through a lock.
-const lists = new WeakMap<Database, Cell<readonly Import[]>>()
+const listOf = onePer<Database, Cell<readonly Import[]>>(() => createCell<readonly Import[]>([]))
 let started = 0
 
 const LOCKED_FIRST = 'The vault locked while you were choosing. Choose again.'
 
 export function createImports(context: VaultContext): Imports {
-  const list = lists.get(context.db) ?? createCell<readonly Import[]>([])
-  lists.set(context.db, list)
+  const list = listOf(context.db)
 
   function failuresOf(error: unknown, files: readonly OutsideFile[]): AddedFiles['failed'] {
     if (hasCode(error, 'cancelled')) return []

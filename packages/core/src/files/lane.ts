@@ -2,7 +2,7 @@ import { chunksIn, moveChunks, type ChunkState } from '../db/chunks'
 import { StoreError, type RecordKey, type SealedRecord, type SyncStore } from '../ports/syncStore'
 import type { Lane } from '../sync/types'
 import type { VaultContext } from '../vault/context'
-import { arrivals } from './arrivals'
+import { chunkNews } from './chunkNews'
 import { obtainChunk } from './download'
 import { createDownloader } from './downloader'
 import { reviewContents } from './review'
@@ -17,7 +17,7 @@ export function createChunkLane(context: VaultContext): Lane {
   let refusal: StoreError | null = null
 
   function announce(keys: readonly RecordKey[]): void {
-    for (const id of new Set(keys.map((key) => key.entityId))) arrivals(db).emit(id)
+    for (const id of new Set(keys.map((key) => key.entityId))) chunkNews(db).emit(id)
   }
 
   const deleting = (from: ChunkState, to: ChunkState) => async (store: SyncStore) => {

@@ -1,4 +1,4 @@
-import { MortiseError } from '../lib/errors'
+import { vaultLocked } from '../lib/errors'
 import type { VaultContext } from '../vault/context'
 
 /**
@@ -15,7 +15,7 @@ export function createReleaser({ onLock }: VaultContext): (cleanUp: () => void) 
   return (cleanUp) => {
     if (!pending) {
       cleanUp()
-      throw new MortiseError('locked', 'The vault is locked.')
+      throw vaultLocked()
     }
     pending.add(cleanUp)
     return () => {

@@ -47,3 +47,7 @@ export function databaseDamaged(): MortiseError {
 export function cancelled(): MortiseError {
   return new MortiseError('cancelled', 'Cancelled.')
 }
+
+export function vaultLocked(): MortiseError {
+  return new MortiseError('locked', 'The vault is locked.')
+}

@@ -2,10 +2,9 @@ import type { Attached } from '@mortise/formats/markdown/attachments'
 import type { Sketch } from '@mortise/formats/markdown/sketch'
 import { sketchSvg } from '@mortise/formats/markdown/sketchSvg'
 import { addAttachments } from '../files/attachments'
-import { partOf } from '../files/progress'
 import { createTray, type Shelves, type Tray } from '../files/tray'
 import { cancelled } from '../lib/errors'
-import { checkpoint, type JobOptions } from '../lib/job'
+import { alsoStopping, checkpoint, type JobOptions, partOf } from '../lib/job'
 import type { CropBox } from '../ports/device'
 import type { OutsideFile } from '../ports/disk'
 import type { VaultContext } from '../vault/context'
@@ -62,13 +61,9 @@ export function createNoteImages(context: VaultContext): NoteImages {
     async addPictures(projectId, job = {}) {
       const pictures = waiting.get()
       // A lock leaves no editor to put them in.
-      const signal = {
-        get aborted() {
-          return locked || Boolean(job.signal?.aborted)
-        },
-      }
-      const { ids } = await addScaled(context, projectId, pictures, { ...job, signal }).catch(
-        (error: unknown) => Promise.reject(signal.aborted ? cancelled() : error),
+      const untilLock = alsoStopping(job, () => locked)
+      const { ids } = await addScaled(context, projectId, pictures, untilLock).catch(
+        (error: unknown) => Promise.reject(untilLock.signal?.aborted ? cancelled() : error),
       )
       waiting.keep([])
       const page = (index: number): string => (ids.length > 1 ? `Scan, page ${index + 1}` : 'Scan')

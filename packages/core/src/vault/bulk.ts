@@ -1,5 +1,5 @@
 import { hasCode } from '../lib/errors'
-import { checkpoint, type JobOptions } from '../lib/job'
+import { alsoStopping, checkpoint, type JobOptions, partOf } from '../lib/job'
 import type { Edit } from '../log/edits'
 import type { FullItem } from '../log/item'
 import type { Receipt } from '../log/writer'
@@ -32,11 +32,6 @@ export function openAll(
   return inSlices(context, ids, job, (slice) => context.log.items.manyFull('secret', slice))
 }
 
-/** The stretch of a job from one fraction to another. */
-export function stage(job: JobOptions, from: number, to: number): JobOptions {
-  return { signal: job.signal, onProgress: (done) => job.onProgress?.(from + done * (to - from)) }
-}
-
 /**
  * Plans and commits in slices, and starts again if one of the projects changes meanwhile. Otherwise
  * a move could delete a value that synced in after its copy was made.
@@ -52,18 +47,11 @@ export async function commitFresh<Plan extends { summary: string; edits: Edit[] 
     const stopWatching = log.subscribe(({ items }) => {
       stale ||= items.some(({ projectId }) => projectIds.includes(projectId))
     })
-    const attempt: JobOptions = {
-      onProgress: job.onProgress,
-      signal: {
-        get aborted() {
-          return stale || job.signal?.aborted === true
-        },
-      },
-    }
+    const attempt = alsoStopping(job, () => stale)
     try {
-      const plan = await makePlan(stage(attempt, 0, 0.3))
+      const plan = await makePlan(partOf(attempt, 0, 0.3))
       checkpoint(attempt, 0.3)
-      return { plan, receipt: await log.commit(plan.summary, plan.edits, stage(attempt, 0.3, 1)) }
+      return { plan, receipt: await log.commit(plan.summary, plan.edits, partOf(attempt, 0.3, 1)) }
     } catch (error) {
       if (!stale || !hasCode(error, 'cancelled')) throw error
     } finally {

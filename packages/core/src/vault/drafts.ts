@@ -1,5 +1,6 @@
 import { deleteDraft, draftNames, readDraft, writeDraft } from '../db/drafts'
 import { hasCode } from '../lib/errors'
+import { onePer } from '../lib/onePer'
 import type { Database } from '../ports/database'
 import type { VaultContext } from './context'
 
@@ -19,12 +20,11 @@ export function draftPlace(name: string): string {
 }
 
 // By database and not by unlock, so that a draft that a full disk refused outlasts a lock.
-const sealedDrafts = new WeakMap<Database, Map<string, string>>()
+const sealedDrafts = onePer<Database, Map<string, string>>(() => new Map())
 
 export function createDrafts({ db, key, platform, onLock }: VaultContext): Drafts {
   const unsealed = new Map<string, unknown>()
-  const unwritten = sealedDrafts.get(db) ?? new Map<string, string>()
-  sealedDrafts.set(db, unwritten)
+  const unwritten = sealedDrafts(db)
   let cancelTimer: (() => void) | null = null
 
   function flush(): void {
