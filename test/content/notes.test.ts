@@ -1,3 +1,4 @@
+import { createAttachments } from '@mortise/core/files/attachments'
 import { createNotes } from '@mortise/core/notes/notes'
 import { findConflicts } from '@mortise/formats/markdown/conflicts'
 import { BLANK_SKETCH, draw } from '@mortise/formats/markdown/sketch'
@@ -7,7 +8,7 @@ import { photo, shopOnTwoDevices } from './support'
 
 async function noteOnBoth(text) {
   const { phone, tablet, projectId } = await shopOnTwoDevices()
-  const [here, there] = [createNotes(phone), createNotes(tablet)]
+  const [here, there] = [phone, tablet].map((each) => createNotes(each, createAttachments(each)))
   const { id, opened } = await here.create(projectId, { text })
   const sync = () => exchange(phone, tablet)
   await sync()

@@ -1,3 +1,4 @@
+import { createAttachments } from '@mortise/core/files/attachments'
 import { createLinks } from '@mortise/core/links/links'
 import { setDeleted } from '@mortise/core/log/edits'
 import { createNotes } from '@mortise/core/notes/notes'
@@ -35,7 +36,7 @@ describe('in a filled vault', () => {
       title: 'Straße Cafe\u0301 İzmir',
     })
     await phone.files.add(projectId, [{ ...photo(), name: '인증서 ガイド.jpg'.normalize('NFD') }])
-    const notes = createNotes(phone)
+    const notes = createNotes(phone, createAttachments(phone))
     await notes.create(projectId, {
       title: 'Long',
       text: `${'Größe filler. '.repeat(9000)}\nAsk for zanzibar`,

@@ -2,8 +2,9 @@ import { parse, type Font as ParsedFont } from 'opentype.js'
 import type { FormatCrypto } from './crypto'
 import { formatBySignature } from './detection/signatures'
 import { corrupt, parsing } from './errors'
-import { grouped, LIMITS } from './limits'
+import { LIMITS } from './limits'
 import { readWhole, viewOf, type ByteSource } from './source'
+import { grouped } from './words'
 
 /** A word's outline at 1,000 units to the em, with the baseline at 0. */
 export type Word = { text: string; path: string; width: number }

@@ -1,3 +1,5 @@
+import { grouped } from './words'
+
 export const MB = 1024 * 1024
 
 /** Past these a file is refused, with the `limit` code. */
@@ -37,9 +39,4 @@ export const SHOWN = {
 
 export function megabytes(bytes: number): string {
   return `${grouped(bytes / MB)} MB`
-}
-
-/** 20000 as "20,000". Hermes's `toLocaleString` is too slow to call for each row. */
-export function grouped(count: number): string {
-  return String(count).replace(/\B(?=(\d{3})+$)/g, ',')
 }

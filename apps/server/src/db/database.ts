@@ -83,6 +83,11 @@ export function connect(url: string): Database {
   })
 }
 
+/** Rejects unless the database answers and has our tables. */
+export async function checkHealth(db: Database): Promise<void> {
+  await db.selectFrom('vaults').select('id').limit(1).execute()
+}
+
 /** By the database's clock, which all instances share. */
 export function minutesFromNow(minutes: number): RawBuilder<Date> {
   return sql<Date>`now(3) + interval ${minutes} minute`

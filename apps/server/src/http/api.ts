@@ -2,6 +2,7 @@ import { PROTOCOL, PROTOCOL_HEADER } from '@mortise/core/wire/protocol'
 import { Hono, type MiddlewareHandler } from 'hono'
 import { cors } from 'hono/cors'
 import { matchedRoutes } from 'hono/route'
+import { checkHealth } from '../db/database'
 import type { Caller } from '../db/vaults'
 import { describeError, type Log } from '../log'
 import { Refusal } from '../refusal'
@@ -31,7 +32,7 @@ export function createApi(services: Services): Hono {
   api
     .basePath(`/v${PROTOCOL}`)
     .get('/health', async (c) => {
-      await db.selectFrom('vaults').select('id').limit(1).execute()
+      await checkHealth(db)
       return c.json({ status: 'ok' })
     })
     .route('/enrol', enrolRoutes(services))

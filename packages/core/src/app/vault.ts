@@ -46,6 +46,7 @@ export type Vault = {
 }
 
 export function createVault(context: VaultContext, settings: DeviceSettings): Vault {
+  const attachments = createAttachments(context)
   const expiry = createExpiry(context)
   return {
     projects: createProjects(context),
@@ -54,10 +55,10 @@ export function createVault(context: VaultContext, settings: DeviceSettings): Va
     environments: createEnvironments(context),
     generator: createGenerator(context),
     files: createFiles(context),
-    attachments: createAttachments(context),
+    attachments,
     signing: createSigningCheck(context),
     backups: createBackups(context),
-    notes: createNotes(context),
+    notes: createNotes(context, attachments),
     links: createLinks(context),
     search: createSearch(context),
     expiry,

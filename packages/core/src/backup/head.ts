@@ -1,3 +1,4 @@
+import { digest } from '@mortise/formats/crypto'
 import { createVaultKey, KEY_LENGTH, type VaultKey } from '../crypto/vaultKey'
 import type { Crypto } from '../ports/crypto'
 import type { OutsideFile } from '../ports/disk'
@@ -84,7 +85,5 @@ function intoHandle(crypto: Crypto, bytes: Uint8Array): VaultKey {
 }
 
 function checksum(crypto: Crypto, head: Uint8Array): Uint8Array {
-  const hasher = crypto.hasher('sha256')
-  hasher.update(head.subarray(0, AT.checksum))
-  return hasher.digest()
+  return digest(crypto, 'sha256', head.subarray(0, AT.checksum))
 }

@@ -1,7 +1,7 @@
 import type { AbsorbSource, Visitor } from '../absorb/source'
 import { createVaultKey, type VaultKey } from '../crypto/vaultKey'
 import { spareFromSweep } from '../files/scratch'
-import { checkpoint, type JobOptions } from '../lib/job'
+import { type JobOptions, pauseFor } from '../lib/job'
 import { FORMAT } from '../log/commit'
 import type { OutsideFile } from '../ports/disk'
 import type { Platform } from '../ports/platform'
@@ -103,11 +103,11 @@ async function verify(
   let frame = await readFrame(key, file, FIRST_FRAME)
   const manifest = decodeJson(crypto, manifestSchema, frame.payload)
   if (manifest.header.format > FORMAT) throw backupError('newerFormat')
+  const pause = pauseFor(clock, job)
   const runs: Runs = new Map()
   while (frame.kind !== KIND.end) {
     const { kind: before, next: start } = frame
-    await clock.breathe()
-    checkpoint(job, start.offset / file.size)
+    await pause(start.offset / file.size)
     frame = await readFrame(key, file, start)
     if (frame.kind < before) throw backupError('backupDamaged')
     const run = runs.get(frame.kind) ?? { start, frames: 0 }

@@ -4,6 +4,7 @@ import { spareFromSweep } from '../files/scratch'
 import { storedItems } from '../files/stored'
 import { MortiseError } from '../lib/errors'
 import { type JobOptions, partOf } from '../lib/job'
+import { localDay } from '../lib/words'
 import { titleOf } from '../log/item'
 import type { ScratchFile } from '../ports/disk'
 import { headerFor } from '../setup/header'
@@ -47,7 +48,7 @@ export async function prepareBackup(
 
   return outlastLock(context, async (vault) => {
     const at = platform.clock.now()
-    const name = `Mortise ${localDate(at)}.mortisebackup`
+    const name = `Mortise ${localDay(at)}.mortisebackup`
     const file = await platform.scratch.create(name)
     const stopSparing = spareFromSweep(platform.scratch, [file])
     function release(): void {
@@ -110,8 +111,4 @@ async function writeAndReadBack(
     projectName: titleOf(log.items.get('project', item.projectId)),
   }))
   return { lacking, lackingChanges: damaged + log.index.health().missing }
-}
-
-function localDate(at: number): string {
-  return new Date(at - new Date(at).getTimezoneOffset() * 60_000).toISOString().slice(0, 10)
 }

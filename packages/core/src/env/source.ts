@@ -1,7 +1,7 @@
 import { checkEnvSize, readEnvInSteps, type EnvContents } from '@mortise/formats/env/read'
 import { decodeText, TextError } from '@mortise/formats/text'
 import { MortiseError } from '../lib/errors'
-import { checkpoint, type JobOptions } from '../lib/job'
+import { type JobOptions, pauseFor } from '../lib/job'
 import type { Clock } from '../ports/clock'
 import type { OutsideFile } from '../ports/disk'
 
@@ -21,13 +21,13 @@ export async function readEnvText(
   text: string,
   job: JobOptions,
 ): Promise<EnvContents> {
+  const pause = pauseFor(clock, job)
   try {
     const steps = readEnvInSteps(text)
     for (;;) {
       const step = steps.next()
       if (step.done) return step.value
-      await clock.breathe()
-      checkpoint(job, step.value)
+      await pause(step.value)
     }
   } catch (error) {
     throw forUser(error)

@@ -47,9 +47,8 @@ export function addFiles(
       job.onFile?.(name, position)
       try {
         const content = await stageFile(vault, id, file, part)
-        const signing = await readSigningSummary(strictSource(file), content.type, crypto, {
-          pause: pauseFor(clock, { signal: job.signal }),
-        })
+        const pause = pauseFor(clock, { signal: job.signal })
+        const signing = await readSigningSummary(strictSource(file), content.type, crypto, pause)
         edits.push(createItem({ entity: 'file', id, projectId }, { name, content, signing }))
         added.push({ id, name })
       } catch (error) {

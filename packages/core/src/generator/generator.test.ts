@@ -40,7 +40,7 @@ test.each([
 test('a UUID is version 4 and has 122 bits, whatever the length', () => {
   expect(overEveryByte().generate({ charset: 'uuid', length: 0 })).toMatchObject({
     value: '00010203-0405-4607-8809-0a0b0c0d0e0f',
-    bits: 122,
+    entropy: '122 bits',
   })
 })
 

@@ -17,8 +17,8 @@ export const LENGTHS = { min: 8, max: 256, initial: 32 }
 export type Recipe = { charset: keyof typeof CHARSET_LABELS; length: number }
 
 export type SecretGenerator = {
-  /** `entropy` is `bits` in words, rounded down to a tenth. */
-  generate(recipe: Recipe): { value: string; bits: number; entropy: string }
+  /** `entropy` is in words, rounded down to a tenth of a bit. */
+  generate(recipe: Recipe): { value: string; entropy: string }
 }
 
 const ALPHANUMERIC = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789'
@@ -36,7 +36,7 @@ export function createGenerator({ platform: { crypto } }: VaultContext): SecretG
       const alphabet = charset === 'uuid' ? null : ALPHABETS[charset]
       const value = alphabet ? randomText(crypto, alphabet, length) : randomUuid(crypto)
       const bits = alphabet ? length * Math.log2(alphabet.length) : UUID_BITS
-      return { value, bits, entropy: `${Math.floor(bits * 10) / 10} bits` }
+      return { value, entropy: `${Math.floor(bits * 10) / 10} bits` }
     },
   }
 }

@@ -7,7 +7,7 @@ import {
   type ItemRef,
   type ListedValues,
 } from '../entities/entities'
-import { checkpoint, type JobOptions } from '../lib/job'
+import { type JobOptions, pauseFor } from '../lib/job'
 import type { FieldChange } from '../log/commit'
 import { versionsIn, withVersion, type Heads } from '../log/heads'
 import { readValues } from '../log/item'
@@ -30,6 +30,7 @@ export async function headsAt(
   stamp: Stamp,
   job: JobOptions,
 ): Promise<Map<string, PastHeads>> {
+  const pause = pauseFor(platform.clock, job)
   const items = new Map<string, PastHeads>()
   for (let after: VersionRow | undefined; ;) {
     const rows = versionsThrough(db, projectId, stamp, { after, limit: SLICE })
@@ -45,8 +46,7 @@ export async function headsAt(
     }
     if (rows.length < SLICE) return items
     after = rows.at(-1)
-    await platform.clock.breathe()
-    checkpoint(job, 0)
+    await pause(0)
   }
 }
 

@@ -3,6 +3,7 @@ import { tickItem, type Tick } from '@mortise/formats/markdown/checklist'
 import { settleConflict, type Keep } from '@mortise/formats/markdown/conflicts'
 import { randomUuid } from '../crypto/ids'
 import type { FieldValues, ItemRef } from '../entities/entities'
+import type { Attachments } from '../files/attachments'
 import { afterSaving, changeFields, createItem, type Base, type Edit } from '../log/edits'
 import type { Item } from '../log/item'
 import type { Receipt } from '../log/writer'
@@ -39,7 +40,7 @@ type NoteTexts = {
   preview: NotePreview
 }
 
-export function createNotes(context: VaultContext): Notes {
+export function createNotes(context: VaultContext, attachments: Attachments): Notes {
   const { log, platform } = context
   const rows = new WeakMap<Item<'note'>, NoteRow>()
 
@@ -81,7 +82,7 @@ export function createNotes(context: VaultContext): Notes {
   return {
     ...createNoteImages(context),
     ...createUnusedPictures(context, (projectId) => list(projectId).flatMap((row) => row.pictures)),
-    preview: createNotePreview(context),
+    preview: createNotePreview(platform.crypto, attachments),
 
     list,
     open: (id) => log.items.open('note', id),

@@ -1,9 +1,9 @@
 import { attachmentIds } from '@mortise/formats/markdown/attachments'
 import type { PreviewOptions } from '@mortise/formats/markdown/preview'
-import { createAttachments } from '../files/attachments'
+import type { Attachments } from '../files/attachments'
 import type { FileCode } from '../files/errors'
 import { MortiseError } from '../lib/errors'
-import type { VaultContext } from '../vault/context'
+import type { Crypto } from '../ports/crypto'
 
 /** The page for the web view. Render it again on `files.onArrival`, for an image that was on its way. */
 export type NotePreview = (text: string, options?: PreviewOptions) => Promise<string>
@@ -14,10 +14,7 @@ const PROBLEMS: Partial<Record<FileCode, string>> = {
   unreadable: 'This image is unreadable: its stored bytes fail their check.',
 }
 
-export function createNotePreview(context: VaultContext): NotePreview {
-  const { crypto } = context.platform
-  const attachments = createAttachments(context)
-
+export function createNotePreview(crypto: Crypto, attachments: Attachments): NotePreview {
   async function load(id: string): Promise<[string, { uri: string } | { problem: string }]> {
     try {
       return [id, { uri: await attachments.dataUri(id) }]

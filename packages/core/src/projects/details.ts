@@ -31,16 +31,3 @@ export function reviewDetails(
     },
   }
 }
-
-export function saveSummary(
-  name: string,
-  newName: unknown,
-  changed: Record<string, boolean>,
-): string {
-  const parts = Object.keys(changed)
-    .filter((part) => changed[part])
-    .join(', ')
-    .replace(/, (?=\w+$)/, ' and ')
-  if (newName === undefined) return `Changed the ${parts} of ${name}`
-  return `Renamed ${name} to ${newName}${parts && ` and changed its ${parts}`}`
-}

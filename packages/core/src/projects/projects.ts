@@ -1,13 +1,14 @@
 import { randomUuid } from '../crypto/ids'
 import type { Entity, ItemRef } from '../entities/entities'
 import { addAttachments } from '../files/attachments'
+import { changeSummary } from '../lib/words'
 import { changeFields, createItem, type Base, type Baseline, type Edit } from '../log/edits'
 import { titleOf, type FullItem, type Item } from '../log/item'
 import type { Receipt } from '../log/writer'
 import type { OutsideFile } from '../ports/disk'
 import type { VaultContext } from '../vault/context'
 import { coverImage, scaleCover } from './cover'
-import { reviewDetails, saveSummary, type ProjectDetails } from './details'
+import { type ProjectDetails, reviewDetails } from './details'
 import { addMembers, memberEdits, tagName } from './members'
 import { sortByName } from './order'
 import { suggestTags, tagsInUse, type TagUse } from './tags'
@@ -58,11 +59,13 @@ export function createProjects(context: VaultContext): Projects {
     const naming = changeFields(ref, from, { name })
     const tagging = memberEdits(ref, 'tags', from.values.tags ?? [], sets.tags, from.base)
     const linking = memberEdits(ref, 'repos', from.values.repos ?? [], sets.repos, from.base)
-    const summary = saveSummary(from.values.name ?? titleOf(get(id)), naming.fields[0]?.value, {
-      tags: tagging.length > 0,
-      repositories: linking.length > 0,
-      cover: Boolean(picture) || changeFields(ref, from, { cover }).fields.length > 0,
-    })
+    const parts = [
+      tagging.length > 0 && 'tags',
+      linking.length > 0 && 'repositories',
+      (Boolean(picture) || changeFields(ref, from, { cover }).fields.length > 0) && 'cover',
+    ].filter((part) => part !== false)
+    const oldName = from.values.name ?? titleOf(get(id))
+    const summary = changeSummary(oldName, naming.fields[0]?.value, parts)
     const edits = ([added]: string[]): Edit[] => [
       changeFields(ref, from, { name, cover: added ?? cover }),
       ...tagging,

@@ -1,6 +1,7 @@
 import { isEnvKey } from '@mortise/formats/env/read'
 import { readJwt, type Jwt } from '@mortise/formats/jwt'
 import type { FieldValues } from '../entities/entities'
+import { localDay } from '../lib/words'
 
 /** `suggestion` is the name in env style, where there is one. */
 export type NameHint = { message: string; suggestion: string | null }
@@ -98,8 +99,4 @@ export function noticesFor(value: string): string[] {
 function characterName(character: string): string {
   const code = character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')
   return INVISIBLE_NAMES[character] ?? `U+${code}`
-}
-
-function localDay(time: number): string {
-  return new Date(time - new Date(time).getTimezoneOffset() * 60_000).toISOString().slice(0, 10)
 }

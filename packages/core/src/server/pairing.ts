@@ -1,3 +1,4 @@
+import { digest } from '@mortise/formats/crypto'
 import { createVaultKey, KEY_LENGTH, type VaultKey } from '../crypto/vaultKey'
 import type { Crypto } from '../ports/crypto'
 import type { VaultHeader } from '../ports/syncStore'
@@ -45,9 +46,8 @@ export async function offerPairing(
   const code = writePairingCode(crypto, secret)
   const wrapped = wrappingKey(crypto, secret).sealBytes(keyPlace(vault.header), vault.key)
 
-  const hasher = crypto.hasher('sha256')
-  hasher.update(crypto.encodeUtf8(lookupKey(crypto, secret)))
-  const path = `/pairings/${crypto.toHex(hasher.digest())}`
+  const id = digest(crypto, 'sha256', crypto.encodeUtf8(lookupKey(crypto, secret)))
+  const path = `/pairings/${crypto.toHex(id)}`
 
   const expiresAt = clock.now() + PAIRING_MINUTES * 60_000
   const json = { wrappedKey: crypto.toBase64(wrapped) }

@@ -1,5 +1,6 @@
 import { overLimit } from '../errors'
-import { grouped, LIMITS } from '../limits'
+import { LIMITS } from '../limits'
+import { grouped } from '../words'
 
 export type ArchiveEntry = {
   /** As stored. A folder's ends in a slash. */

@@ -1,7 +1,8 @@
 import type { Csv } from '../csv'
-import { grouped, SHOWN } from '../limits'
+import { SHOWN } from '../limits'
 import type { Cell, Column } from '../sqlite'
 import type { TablePage } from '../sqlitePages'
+import { countOf } from '../words'
 import { escapeHtml, htmlPage, noticeHtml, type PageOptions } from './page'
 
 const CSS = `
@@ -50,7 +51,7 @@ function columnHtml({ name, type, primaryKey, required }: Column): string {
 
 function cellHtml(cell: Cell): string {
   if (cell.kind === 'null') return '<i>NULL</i>'
-  if (cell.kind === 'blob') return `<i>Blob of ${part(cell.bytes, false, 'byte')}</i>`
+  if (cell.kind === 'blob') return `<i>Blob of ${countOf(cell.bytes, 'byte')}</i>`
   const text = escapeHtml(cell.text) + (cell.cut ? '<i>…</i>' : '')
   return cell.kind === 'number' ? `<data>${text}</data>` : text
 }
@@ -68,5 +69,5 @@ function gridHtml(header: string[], rows: string[][], offset: number): string {
 }
 
 function part(count: number, cut: boolean, noun: string): string {
-  return `${cut ? 'the first ' : ''}${grouped(count)} ${noun}${count === 1 ? '' : 's'}`
+  return `${cut ? 'the first ' : ''}${countOf(count, noun)}`
 }

@@ -1,5 +1,6 @@
-import { grouped, SHOWN } from '../limits'
+import { SHOWN } from '../limits'
 import type { Branch, Leaf, Tree, TreeDocument } from '../tree/tree'
+import { countOf, grouped } from '../words'
 import { escapeHtml, htmlPage, noticeHtml, type PageOptions } from './page'
 
 const CSS = `
@@ -70,9 +71,8 @@ function foldedAs({ kind, text }: Leaf): string | null {
 }
 
 function sizeOf({ kind, entries: { length } }: Branch): string {
-  const plural = length === 1 ? '' : 's'
-  if (kind === 'array') return length === 0 ? '[]' : `[${grouped(length)} item${plural}]`
-  return length === 0 ? '{}' : `{${grouped(length)} key${plural}}`
+  if (kind === 'array') return length === 0 ? '[]' : `[${countOf(length, 'item')}]`
+  return length === 0 ? '{}' : `{${countOf(length, 'key')}}`
 }
 
 function levelsThatFit(root: Tree): number {

@@ -3,8 +3,9 @@ import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
 import { utf16fromStringLoose } from '@exodus/bytes/utf16.js'
 import { digest, type FormatCrypto, type HashName } from '../crypto'
 import { corrupt, overLimit } from '../errors'
-import { grouped, LIMITS } from '../limits'
+import { LIMITS } from '../limits'
 import type { Pause } from '../source'
+import { grouped } from '../words'
 
 type Derivation = { hash: HashName; salt: Uint8Array; rounds: number; length: number }
 

@@ -7,14 +7,14 @@ import type { Certificate } from './certificate'
 export type SigningSummary = { expiresAt: number; certificates: string[]; withPrivateKey: string[] }
 
 /**
- * Null for other types, for a file that can't be read, and for a .p12 that `password` doesn't open.
+ * Null for other types, for a file that can't be read, and for a .p12 that has a password.
  * The parsers load on first use.
  */
 export async function readSigningSummary(
   source: ByteSource,
   type: string,
   crypto: FormatCrypto,
-  { password = '', pause }: { password?: string; pause?: Pause } = {},
+  pause?: Pause,
 ): Promise<SigningSummary | null> {
   try {
     if (type === 'cert') {
@@ -23,7 +23,7 @@ export async function readSigningSummary(
     }
     if (type === 'p12') {
       const { readIdentity } = await import('./identity')
-      const identity = await readIdentity(source, password, crypto, pause)
+      const identity = await readIdentity(source, '', crypto, pause)
       return summarizeCertificates(identity.certificates)
     }
     if (type !== 'profile') return null
