@@ -44,14 +44,14 @@ export function SyncAlerts({ onDetails }: { onDetails: () => void }): ReactNode 
 function WhileUnsettled(words: Omit<SyncNotice, 'about'>): ReactNode {
   const { attention } = useVault()
   const { run } = useAction()
-  const [dismissals, setDismissals] = useState(0)
+  const [dismissed, setDismissed] = useState(false)
   const unsettled = useAttention().some(({ concern }) => concern === 'unreadable')
-  const untraced = useQuery((vault) => vault.attention.untraced(), [dismissals])
-  if (untraced === 0) return unsettled && <Notice tone="warning" {...words} />
+  const untraced = useQuery((vault) => vault.attention.untraced(), [])
+  if (untraced === 0 || dismissed) return unsettled && <Notice tone="warning" {...words} />
 
   async function dismiss(): Promise<void> {
     attention.dismissUntraced()
-    setDismissals(dismissals + 1)
+    setDismissed(true)
   }
   return (
     <Notice
