@@ -12,6 +12,8 @@ export type FieldRule<Value = unknown> = {
   lazy?: true
   /** Hidden in diffs and conflicts until the user asks. */
   masked?: true
+  /** The id of an attachment, which is drawn in place of its text. */
+  image?: true
   /** Concurrent versions are merged line by line, instead of being offered as a choice. */
   lines?: true
   /** Bookkeeping that the user didn't type: in no diff, and never a conflict. */

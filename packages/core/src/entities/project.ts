@@ -31,7 +31,7 @@ export const project = {
       label: 'Cover',
       schema: z.uuid().nullable(),
       initial: null,
-      describe: (attachmentId) => (attachmentId ? 'An image' : ''),
+      image: true,
     }),
     envReader: field({
       label: '.env is read by',

@@ -16,6 +16,7 @@ export type Conflict = {
   field: string
   label: string
   masked: boolean
+  image?: true
   /** The differing values, the shown one first. */
   rivals: Rival[]
   /** What a pick replaces. A version that arrives meanwhile is not among them, and is offered next. */
@@ -65,8 +66,8 @@ export function createConflicts(context: VaultContext): Conflicts {
           shown: index === 0,
         }
       })
-    const { label, masked = false } = fieldRule(item.entity, field)!
-    return { item, field, label, masked, rivals, heads: stampsOf(heads[field]) }
+    const { label, masked = false, image } = fieldRule(item.entity, field)!
+    return { item, field, label, masked, image, rivals, heads: stampsOf(heads[field]) }
   }
 
   return {

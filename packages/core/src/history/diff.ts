@@ -18,6 +18,7 @@ export type FieldDiff = {
   field: string
   label: string
   masked: boolean
+  image?: true
   /** Text to show as a line diff. */
   lines: boolean
   before: Stamp[]
@@ -52,13 +53,14 @@ export function commitDiff(
     const item = { entity: change.entity, id: change.id, projectId: change.projectId }
     const versions = versionsIn(stamp, change.fields)
     const fields = visibleFields(change).map((field): FieldDiff => {
-      const { label, masked = false, lines = false } = fieldRule(item.entity, field)!
+      const { label, masked = false, image, lines = false } = fieldRule(item.entity, field)!
       const version = versions.findLast((each) => each.field === field)!
       return {
         item,
         field,
         label,
         masked,
+        image,
         lines,
         before: version.before,
         after: version.stamp,

@@ -95,20 +95,20 @@ function toEntries(
       at,
       deviceName,
       summary,
-      action: GOES_BACK.test(summary)
-        ? 'restored'
-        : commonAction(first.map(({ action }) => action)),
+      action: GOES_BACK.test(summary) ? 'restored' : commonAction(first),
       paths: first.map(({ path }) => path),
       moreItems: itemId ? 0 : (named[projectId]?.count ?? 0) - first.length,
     }
   })
 }
 
+type Described = { stamp: Stamp; entity: string; action: ItemAction; path: string }
+
 function describeVersions(
   context: VaultContext,
   projectId: string,
   wanted: readonly (readonly [stamp: Stamp, itemId: string])[],
-): { stamp: Stamp; action: ItemAction; path: string }[] {
+): Described[] {
   const { db, log } = context
   const items = new Map(
     shownRows(db, Array.from(new Set(wanted.map(([, id]) => id))))
@@ -123,7 +123,12 @@ function describeVersions(
       created: isPlacedBy(item.row.place, stamp) || undefined,
       fields: parseStored(db, fields),
     }
-    return { stamp, action: actionOf(context, stamp, change), path: pathOf(change, item.title) }
+    return {
+      stamp,
+      entity: change.entity,
+      action: actionOf(context, stamp, change),
+      path: pathOf(change, item.title),
+    }
   })
 }
 
@@ -133,7 +138,11 @@ function placeOf(item: Item): string {
   return environment ? `${environment} › ${titleOf(item)}` : titleOf(item)
 }
 
-function commonAction([first = 'changed', ...rest]: readonly ItemAction[]): ItemAction {
+/** The first secret of an environment changes its project too, but only in passing. */
+function commonAction(changes: readonly Described[]): ItemAction {
+  const [first = 'changed', ...rest] = changes
+    .filter(({ entity, action }) => entity !== 'project' || action !== 'changed')
+    .map(({ action }) => action)
   return rest.every((action) => action === first) ? first : 'changed'
 }
 

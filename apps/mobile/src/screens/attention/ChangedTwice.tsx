@@ -62,6 +62,7 @@ function Choice({ conflict }: { conflict: Conflict }): ReactNode {
             <VersionValue
               what={`the ${label.toLowerCase()} from ${rival.deviceName}`}
               masked={masked}
+              image={conflict.image}
               read={(vault) => vault.conflicts.text(conflict, rival)}
             />
             <Button

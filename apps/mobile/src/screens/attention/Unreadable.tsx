@@ -62,6 +62,7 @@ function LastReadable({ version }: { version: ReadableVersion }): ReactNode {
           <VersionValue
             what={`the ${name.toLowerCase()}`}
             masked={field.masked}
+            image={field.image}
             read={(vault) => vault.history.texts(field).after}
           />
           <Button

@@ -53,6 +53,7 @@ function Version({ field, side, title = SIDES[side].title }: VersionProps): Reac
         <VersionValue
           what={`the ${label.toLowerCase()} from ${side} this change`}
           masked={masked}
+          image={field.image}
           read={(vault) => vault.history.texts(field)[side]}
         />
       )}

@@ -10,23 +10,26 @@ import { useConcealing } from '../../hooks/useConcealing'
 import { useCopy } from '../../hooks/useCopy'
 import { useVault } from '../../hooks/useVault'
 import { space } from '../../styles/tokens'
+import { VersionImage } from './VersionImage'
 import { shortened } from './wording'
 
 type Props = {
   /** Follows "Show" and "Copy", as in "the value from iPad". */
   what: string
   masked: boolean
+  image?: boolean
   /** Null when it is unreadable. */
   read: (vault: Vault) => string | null
 }
 
 /** One version of a field. A masked one is read only to be revealed or copied. */
-export function VersionValue({ what, masked, read }: Props): ReactNode {
+export function VersionValue({ what, masked, image, read }: Props): ReactNode {
   const vault = useVault()
   const copy = useCopy()
   const [revealed, setRevealed] = useConcealing(false)
   const hidden = masked && !revealed
   const text = hidden ? undefined : read(vault)
+  if (image && text) return <VersionImage id={text} what={what} />
 
   function readOrRefuse(): string {
     const value = read(vault)
