@@ -48,6 +48,9 @@ test('a cover, tags and a repository are one commit, and show in the other devic
   await expect(row(tablet, 'Harbour')).not.toContainText('ios')
   await button(phone, 'Undo').click()
   await expect(cover).toHaveJSProperty('naturalWidth', 800)
+
+  await button(tablet, /^Undo: /).click()
+  await expect(tablet.getByRole('img', { name: 'the cover from after this change' })).toBeVisible()
 })
 
 test('the tag filter narrows the grid, outlasts a rotation, and lets go of a tag that is gone', async ({
@@ -72,6 +75,8 @@ test('the tag filter narrows the grid, outlasts a rotation, and lets go of a tag
   await button(phone, 'Filter by tags').click()
   await phone.getByRole('checkbox', { name: /^web/ }).click()
   await button(phone, 'Show 1 project').click()
+  await lockNow(phone)
+  await button(phone, 'Unlock').click()
   await expect(tiles).toHaveText([/App two/])
   await tagged(phone, 'ios').click()
   await expect(heading(phone, 'No project has all these tags')).toBeVisible()

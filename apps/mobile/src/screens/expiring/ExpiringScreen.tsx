@@ -1,20 +1,12 @@
-import type { Expiring } from '@mortise/core/expiry/expiry'
-import { useNavigation } from '@react-navigation/native'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
-import FileBadge from 'lucide-react-native/icons/file-badge'
-import KeyRound from 'lucide-react-native/icons/key-round'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CardList } from '../../components/CardList'
-import { ExpiryPill } from '../../components/ExpiryPill'
-import { Pills } from '../../components/Pill'
-import { LinkRow } from '../../components/rows'
 import { Screen } from '../../components/Screen'
 import { EmptyState, LoadingState } from '../../components/states'
-import { Text } from '../../components/Text'
-import { shortDate } from '../../lib/wording'
 import { space } from '../../styles/tokens'
 import { badgeSummary } from './badge'
+import { ExpiringRow } from './ExpiringRow'
 import { RemindersGroup } from './RemindersGroup'
 import { useExpiring, useExpiryBadges } from './useExpiry'
 
@@ -48,38 +40,6 @@ export function ExpiringScreen(): ReactNode {
         }
       />
     </Screen>
-  )
-}
-
-function ExpiringRow({ entry }: { entry: Expiring }): ReactNode {
-  const { navigate } = useNavigation()
-  const { entity, id, projectId } = entry.item
-  const secret = entity === 'secret'
-  return (
-    <LinkRow
-      icon={secret ? KeyRound : FileBadge}
-      mono={secret}
-      label={entry.title}
-      detail={
-        <>
-          <Text variant="caption" tone="secondary" numberOfLines={2}>
-            {[entry.kind, entry.projectName, entry.environment].filter(Boolean).join(' · ')}
-          </Text>
-          <Pills>
-            <ExpiryPill status={entry} />
-            <Text variant="caption" tone="secondary">
-              {shortDate(entry.at)}
-            </Text>
-          </Pills>
-        </>
-      }
-      accessibilityHint={secret ? 'Rotates this secret' : undefined}
-      onPress={() =>
-        secret
-          ? navigate('RotateSecret', { projectId, secretId: id })
-          : navigate('FileViewer', { projectId, fileId: id })
-      }
-    />
   )
 }
 
