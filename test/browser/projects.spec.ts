@@ -144,6 +144,23 @@ test('a screen that crashes shows a way back and none of the error', async ({
   await expect(heading(phone, 'Projects')).toBeVisible()
 })
 
+test('when Projects itself keeps crashing, a backup can still be reached', async ({
+  phone,
+  problems,
+}) => {
+  await expect(heading(phone, 'Projects')).toBeVisible()
+  await phone.withVault((vault) => {
+    vault.projects.list = () => {
+      throw new Error('Choked')
+    }
+  })
+  await addProject(phone, 'Harbour')
+  await expect(heading(phone, 'Can’t show this screen')).toBeVisible()
+  await button(phone, 'Settings').click()
+  await expect(row(phone, 'Export encrypted backup')).toBeVisible()
+  expect(problems.take().join()).toContain('Choked')
+})
+
 test('only the project with something to settle is marked', async ({ phone, tablet }) => {
   await addProject(phone, 'Shop')
   const id = await addProject(phone, 'Harbour', { TOKEN: '1' })

@@ -3,9 +3,10 @@ import type { Vault } from '@mortise/core/app/vault'
 import type { Reminder } from '@mortise/core/ports/device'
 import type { Conditions } from '@mortise/dev/simulator/conditions'
 import type { SimulatedDevice } from '@mortise/dev/simulator/device'
-import { MODELS, type DeviceId, type Size } from '@mortise/dev/simulator/models'
+import { MODELS, safeArea, type DeviceId, type Size } from '@mortise/dev/simulator/models'
 import type { FileChooser, Frame, FrameLocator, JSHandle, Locator, Page } from '@playwright/test'
 import { findViolations } from './accessibility'
+import { findLayoutFaults } from './layout'
 
 type Files = Parameters<FileChooser['setFiles']>[0]
 
@@ -43,6 +44,7 @@ type Controls = {
   /** The screen with its status bar and home bar, one pixel a point. */
   screenshot(path?: string): Promise<Buffer>
   accessibilityViolations(): Promise<string[]>
+  layoutFaults(): Promise<string[]>
   frame(): Frame
 }
 
@@ -113,6 +115,10 @@ export function driveDevice(page: Page, id: DeviceId): Device {
     ),
     screenshot: (path) => page.locator(selector).locator('..').screenshot({ path }),
     accessibilityViolations: () => findViolations(page, selector),
+    async layoutFaults() {
+      const size = await withHardware((device) => device.saved.size)
+      return frame().evaluate(findLayoutFaults, safeArea(id, size))
+    },
   }
   return Object.assign(page.frameLocator(selector), controls)
 }
