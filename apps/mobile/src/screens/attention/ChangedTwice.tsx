@@ -20,12 +20,15 @@ export function ChangedTwice({ item }: { item: ItemConcerns }): ReactNode {
   const { id, projectId } = item
   const navigation = useNavigation()
   const conflicts = useQuery((vault) => vault.conflicts.of(item), [item], { itemId: id })
+  const why = item.acrossDamage
+    ? 'A change between these two can’t be read, so Mortise can’t tell whether the later was meant to replace the earlier.'
+    : 'Each edit was made before the other had synced, so both were kept.'
   return (
     <>
       <Notice
         icon={GitMerge}
         title={CONCERN_LABELS.conflict}
-        message="Each edit was made before the other had synced, so both were kept. Choose the one to use. The other stays in History."
+        message={`${why} Choose the one to use. The other stays in History.`}
       />
       {conflicts.map((conflict) => (
         <Choice key={conflict.field} conflict={conflict} />
