@@ -16,7 +16,7 @@ async function apart({ phone, tablet }, edit) {
 
 async function review(device, concern) {
   await attentionAlert(device).click()
-  await row(device, concern).first().click()
+  await device.getByRole('main').getByText(concern, { exact: true }).first().click()
 }
 
 test('acceptance check 7: offline edits to different fields of one secret both survive', async ({

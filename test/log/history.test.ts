@@ -24,6 +24,14 @@ test('undo is a commit of its own, and can be undone', async () => {
   expect(valueOf(phone, ref)).toBe('second')
 })
 
+test('the first secret of an environment is listed as added', async () => {
+  const { phone, projectId } = await createPair()
+  await phone.secrets.create(projectId, { name: 'NEW', value: '1', environment: 'staging' })
+  const [entry] = phone.history.ofProject(projectId).entries
+  expect(entry.paths).toHaveLength(2)
+  expect(entry.action).toBe('created')
+})
+
 test('undo leaves alone a field that has been changed since', async () => {
   const { phone, tablet, ref } = await createPair()
   const change = await edit(phone, ref, { value: 'second' })

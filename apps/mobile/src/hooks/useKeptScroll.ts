@@ -13,11 +13,13 @@ export type KeptScroll = Pick<ScrollViewProps, 'onScroll' | 'onContentSizeChange
 export function useKeptScroll(offset: Cell<number>): KeptScroll {
   const list = useRef<List>(null)
   const goal = useRef(0)
+  const reached = useRef(0)
   return {
     ref: useCallback(
       (mounted) => {
         list.current = mounted
         goal.current = offset.get()
+        reached.current = 0
       },
       [offset],
     ),
@@ -25,10 +27,12 @@ export function useKeptScroll(offset: Cell<number>): KeptScroll {
     onContentSizeChange() {
       if (goal.current > 0) list.current?.scrollToOffset({ offset: goal.current, animated: false })
     },
-    onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      const atEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1
-      if (!atEnd) goal.current = 0
-      offset.set(contentOffset.y)
+    onScroll({ nativeEvent }) {
+      const { y } = nativeEvent.contentOffset
+      // It has arrived, or the user has turned back.
+      if (y > goal.current - 1 || y < reached.current) goal.current = 0
+      reached.current = y
+      if (goal.current === 0) offset.set(y)
     },
   }
 }
