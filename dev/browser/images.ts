@@ -1,8 +1,6 @@
 import { MortiseError } from '@mortise/core/lib/errors'
-import type { CropBox, Images } from '@mortise/core/ports/device'
+import { type Images, UNCROPPED } from '@mortise/core/ports/device'
 import type { BrowserFiles } from './files'
-
-const WHOLE: CropBox = { x: 0, y: 0, width: 1, height: 1 }
 
 export async function drawJpeg(
   name: string,
@@ -16,7 +14,7 @@ export async function drawJpeg(
 
 export function createBrowserImages(files: BrowserFiles): Images {
   return {
-    async toJpeg(file, { maxSide, crop = WHOLE }) {
+    async toJpeg(file, { maxSide, crop = UNCROPPED }) {
       const image = await createImageBitmap(await files.open(file.uri)).catch(() => {
         throw new MortiseError('unreadable', 'Can’t read this image.')
       })

@@ -5,8 +5,8 @@ export type HtmlViewProps = {
   /** A whole local page with its own content security policy. The view loads nothing else. */
   html: string
   label: string
-  /** Script runs only when this is given. The page calls `window.ReactNativeWebView.postMessage(text)`. */
-  onMessage?: (text: string) => void
+  /** The page calls `window.ReactNativeWebView.postMessage(text)`. */
+  onMessage: (text: string) => void
 }
 
 /** `uri` is a scratch file's, or for an image a `data:` address. Views cache nothing on disk. */

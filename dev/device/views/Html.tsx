@@ -10,7 +10,7 @@ export function Html({ html, label, onMessage }: HtmlViewProps): ReactNode {
 
   useEffect(() => {
     const receive = ({ source, data }: MessageEvent<unknown>): void => {
-      if (source === frame.current?.contentWindow && typeof data === 'string') onMessage?.(data)
+      if (source === frame.current?.contentWindow && typeof data === 'string') onMessage(data)
     }
     window.addEventListener('message', receive)
     return () => window.removeEventListener('message', receive)
@@ -20,8 +20,8 @@ export function Html({ html, label, onMessage }: HtmlViewProps): ReactNode {
     <iframe
       ref={frame}
       title={label}
-      sandbox={onMessage ? 'allow-scripts' : ''}
-      srcDoc={onMessage ? MESSAGING + html : html}
+      sandbox="allow-scripts"
+      srcDoc={MESSAGING + html}
       style={FILL}
     />
   )

@@ -28,6 +28,20 @@ export function timeOfDay(at: number): string {
   return format(at, 'HH:mm')
 }
 
+export function dateAndTime(at: number): string {
+  return `${shortDate(at)}, ${timeOfDay(at)}`
+}
+
+/** "4:07". */
+export function minutesAndSeconds(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`
+}
+
+/** For text of any length, all of which would stall a native text view. */
+export function clipped(text: string, longest: number = 2000): string {
+  return text.length > longest ? `${text.slice(0, longest)}…` : text
+}
+
 export function fileSize(bytes: number): string {
   return prettyBytes(bytes)
 }

@@ -1,4 +1,5 @@
-import { marginAt, trimEdge, UNCROPPED } from './crop'
+import { UNCROPPED } from '../ports/device'
+import { marginAt, trimEdge } from './crop'
 
 const EDGES = ['left', 'top', 'right', 'bottom'] as const
 

@@ -2,8 +2,6 @@ import type { CropBox } from '../ports/device'
 
 export type Edge = 'left' | 'top' | 'right' | 'bottom'
 
-export const UNCROPPED: CropBox = { x: 0, y: 0, width: 1, height: 1 }
-
 const SMALLEST_SIDE = 0.1
 const OPPOSITE = { left: 'right', top: 'bottom', right: 'left', bottom: 'top' } as const
 

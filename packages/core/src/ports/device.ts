@@ -36,6 +36,8 @@ export interface Sharing {
 /** Fractions of the upright image, from its top left corner. */
 export type CropBox = { x: number; y: number; width: number; height: number }
 
+export const UNCROPPED: CropBox = { x: 0, y: 0, width: 1, height: 1 }
+
 export interface Images {
   /** An upright JPEG without metadata, cropped, then scaled down to fit `maxSide` pixels. */
   toJpeg(file: OutsideFile, options: { maxSide: number; crop?: CropBox }): Promise<OutsideFile>

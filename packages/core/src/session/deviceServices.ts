@@ -1,12 +1,9 @@
 import type { DeviceInfo } from '../ports/device'
 import type { Platform } from '../ports/platform'
 
-/** What screens need of the device. A picker, prompt or share sheet opened here doesn't lock the app. */
+/** What screens need of the device. A picker or prompt opened here doesn't lock the app. */
 export type DeviceServices = DeviceInfo &
-  Pick<
-    Platform,
-    'pickers' | 'sharing' | 'camera' | 'images' | 'reminders' | 'clock' | 'reportError'
-  >
+  Pick<Platform, 'pickers' | 'camera' | 'clock' | 'reportError'>
 
 /** Runs work that puts a system screen in front of the app. */
 export type Excuse = <Result>(work: () => Promise<Result>) => Promise<Result>
@@ -31,6 +28,6 @@ export function withLockGrace(platform: Platform, excuse: Excuse): Platform {
 }
 
 export function deviceServices(platform: Platform): DeviceServices {
-  const { device, pickers, sharing, camera, images, reminders, clock, reportError } = platform
-  return { ...device, pickers, sharing, camera, images, reminders, clock, reportError }
+  const { device, pickers, camera, clock, reportError } = platform
+  return { ...device, pickers, camera, clock, reportError }
 }

@@ -15,7 +15,7 @@ export type PreviewMessage =
 /** The preview's only script. Images can move the page until it has loaded, so it scrolls twice. */
 export function previewScript(scrollY: number): string {
   return `
-const post = (message) => (window.ReactNativeWebView ?? parent).postMessage(JSON.stringify(message))
+const post = (message) => ReactNativeWebView.postMessage(JSON.stringify(message))
 const restore = () => scrollTo(0, ${Number(scrollY)})
 restore()
 addEventListener('load', () => {

@@ -1,9 +1,7 @@
 import { MortiseError } from '@mortise/core/lib/errors'
-import type { Images } from '@mortise/core/ports/device'
+import { type Images, UNCROPPED } from '@mortise/core/ports/device'
 import type * as Expo from 'expo-image-manipulator'
 import type { Receive } from './scratch'
-
-const WHOLE = { x: 0, y: 0, width: 1, height: 1 }
 
 /** Whole pixels inside the image, and at least one: the library refuses anything else. */
 function span(start: number, length: number, pixels: number): [number, number] {
@@ -17,7 +15,7 @@ export function createImages(
 ): Images {
   async function render(
     uri: string,
-    { maxSide, crop = WHOLE }: Parameters<Images['toJpeg']>[1],
+    { maxSide, crop = UNCROPPED }: Parameters<Images['toJpeg']>[1],
   ): Promise<string> {
     const context = ImageManipulator.manipulate(uri)
     // A decoded photo is tens of megabytes, too much to leave to the garbage collector.

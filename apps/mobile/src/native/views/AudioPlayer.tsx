@@ -8,12 +8,10 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import { IconButton } from '../../components/IconButton'
 import { Text } from '../../components/Text'
 import type { FileViewProps } from '../../deviceViews'
+import { minutesAndSeconds } from '../../lib/wording'
 import { color, ink, radius, size, space } from '../../styles/tokens'
 
 const SKIP_SECONDS = 15
-
-const minutes = (seconds: number): string =>
-  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`
 
 export function AudioPlayer({ uri, label, onError }: FileViewProps): ReactNode {
   const player = useAudioPlayer(uri, { updateInterval: 200 })
@@ -40,7 +38,7 @@ export function AudioPlayer({ uri, label, onError }: FileViewProps): ReactNode {
       <Pressable
         role="slider"
         aria-label={`Position in ${label}`}
-        aria-valuetext={`${minutes(currentTime)} of ${minutes(length)}`}
+        aria-valuetext={`${minutesAndSeconds(currentTime)} of ${minutesAndSeconds(length)}`}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) =>
           seek(
@@ -57,10 +55,10 @@ export function AudioPlayer({ uri, label, onError }: FileViewProps): ReactNode {
       </Pressable>
       <View aria-hidden style={styles.times}>
         <Text variant="caption" tone="secondary">
-          {minutes(currentTime)}
+          {minutesAndSeconds(currentTime)}
         </Text>
         <Text variant="caption" tone="secondary">
-          {minutes(length)}
+          {minutesAndSeconds(length)}
         </Text>
       </View>
       <View style={styles.controls}>

@@ -20,8 +20,7 @@ export function HtmlView({ html, label, onMessage }: HtmlViewProps): ReactNode {
       style={fill}
       originWhitelist={EVERY_ORIGIN}
       onShouldStartLoadWithRequest={isOwnPage}
-      javaScriptEnabled={onMessage !== undefined}
-      onMessage={onMessage && ((event) => onMessage(event.nativeEvent.data))}
+      onMessage={(event) => onMessage(event.nativeEvent.data)}
       onContentProcessDidTerminate={restart}
       onRenderProcessGone={restart}
       incognito

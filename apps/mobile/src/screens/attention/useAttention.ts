@@ -1,5 +1,4 @@
 import type { AttentionItem } from '@mortise/core/history/attention'
-import { useMemo } from 'react'
 import { useQuery } from '../../hooks/useQuery'
 
 /** One entry for each decision, so two items of the same name count once. */
@@ -12,14 +11,4 @@ export function useAttention(): AttentionItem[] {
       ),
     [],
   )
-}
-
-/** How many things each project has to settle, by project id. Call it once a list, not once a row. */
-export function useAttentionCounts(): ReadonlyMap<string, number> {
-  const items = useAttention()
-  return useMemo(() => {
-    const counts = new Map<string, number>()
-    for (const { projectId } of items) counts.set(projectId, (counts.get(projectId) ?? 0) + 1)
-    return counts
-  }, [items])
 }

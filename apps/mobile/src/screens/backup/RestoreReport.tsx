@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { Group } from '../../components/Group'
 import { Row } from '../../components/Row'
 import { EmptyState } from '../../components/states'
-import { shortDate, timeOfDay } from '../../lib/wording'
+import { dateAndTime } from '../../lib/wording'
 import { describeRestore } from './wording'
 
 type Props = { restored: Restored; onDone: () => void }
@@ -22,7 +22,7 @@ export function RestoreReport({ restored, onDone }: Props): ReactNode {
         action={{ label: 'Done', onPress: onDone }}
       />
       <Group title="This backup">
-        <Row label="Made" value={`${shortDate(madeAt)}, ${timeOfDay(madeAt)}`} />
+        <Row label="Made" value={dateAndTime(madeAt)} />
         <Row label="Device" value={deviceName} />
       </Group>
     </>

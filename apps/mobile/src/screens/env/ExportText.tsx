@@ -1,6 +1,7 @@
 import { useMemo, type ReactNode } from 'react'
 import { FlatList, StyleSheet, Text as Run, View } from 'react-native'
 import { Text } from '../../components/Text'
+import { clipped } from '../../lib/wording'
 import { useContentStyle } from '../../styles/layout'
 import { color, ink, radius, space } from '../../styles/tokens'
 
@@ -15,7 +16,7 @@ export function ExportText({ text, header }: { text: string; header: ReactNode }
     <FlatList
       data={lines}
       renderItem={({ item: line, index }) => {
-        const shown = line.length > LINE_AT_MOST ? `${line.slice(0, LINE_AT_MOST)}…` : line
+        const shown = clipped(line, LINE_AT_MOST)
         const key = KEY.exec(shown)?.[0] ?? ''
         return (
           <View

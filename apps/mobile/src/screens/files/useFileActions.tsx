@@ -4,9 +4,7 @@ import { useNavigation } from '@react-navigation/native'
 import Copy from 'lucide-react-native/icons/copy'
 import Info from 'lucide-react-native/icons/info'
 import Pencil from 'lucide-react-native/icons/pencil'
-import History from 'lucide-react-native/icons/rotate-ccw-clock'
 import Share from 'lucide-react-native/icons/share'
-import Trash from 'lucide-react-native/icons/trash'
 import type { ComponentProps } from 'react'
 import type { SheetAction } from '../../components/overlays/sheetBodies'
 import type { Progress } from '../../components/Progress'
@@ -14,11 +12,11 @@ import { useAction } from '../../hooks/useAction'
 import { useCopy } from '../../hooks/useCopy'
 import { useJob } from '../../hooks/useJob'
 import { useSheets } from '../../hooks/useSheets'
+import { useSlow } from '../../hooks/useSlow'
 import { useVault } from '../../hooks/useVault'
-import { useWrite } from '../../hooks/useWrite'
 import { nameOf } from '../../lib/titles'
+import { useCommonActions } from '../history/useCommonActions'
 import { FileDetails } from '../viewers/FileDetails'
-import { useSlow } from './useSlow'
 
 type FileActions = {
   showActions(file: VaultFile): void
@@ -33,7 +31,7 @@ export function useFileActions(onDeleted?: () => void): FileActions {
   const sheets = useSheets()
   const copy = useCopy()
   const { run } = useAction()
-  const { write } = useWrite()
+  const commonActions = useCommonActions(onDeleted)
   const { start, progress } = useJob()
   const slow = useSlow(progress !== null && progress.fraction !== 1)
   const share = (file: VaultFile): void => start((job) => files.share(file.id, job))
@@ -64,17 +62,7 @@ export function useFileActions(onDeleted?: () => void): FileActions {
         disabled: file.unreadable,
         onPress: () => navigation.navigate('RenameFile', { projectId, fileId: id }),
       },
-      {
-        label: 'History',
-        icon: History,
-        onPress: () => navigation.navigate('History', { projectId, itemId: id }),
-      },
-      {
-        label: 'Delete',
-        icon: Trash,
-        destructive: true,
-        onPress: () => write((vault) => vault.trash.delete([file]), onDeleted),
-      },
+      ...commonActions(file),
     ]
   }
 

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { LoadingState } from '../../components/states'
-import { useApp } from '../../hooks/useApp'
+import { useSlow } from '../../hooks/useSlow'
 import { useBarOffset } from '../../styles/layout'
 import { BlankShield } from '../lock/BlankShield'
 
@@ -9,10 +9,8 @@ const SLOW_MS = 1000
 
 /** Most launches are over at once. A first run on a slow network says that it is working. */
 export function Starting(): ReactNode {
-  const { clock } = useApp().device
   const bottom = useBarOffset()
-  const [slow, setSlow] = useState(false)
-  useEffect(() => clock.after(SLOW_MS, () => setSlow(true)), [clock])
+  const slow = useSlow(true, SLOW_MS)
   return (
     <>
       <BlankShield label="Mortise is starting" />

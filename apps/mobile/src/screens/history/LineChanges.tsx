@@ -7,8 +7,8 @@ import type { Action } from '../../components/Button'
 import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { useQuery } from '../../hooks/useQuery'
+import { clipped } from '../../lib/wording'
 import { color, radius, space, wash } from '../../styles/tokens'
-import { shortened } from './wording'
 
 const AT_FIRST = 150
 
@@ -75,7 +75,7 @@ function Line({ kind, text, line }: DiffLine): ReactNode {
         </Text>
       </View>
       <Text variant="mono" tone={changed ? 'primary' : tone} style={[styles.code, styles.text]}>
-        {shortened(text)}
+        {clipped(text)}
       </Text>
     </View>
   )

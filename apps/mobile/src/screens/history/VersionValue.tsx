@@ -9,9 +9,9 @@ import { Text } from '../../components/Text'
 import { useConcealing } from '../../hooks/useConcealing'
 import { useCopy } from '../../hooks/useCopy'
 import { useVault } from '../../hooks/useVault'
+import { clipped } from '../../lib/wording'
 import { space } from '../../styles/tokens'
 import { VersionImage } from './VersionImage'
-import { shortened } from './wording'
 
 type Props = {
   /** Follows "Show" and "Copy", as in "the value from iPad". */
@@ -56,7 +56,7 @@ function Value({ text, masked }: { text: string | null | undefined; masked: bool
   if (text === null) return <Text tone="danger">Unreadable</Text>
   if (masked) return <SecretText value={text ?? null} />
   if (!text) return <Text tone="secondary">None</Text>
-  return <Text>{shortened(text)}</Text>
+  return <Text>{clipped(text)}</Text>
 }
 
 const styles = StyleSheet.create({

@@ -12,10 +12,3 @@ export function whereabouts({ entity, projectName }: NamedItem): string {
   const { label } = entityRule(entity)
   return entity === 'project' ? label : `${label} in ${projectName}`
 }
-
-const LONGEST = 2000
-
-/** A note can hold a million characters, which is more than one text view should lay out. */
-export function shortened(text: string): string {
-  return text.length > LONGEST ? `${text.slice(0, LONGEST)}…` : text
-}

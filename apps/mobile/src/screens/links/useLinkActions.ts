@@ -2,14 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import Copy from 'lucide-react-native/icons/copy'
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import Pencil from 'lucide-react-native/icons/pencil'
-import History from 'lucide-react-native/icons/rotate-ccw-clock'
-import Trash from 'lucide-react-native/icons/trash'
 import type { SheetAction } from '../../components/overlays/sheetBodies'
 import { useCopy } from '../../hooks/useCopy'
 import { useSheets } from '../../hooks/useSheets'
 import { useVault } from '../../hooks/useVault'
-import { useWrite } from '../../hooks/useWrite'
 import { useSettleActions } from '../attention/useSettleActions'
+import { useCommonActions } from '../history/useCommonActions'
 import { useVisit } from './useVisit'
 
 type LinkActions = {
@@ -19,12 +17,12 @@ type LinkActions = {
 }
 
 export function useLinkActions(linkId: string): LinkActions {
-  const { links, trash } = useVault()
+  const { links } = useVault()
   const { navigate } = useNavigation()
   const sheets = useSheets()
   const visit = useVisit()
   const copy = useCopy()
-  const { write } = useWrite()
+  const commonActions = useCommonActions()
   const settleActions = useSettleActions()
 
   function openMenu(): void {
@@ -50,17 +48,7 @@ export function useLinkActions(linkId: string): LinkActions {
       actions: [
         ...settleActions(link),
         ...(link.unreadable ? [] : whenReadable),
-        {
-          label: 'History',
-          icon: History,
-          onPress: () => navigate('History', { projectId, itemId: linkId }),
-        },
-        {
-          label: 'Delete',
-          icon: Trash,
-          destructive: true,
-          onPress: () => write(() => trash.delete([link])),
-        },
+        ...commonActions(link),
       ],
     })
   }

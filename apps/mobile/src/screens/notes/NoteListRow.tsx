@@ -1,8 +1,6 @@
 import type { NoteRow } from '@mortise/core/notes/notes'
 import { useNavigation } from '@react-navigation/native'
-import History from 'lucide-react-native/icons/history'
 import NotebookText from 'lucide-react-native/icons/notebook-text'
-import Trash from 'lucide-react-native/icons/trash'
 import { memo, type ReactNode } from 'react'
 import { ConcernPills } from '../../components/ConcernPills'
 import { IconTile } from '../../components/IconTile'
@@ -10,15 +8,15 @@ import { MoreButton } from '../../components/MoreButton'
 import { Row } from '../../components/Row'
 import { Text } from '../../components/Text'
 import { useSheets } from '../../hooks/useSheets'
-import { useWrite } from '../../hooks/useWrite'
 import { relativeTime } from '../../lib/wording'
+import { useCommonActions } from '../history/useCommonActions'
 
 type Props = { note: NoteRow; now: number }
 
 export const NoteListRow = memo(function NoteListRow({ note, now }: Props): ReactNode {
   const navigation = useNavigation()
   const sheets = useSheets()
-  const { write } = useWrite()
+  const commonActions = useCommonActions()
   const { id, projectId } = note
   const title = note.values.title || 'Title unknown'
 
@@ -30,19 +28,7 @@ export const NoteListRow = memo(function NoteListRow({ note, now }: Props): Reac
   function showActions(): void {
     sheets.actions({
       title,
-      actions: [
-        {
-          label: 'History',
-          icon: History,
-          onPress: () => navigation.navigate('History', { projectId, itemId: id }),
-        },
-        {
-          label: 'Delete',
-          icon: Trash,
-          destructive: true,
-          onPress: () => write((vault) => vault.trash.delete([note])),
-        },
-      ],
+      actions: [...commonActions(note)],
     })
   }
 

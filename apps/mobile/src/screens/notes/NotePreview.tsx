@@ -7,6 +7,7 @@ import { useApp } from '../../hooks/useApp'
 import { useCopy } from '../../hooks/useCopy'
 import { useFailure } from '../../hooks/useToast'
 import { useVault } from '../../hooks/useVault'
+import { useVisit } from '../links/useVisit'
 import { PageView } from '../viewers/PageView'
 import type { Note } from './useNote'
 
@@ -24,8 +25,9 @@ function pauseMs(text: string): number {
 export function NotePreview({ note, typing, scrollRef }: Props): ReactNode {
   const { text } = note.values
   const vault = useVault()
-  const { clock, sharing } = useApp().device
+  const { clock } = useApp().device
   const copy = useCopy()
+  const visit = useVisit()
   const showFailure = useFailure()
   const textScale = useWindowDimensions().fontScale
   const [page, setPage] = useState<Page | null>(null)
@@ -78,7 +80,7 @@ export function NotePreview({ note, typing, scrollRef }: Props): ReactNode {
       case 'copy':
         return copy('code', message.text)
       case 'link':
-        return void sharing.openUrl(message.url).catch(showFailure)
+        return visit(message.url)
     }
   }
 

@@ -1,7 +1,7 @@
 import type { ExpiryBadge } from '@mortise/core/expiry/expiry'
 import type { ProjectSort, ProjectSummary } from '@mortise/core/projects/projects'
 import { useQuery } from '../../hooks/useQuery'
-import { useAttentionCounts } from '../attention/useAttention'
+import { useAttention } from '../attention/useAttention'
 import { useExpiryBadges } from '../expiring/useExpiry'
 
 /** All that a project's row or tile shows. */
@@ -20,7 +20,7 @@ export function useProjectCards(
 ): ProjectCard[] {
   const projects = useQuery((vault) => vault.projects.list(sort, tags), [sort, tags])
   const { byProject } = useExpiryBadges()
-  const unsettled = useAttentionCounts()
+  const unsettled = new Set(useAttention().map(({ projectId }) => projectId))
   return projects.map((project) => ({
     project,
     expiry: byProject.get(project.id),

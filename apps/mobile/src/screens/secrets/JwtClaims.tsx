@@ -3,7 +3,7 @@ import type { Jwt } from '@mortise/formats/jwt'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '../../components/Text'
-import { shortDate, timeOfDay } from '../../lib/wording'
+import { dateAndTime } from '../../lib/wording'
 import { color, radius, space } from '../../styles/tokens'
 
 const CLAIMS_AT_MOST = 40
@@ -19,7 +19,7 @@ export function JwtClaims({ jwt: { algorithm, claims } }: { jwt: Jwt }): ReactNo
             {label}
           </Text>
           <Text variant="caption" numberOfLines={6} style={styles.text}>
-            {at === null ? text : `${shortDate(at)}, ${timeOfDay(at)}`}
+            {at === null ? text : dateAndTime(at)}
           </Text>
         </View>
       ))}

@@ -3,15 +3,13 @@ import { useNavigation } from '@react-navigation/native'
 import FolderInput from 'lucide-react-native/icons/folder-input'
 import Pencil from 'lucide-react-native/icons/pencil'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
-import History from 'lucide-react-native/icons/rotate-ccw-clock'
-import Trash from 'lucide-react-native/icons/trash'
 import type { SheetAction } from '../../components/overlays/sheetBodies'
 import { useCopy } from '../../hooks/useCopy'
 import { useSheets } from '../../hooks/useSheets'
 import { useVault } from '../../hooks/useVault'
-import { useWrite } from '../../hooks/useWrite'
 import { nameOf } from '../../lib/titles'
 import { useSettleActions } from '../attention/useSettleActions'
+import { useCommonActions } from '../history/useCommonActions'
 import { FOR_OTHER_DEVICES } from './forOtherDevices'
 
 export function useSecretMenu(secret: Item<'secret'>): {
@@ -19,11 +17,11 @@ export function useSecretMenu(secret: Item<'secret'>): {
   copy: () => void
   openMenu: () => void
 } {
-  const { secrets, trash } = useVault()
+  const { secrets } = useVault()
   const { navigate } = useNavigation()
   const sheets = useSheets()
   const copy = useCopy()
-  const { write } = useWrite()
+  const commonActions = useCommonActions()
   const { id: secretId, projectId } = secret
   const settleActions = useSettleActions()
   const { environment } = secret.values
@@ -54,17 +52,7 @@ export function useSecretMenu(secret: Item<'secret'>): {
       actions: [
         ...settleActions(secret),
         ...(secret.unreadable ? [] : whenReadable),
-        {
-          label: 'History',
-          icon: History,
-          onPress: () => navigate('History', { projectId, itemId: secretId }),
-        },
-        {
-          label: 'Delete',
-          icon: Trash,
-          destructive: true,
-          onPress: () => write(() => trash.delete([secret])),
-        },
+        ...commonActions(secret),
       ],
     })
   }

@@ -1,13 +1,14 @@
 import type { PairingOffer } from '@mortise/core/server/pairing'
 import { storeName } from '@mortise/core/sync/places'
-import { useEffect, useState, type ReactNode } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { CopyButton } from '../../components/CopyButton'
 import { Group } from '../../components/Group'
 import { Row } from '../../components/Row'
 import { SecretText } from '../../components/SecretText'
 import { Text } from '../../components/Text'
-import { useApp } from '../../hooks/useApp'
 import { useCopy } from '../../hooks/useCopy'
+import { useNow } from '../../hooks/useNow'
+import { minutesAndSeconds } from '../../lib/wording'
 import { QrCode } from './QrCode'
 
 type Props = { offer: PairingOffer; onEnd: Parameters<PairingOffer['watch']>[0] }
@@ -39,10 +40,7 @@ export function PairingCode({ offer, onEnd }: Props): ReactNode {
 }
 
 function TimeLeft({ until }: { until: number }): ReactNode {
-  const { clock } = useApp().device
-  const [now, setNow] = useState(() => clock.now())
-  useEffect(() => clock.after(1000, () => setNow(clock.now())), [clock, now])
+  const now = useNow(1000)
   const seconds = Math.max(0, Math.ceil((until - now) / 1000))
-  const left = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`
-  return <Row label="Time left" value={left} />
+  return <Row label="Time left" value={minutesAndSeconds(seconds)} />
 }

@@ -1,5 +1,6 @@
 import { countOf } from '@mortise/core/lib/words'
 import type { SyncStatus } from '@mortise/core/sync/status'
+import { grouped } from '@mortise/formats/words'
 import type { ReactNode } from 'react'
 import { Progress } from '../../components/Progress'
 
@@ -10,7 +11,7 @@ export function FirstSyncProgress({ status }: { status: SyncStatus }): ReactNode
   return (
     <Progress
       label="First sync"
-      detail={`${countOf(received, 'change')} received, ${indexed.toLocaleString('en-US')} ready`}
+      detail={`${countOf(received, 'change')} received, ${grouped(indexed)} ready`}
     />
   )
 }

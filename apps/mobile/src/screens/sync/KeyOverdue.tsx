@@ -1,15 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { Notice } from '../../components/Notice'
-import { useApp } from '../../hooks/useApp'
+import { useSlow } from '../../hooks/useSlow'
 
 const USUAL_WAIT_MS = 30_000
 
 /** Not at once, since most keys are only late and the last resort can't be undone. */
 export function KeyOverdue(): ReactNode {
-  const { clock } = useApp().device
-  const [overdue, setOverdue] = useState(false)
-  useEffect(() => clock.after(USUAL_WAIT_MS, () => setOverdue(true)), [clock])
-  if (!overdue) return null
+  if (!useSlow(true, USUAL_WAIT_MS)) return null
   return (
     <Notice
       title="If the key never arrives"

@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
 import { Touchable } from '../../components/Touchable'
 import { useCopy } from '../../hooks/useCopy'
+import { clipped } from '../../lib/wording'
 import { space } from '../../styles/tokens'
 
 export type Fact = {
@@ -30,7 +31,7 @@ export function FactRow({ label, value, mono, bare }: Fact): ReactNode {
           </Text>
         )}
         <Text variant={mono ? 'mono' : 'label'} style={mono && styles.code}>
-          {value.length > SHOWN_AT_MOST ? `${value.slice(0, SHOWN_AT_MOST)}…` : value}
+          {clipped(value, SHOWN_AT_MOST)}
         </Text>
       </View>
       <Icon icon={Copy} size={16} />

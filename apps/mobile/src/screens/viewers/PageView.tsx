@@ -4,8 +4,10 @@ import type { HtmlViewProps } from '../../deviceViews'
 import { useDeviceViews } from '../../hooks/useApp'
 import { useCopy } from '../../hooks/useCopy'
 
+type Props = Pick<HtmlViewProps, 'html' | 'label'> & Partial<HtmlViewProps>
+
 /** The web view, with whatever is copied in it going to the timed clipboard. */
-export function PageView({ onMessage, ...page }: HtmlViewProps): ReactNode {
+export function PageView({ onMessage, ...page }: Props): ReactNode {
   const { Html } = useDeviceViews()
   const copy = useCopy()
 

@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice'
 import { Progress } from '../../components/Progress'
 import { ScrollBody } from '../../components/ScrollBody'
 import { TextField } from '../../components/TextField'
-import { useSlow } from '../files/useSlow'
+import { useSlow } from '../../hooks/useSlow'
 
 type Props = {
   title: string

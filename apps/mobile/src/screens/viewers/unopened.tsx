@@ -5,8 +5,8 @@ import type { Action } from '../../components/Button'
 import { Progress } from '../../components/Progress'
 import { ScrollBody } from '../../components/ScrollBody'
 import { EmptyState } from '../../components/states'
+import { useSlow } from '../../hooks/useSlow'
 import { useArrival } from '../files/useArrival'
-import { useSlow } from '../files/useSlow'
 
 export function StillOpening({ fraction }: { fraction: number | undefined }): ReactNode {
   const navigation = useNavigation()

@@ -1,5 +1,4 @@
-import { UNCROPPED } from '@mortise/core/notes/crop'
-import type { CropBox } from '@mortise/core/ports/device'
+import { type CropBox, UNCROPPED } from '@mortise/core/ports/device'
 import Images from 'lucide-react-native/icons/images'
 import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash'

@@ -1,19 +1,19 @@
 import { useEffect, useState } from 'react'
-import { useApp } from '../../hooks/useApp'
+import { useApp } from './useApp'
 
 const NOTICEABLE_MS = 200
 
 /** True once work has gone on long enough to be worth a progress bar, so that quick work flashes none. */
-export function useSlow(working: boolean): boolean {
+export function useSlow(working: boolean, afterMs: number = NOTICEABLE_MS): boolean {
   const { clock } = useApp().device
   const [slow, setSlow] = useState(false)
   useEffect(() => {
     if (!working) return
-    const stop = clock.after(NOTICEABLE_MS, () => setSlow(true))
+    const stop = clock.after(afterMs, () => setSlow(true))
     return () => {
       stop()
       setSlow(false)
     }
-  }, [clock, working])
+  }, [clock, working, afterMs])
   return working && slow
 }
