@@ -1,12 +1,8 @@
 import { editSecret, secretsOf } from './historySteps'
+import { lockAndUnlock } from './noteSteps'
 import { openNewProject, radio, secretAction, text, valuesOf } from './secretSteps'
 import { expect, test } from './support/fixtures'
-import { button, field, heading, lockNow, projectAction, row } from './support/steps'
-
-async function lockAndUnlock(device) {
-  await lockNow(device)
-  await button(device, 'Unlock').click()
-}
+import { button, field, heading, projectAction, row } from './support/steps'
 
 test('a lock keeps a filter, a selection and a search, and leaving ends them', async ({
   phone,

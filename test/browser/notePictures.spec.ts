@@ -1,8 +1,8 @@
 import { addNote, drag, image, lockAndUnlock, openNote, paper, preview } from './noteSteps'
+import { radio } from './secretSteps'
 import { expect, test } from './support/fixtures'
 import { button, field, heading, row } from './support/steps'
 
-const radio = (device, name) => device.getByRole('radio', { name, exact: true })
 const sizeOf = (picture) => picture.evaluate((img) => [img.naturalWidth, img.naturalHeight])
 const png = async (device) => ({
   name: 'Picked.png',

@@ -36,7 +36,7 @@ export function ProjectCover({ project, size, banner, picture }: Props): ReactNo
     >
       {plain && (
         <>
-          <Gradient projectId={project.id} />
+          <CoverWash projectId={project.id} />
           {banner && <Watermark size={size} />}
           <Text
             variant="heading"
@@ -57,7 +57,7 @@ export function ProjectCover({ project, size, banner, picture }: Props): ReactNo
   )
 }
 
-function Gradient({ projectId }: { projectId: string }): ReactNode {
+function CoverWash({ projectId }: { projectId: string }): ReactNode {
   const gradient = useId()
   // By id, so that a project keeps its colours through a rename and on every device.
   const [from, to] =

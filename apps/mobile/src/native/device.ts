@@ -44,7 +44,7 @@ import { createReminders } from './reminders'
 import { createViews } from './views/views'
 
 /** Hands each native library to its adapter. */
-export function connectDevice(): { platform: Platform; views: DeviceViews } {
+export function createNativePlatform(): { platform: Platform; views: DeviceViews } {
   const system = System.OS === 'ios' ? 'ios' : 'android'
   // iOS calls every device "iPhone" or "iPad", so the model tells them apart better.
   const name = (system === 'android' && deviceName) || modelName || 'Phone'

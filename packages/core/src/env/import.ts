@@ -8,20 +8,20 @@ import type { Receipt } from '../log/writer'
 import { guessKind } from '../secrets/hints'
 import { commitFresh, inSlices } from '../vault/bulk'
 import type { VaultContext } from '../vault/context'
-import { alreadyHold, type ImportPreview, type ImportRow } from './preview'
+import { alreadyHold, type ImportPreview, type PreviewRow } from './preview'
 
 /** The rows that an import would write. */
 export function chosenRows(
   preview: ImportPreview,
   leftOut: ReadonlySet<string> = preview.leftOut,
-): ImportRow[] {
+): PreviewRow[] {
   return preview.rows.filter(({ key, status }) => status !== 'same' && !leftOut.has(key))
 }
 
 export async function importRows(
   context: VaultContext,
   scope: Scope,
-  rows: readonly ImportRow[],
+  rows: readonly PreviewRow[],
   job: JobOptions = {},
 ): Promise<Receipt | null> {
   const { log } = context
@@ -51,7 +51,7 @@ export async function importRows(
 function editsFor(
   { platform }: VaultContext,
   { projectId, environment }: Scope,
-  { key, value, bases, conflicts }: ImportRow,
+  { key, value, bases, conflicts }: PreviewRow,
   holders: readonly FullItem<'secret'>[],
 ): Edit[] {
   if (alreadyHold(holders, value)) return []

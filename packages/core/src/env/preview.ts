@@ -21,7 +21,7 @@ type ImportConflict = keyof typeof CONFLICTS
 
 type ImportStatus = 'new' | 'changed' | 'same' | 'conflicting'
 
-export type ImportRow = {
+export type PreviewRow = {
   key: string
   /** The file's. A saved value is never in a preview. */
   value: string
@@ -35,7 +35,7 @@ export type ImportRow = {
 
 export type ImportPreview = {
   scope: Scope
-  rows: ImportRow[]
+  rows: PreviewRow[]
   skipped: (SkippedLine & { message: string })[]
   counts: Record<ImportStatus, number>
   /** The keys to leave out unless the user says otherwise: those whose saved secret is unsettled. */
@@ -56,7 +56,7 @@ export async function previewImport(
   const counts = { new: 0, changed: 0, same: 0, conflicting: 0 }
   const leftOut = new Set<string>()
 
-  function toRow(key: string, value: string, holders: FullItem<'secret'>[]): ImportRow {
+  function toRow(key: string, value: string, holders: FullItem<'secret'>[]): PreviewRow {
     const own = holders.filter(({ values }) => values.environment === scope.environment)
     const conflicts = conflictsOf(own)
     if (conflicts.length > 0) leftOut.add(key)
@@ -67,7 +67,7 @@ export async function previewImport(
     counts[status]++
     const notices = conflicts.map((conflict) => CONFLICTS[conflict]).concat(noticesFor(value))
     if (!same && holders.length > own.length) notices.push('Overrides the shared secret.')
-    const bases: ImportRow['bases'] = {}
+    const bases: PreviewRow['bases'] = {}
     for (const { id, unreadable, values } of own)
       if (!unreadable && values.value !== value) bases[id] = log.items.open('secret', id).base
     return { key, value, status, conflicts, notices, bases }

@@ -1,6 +1,6 @@
 import type { OutsideFile } from '../ports/disk'
 import type { VaultContext } from '../vault/context'
-import { createTray, type Shelves, type Tray } from './tray'
+import { openTray, type Shelves, type Tray } from './tray'
 
 type Shared = { file: OutsideFile }
 
@@ -14,7 +14,7 @@ const shelves: Shelves<Shared> = new WeakMap()
 
 export function createIncoming(context: VaultContext): Incoming {
   const { sharing, presence, clock } = context.platform
-  const tray = createTray(context, shelves)
+  const tray = openTray(context, shelves)
   let locked = false
   context.onLock(() => {
     locked = true

@@ -30,7 +30,7 @@ type Shelf<Entry> = {
 
 export type Shelves<Entry> = WeakMap<Database, Shelf<Entry>>
 
-export function createTray<Entry extends HasFile>(
+export function openTray<Entry extends HasFile>(
   context: VaultContext,
   shelves: Shelves<Entry>,
 ): Tray<Entry> {

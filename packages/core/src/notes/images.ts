@@ -2,7 +2,7 @@ import type { Attached } from '@mortise/formats/markdown/attachments'
 import type { Sketch } from '@mortise/formats/markdown/sketch'
 import { sketchSvg } from '@mortise/formats/markdown/sketchSvg'
 import { addAttachments } from '../files/attachments'
-import { createTray, type Shelves, type Tray } from '../files/tray'
+import { openTray, type Shelves, type Tray } from '../files/tray'
 import { cancelled } from '../lib/errors'
 import { alsoStopping, checkpoint, type JobOptions, partOf } from '../lib/job'
 import type { CropBox } from '../ports/device'
@@ -35,7 +35,7 @@ const LONGEST_SIDE = { photo: 1600, scan: 2400 }
 const shelves: Shelves<Picture> = new WeakMap()
 
 export function createNoteImages(context: VaultContext): NoteImages {
-  const waiting = createTray(context, shelves)
+  const waiting = openTray(context, shelves)
   let locked = false
   context.onLock(() => {
     locked = true

@@ -26,8 +26,8 @@ export function createViews(system: DeviceInfo['system'], receive: Receive): Dev
     Image: ImageView,
     Html: onFirstUse(async () => (await import('./HtmlView')).HtmlView),
     Pdf: (props) => <Pdf {...props} uri={toPdfUri(props.uri, system)} />,
-    Video: onFirstUse(async () => (await import('./VideoPlayer')).VideoPlayer),
-    Audio: onFirstUse(async () => (await import('./AudioPlayer')).AudioPlayer),
+    Video: onFirstUse(async () => (await import('./MovieView')).MovieView),
+    Audio: onFirstUse(async () => (await import('./SoundView')).SoundView),
     Document:
       system === 'ios'
         ? onFirstUse(async () => (await import('./DocumentView')).DocumentView)

@@ -13,16 +13,16 @@ import type { ScreenProps } from '../../stacks/routeTypes'
 import { EnvironmentRow } from '../environments/EnvironmentRow'
 import { useEnvironmentNames, usualBeyond } from '../environments/useEnvironments'
 import { DeletedNotice } from '../trash/DeletedNotice'
+import { EnvSource } from './EnvSource'
 import { ExpandNotice } from './ExpandNotice'
 import { EntryRow, SkippedRow } from './importRows'
-import { ImportSource } from './ImportSource'
-import { countWith, ImportSummary, type Outcome } from './ImportSummary'
-import { useImport } from './useImport'
+import { countWith, OutcomeChips, type Outcome } from './OutcomeChips'
+import { useEnvImport } from './useEnvImport'
 
 export function ImportScreen({ route }: ScreenProps<'EnvImport'>): ReactNode {
   const { projectId } = route.params
   const { form, set, preview, failure, leftOut, choose, count, importing, progress, frame } =
-    useImport(projectId)
+    useEnvImport(projectId)
   const names = useEnvironmentNames(projectId)
   const [revealed, setRevealed] = useConcealing(false)
   const [wanted, setWanted] = useState<Outcome | null>(null)
@@ -35,7 +35,7 @@ export function ImportScreen({ route }: ScreenProps<'EnvImport'>): ReactNode {
   const header = (
     <>
       <DeletedNotice projectId={projectId} />
-      <ImportSource projectId={projectId} form={form} set={set} />
+      <EnvSource projectId={projectId} form={form} set={set} />
       {(names.length > 0 || form.environment !== null || form.text !== '') && (
         <Group>
           <EnvironmentRow
@@ -50,7 +50,7 @@ export function ImportScreen({ route }: ScreenProps<'EnvImport'>): ReactNode {
       {!failure && <ExpandNotice text={form.text} onExpand={(text) => set({ text })} />}
       {progress && <Progress {...progress} />}
       {preview && preview.rows.length > 0 && (
-        <ImportSummary preview={preview} only={only} onChange={setWanted} />
+        <OutcomeChips preview={preview} only={only} onChange={setWanted} />
       )}
       {rows.length > 0 && (
         <Group>

@@ -1,4 +1,4 @@
-import type { ImportPreview, ImportRow } from '@mortise/core/env/preview'
+import type { ImportPreview, PreviewRow } from '@mortise/core/env/preview'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactNode } from 'react'
 import { Icon } from '../../components/Icon'
@@ -16,7 +16,7 @@ const STATUSES = {
 } as const
 
 type EntryProps = {
-  row: ImportRow
+  row: PreviewRow
   revealed: boolean
   checked: boolean
   onChange: (checked: boolean) => void

@@ -35,7 +35,7 @@ export function ExpiringRow({ entry }: { entry: Expiring }): ReactNode {
       onPress={() =>
         secret
           ? navigate('RotateSecret', { projectId, secretId: id })
-          : navigate('FileViewer', { projectId, fileId: id })
+          : navigate('ViewFile', { projectId, fileId: id })
       }
     />
   )

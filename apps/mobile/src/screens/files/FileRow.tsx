@@ -35,7 +35,7 @@ export const FileRow = memo(
             </Pills>
           </>
         }
-        onPress={() => navigation.navigate('FileViewer', { projectId, fileId })}
+        onPress={() => navigation.navigate('ViewFile', { projectId, fileId })}
         onLongPress={() => onActions(file)}
         actions={<MoreButton name={nameOf(file)} onPress={() => onActions(file)} />}
       />

@@ -1,12 +1,12 @@
 import type { Routes } from '../../stacks/routeTypes'
-import { FileViewer } from '../viewers/FileViewer'
+import { ViewerScreen } from '../viewers/ViewerScreen'
 import { IncomingScreen } from './IncomingScreen'
 import { RenameFileScreen } from './RenameFileScreen'
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      FileViewer: { projectId: string; fileId: string }
+      ViewFile: { projectId: string; fileId: string }
       RenameFile: { projectId: string; fileId: string }
       IncomingFiles: undefined
     }
@@ -14,7 +14,7 @@ declare global {
 }
 
 export const filesRoutes: Routes = {
-  FileViewer: { screen: FileViewer, as: 'page' },
+  ViewFile: { screen: ViewerScreen, as: 'page' },
   RenameFile: { screen: RenameFileScreen, as: 'smallModal' },
   IncomingFiles: { screen: IncomingScreen, as: 'modal' },
 }

@@ -16,7 +16,7 @@ import { useSlow } from '../../hooks/useSlow'
 import { useVault } from '../../hooks/useVault'
 import { nameOf } from '../../lib/titles'
 import { useCommonActions } from '../history/useCommonActions'
-import { FileDetails } from '../viewers/FileDetails'
+import { FileFacts } from '../viewers/FileFacts'
 
 type FileActions = {
   showActions(file: VaultFile): void
@@ -54,7 +54,7 @@ export function useFileActions(onDeleted?: () => void): FileActions {
       {
         label: 'Details',
         icon: Info,
-        onPress: () => sheets.custom('Details', () => <FileDetails file={file} />),
+        onPress: () => sheets.custom('Details', () => <FileFacts file={file} />),
       },
       {
         label: 'Rename',

@@ -7,7 +7,7 @@ import { ConcernPills } from '../../components/ConcernPills'
 import { Pill, Pills } from '../../components/Pill'
 import { Text } from '../../components/Text'
 import { badgeLook } from '../expiring/badge'
-import { countsLine } from './counts'
+import { contentsInWords } from './counts'
 import type { ProjectCard } from './useProjectCards'
 
 const TAGS_SHOWN = 3
@@ -19,7 +19,7 @@ export function ProjectFacts({ project, expiry, needsAttention }: ProjectCard): 
   return (
     <>
       <Text variant="caption" tone="secondary">
-        {countsLine(project)}
+        {contentsInWords(project)}
       </Text>
       {(unsettledInside || expiry || tags.length > 0) && (
         <View style={styles.pills}>

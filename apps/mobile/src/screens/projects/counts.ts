@@ -5,7 +5,7 @@ import type { ProjectSummary } from '@mortise/core/projects/projects'
 const COUNTED = ['secret', 'note', 'file', 'link'] as const
 
 /** "12 secrets · 1 note", which wraps only after a dot. */
-export function countsLine({ counts }: ProjectSummary): string {
+export function contentsInWords({ counts }: ProjectSummary): string {
   const parts = COUNTED.flatMap((entity) => {
     const count = counts[entity]
     return count ? countOf(count, entityRule(entity).label.toLowerCase()) : []

@@ -23,7 +23,7 @@ export const HitRow = memo(function HitRow({ hit }: { hit: Hit }): ReactNode {
     Keyboard.dismiss()
     if (entity === 'secret') navigate('SecretEditor', { projectId, secretId: id })
     else if (entity === 'note') navigate('NoteEditor', { projectId, noteId: id })
-    else if (entity === 'file') navigate('FileViewer', { projectId, fileId: id })
+    else if (entity === 'file') navigate('ViewFile', { projectId, fileId: id })
     else navigate('Project', { projectId })
   }
 

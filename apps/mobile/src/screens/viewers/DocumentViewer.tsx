@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share'
 import type { ReactNode } from 'react'
 import { Button } from '../../components/Button'
 import { nameOf } from '../../lib/titles'
-import { NoPreview } from './FileDetails'
+import { NoPreview } from './FileFacts'
 import { HtmlViewer } from './HtmlViewer'
 
 type Props = { file: VaultFile; preview: DocumentPreview; onShare(): void }

@@ -5,8 +5,8 @@ import { Icon } from '../../components/Icon'
 import { ScrollBody } from '../../components/ScrollBody'
 import { useDeviceViews } from '../../hooks/useApp'
 import { color, radius, space, wash } from '../../styles/tokens'
-import { ImageViewer } from './ImageViewer'
 import { PdfViewer } from './PdfViewer'
+import { PictureViewer } from './PictureViewer'
 import { Stage } from './Stage'
 import { CantRead } from './unopened'
 
@@ -26,7 +26,7 @@ export function MediaViewer({ type, uri, label, onShare }: Props): ReactNode {
   const file = { uri, label, onError: () => setFailed(true) }
 
   if (failed) return <CantRead cause={CAUSE} onShare={onShare} />
-  if (type === 'image') return <ImageViewer {...file} />
+  if (type === 'image') return <PictureViewer {...file} />
   if (type === 'pdf') return <PdfViewer {...file} />
   if (type === 'audio') {
     return (

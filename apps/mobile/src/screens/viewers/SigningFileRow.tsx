@@ -30,7 +30,7 @@ export function SigningFileRow({ file, note, expiry }: Props): ReactNode {
           )}
         </>
       }
-      onPress={() => navigation.dispatch(StackActions.push('FileViewer', { projectId, fileId }))}
+      onPress={() => navigation.dispatch(StackActions.push('ViewFile', { projectId, fileId }))}
     />
   )
 }

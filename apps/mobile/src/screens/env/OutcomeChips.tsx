@@ -1,10 +1,10 @@
-import type { ImportPreview, ImportRow } from '@mortise/core/env/preview'
+import type { ImportPreview, PreviewRow } from '@mortise/core/env/preview'
 import { countOf } from '@mortise/core/lib/words'
 import type { ReactNode } from 'react'
 import { ChipStrip } from '../../components/ChipStrip'
 import { Chip } from '../../components/Pill'
 
-export type Outcome = ImportRow['status'] | 'skipped'
+export type Outcome = PreviewRow['status'] | 'skipped'
 
 type Props = {
   preview: ImportPreview
@@ -25,7 +25,7 @@ export function countWith(preview: ImportPreview, outcome: Outcome): number {
 }
 
 /** Counts the lines by what would become of them. Each count narrows the list to its own. */
-export function ImportSummary({ preview, only, onChange }: Props): ReactNode {
+export function OutcomeChips({ preview, only, onChange }: Props): ReactNode {
   const outcomes = (Object.keys(WORDS) as Outcome[]).filter((each) => countWith(preview, each) > 0)
   return (
     <ChipStrip>

@@ -21,7 +21,7 @@ import { FileContents } from './FileContents'
 
 const FULL_WIDTH = /^(pdf|image|video|json|plist|csv|sqlite)$/
 
-export function FileViewer({ route, navigation }: ScreenProps<'FileViewer'>): ReactNode {
+export function ViewerScreen({ route, navigation }: ScreenProps<'ViewFile'>): ReactNode {
   const { fileId } = route.params
   const file = useQuery((vault) => vault.files.get(fileId), [fileId], { itemId: fileId })
   const { showActions, share, sharing } = useFileActions(() => navigation.goBack())

@@ -36,7 +36,7 @@ type Import = {
   frame: EditorControls
 }
 
-export function useImport(projectId: string): Import {
+export function useEnvImport(projectId: string): Import {
   const { env } = useVault()
   const navigation = useNavigation()
   const job = useJob()

@@ -13,7 +13,7 @@ const MOST_ZOOM = 8
 /** Left to the system's swipe back. */
 const EDGE = 24
 
-export function ImageViewer(file: FileViewProps): ReactNode {
+export function PictureViewer(file: FileViewProps): ReactNode {
   const { Image } = useDeviceViews()
   const frame = useSharedValue({ width: 0, height: 0 })
   const shape = useSharedValue(1)

@@ -13,7 +13,7 @@ import { color, ink, radius, size, space } from '../../styles/tokens'
 
 const SKIP_SECONDS = 15
 
-export function AudioPlayer({ uri, label, onError }: FileViewProps): ReactNode {
+export function SoundView({ uri, label, onError }: FileViewProps): ReactNode {
   const player = useAudioPlayer(uri, { updateInterval: 200 })
   const { playing, currentTime, duration, error } = useAudioPlayerStatus(player)
   const [trackWidth, setTrackWidth] = useState(1)

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import type { FileViewProps } from '../../deviceViews'
 import { fill } from './fill'
 
-export function VideoPlayer({ uri, label, onError }: FileViewProps): ReactNode {
+export function MovieView({ uri, label, onError }: FileViewProps): ReactNode {
   const player = useVideoPlayer({ uri, useCaching: false }, (created) => {
     created.allowsExternalPlayback = false
   })

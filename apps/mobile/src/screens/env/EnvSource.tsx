@@ -18,12 +18,12 @@ import { useVault } from '../../hooks/useVault'
 import { space } from '../../styles/tokens'
 import { chosenEnvironment } from '../environments/useEnvironments'
 import { TYPED_AT_MOST } from '../secrets/typedValue'
-import type { ImportForm } from './useImport'
+import type { ImportForm } from './useEnvImport'
 
 type Props = { projectId: string; form: ImportForm; set: (changes: Partial<ImportForm>) => void }
 
 /** The paste box. Text that arrives whole is named and not shown, so its values stay off the screen. */
-export function ImportSource({ projectId, form, set }: Props): ReactNode {
+export function EnvSource({ projectId, form, set }: Props): ReactNode {
   const vault = useVault()
   const { pickers } = useApp().device
   const { run } = useAction()

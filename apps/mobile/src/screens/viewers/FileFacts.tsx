@@ -20,7 +20,7 @@ function factsOf(file: VaultFile): Fact[] {
   ].filter(({ value }) => value !== '')
 }
 
-export function FileDetails({ file }: { file: VaultFile }): ReactNode {
+export function FileFacts({ file }: { file: VaultFile }): ReactNode {
   return factsOf(file).map((fact) => <FactRow key={fact.label} {...fact} />)
 }
 
