@@ -5,48 +5,49 @@ import type { ByteSource } from '../source'
 import { strictJson } from './jsonText'
 import { lineAt, type Branch, type Tree, type TreeDocument } from './tree'
 
-const STRING = /"([^"\\]*(?:\\.[^"\\]*)*"?)/g
-
-class Repeated {
-  constructor(readonly values: unknown[]) {}
-}
+const STRING = /"[^"\\]*(?:\\.[^"\\]*)*"?/g
 
 export async function readJson(source: ByteSource): Promise<TreeDocument> {
   const { text, notice } = await readText(source)
-  // An object lists keys such as "404" first, so every string gets a prefix that `toTree` drops.
-  const strict = strictJson(text, !notice).replace(STRING, '"_$1')
+  const { outline, strings } = takeOutStrings(strictJson(text, !notice))
   try {
-    return { tree: toTree(parse(strict, null, { onDuplicateKey })), notice }
+    return { tree: toTree(parse(outline), strings), notice }
   } catch (error) {
     // The parser's message quotes the file, and is the only place that holds the position.
-    const position = Number(/position (\d+)$/.exec(String(error))?.[1] ?? strict.length)
-    throw corrupt(`Line ${lineAt(strict, position)} isn’t valid JSON.`)
+    const position = Number(/position (\d+)$/.exec(String(error))?.[1] ?? outline.length)
+    throw corrupt(`Line ${lineAt(outline, position)} isn’t valid JSON.`)
   }
 }
 
-/** Programs disagree on which value of a repeated key wins, so each is shown. */
-function onDuplicateKey({
-  oldValue,
-  newValue,
-}: {
-  oldValue: unknown
-  newValue: unknown
-}): Repeated {
-  const repeated = oldValue instanceof Repeated ? oldValue : new Repeated([oldValue])
-  repeated.values.push(newValue)
-  return repeated
+/**
+ * Leaves each string's number in its place, so that keys keep their order and a repeated one keeps
+ * each value. It also spares the parser, which builds a string a character at a time.
+ */
+function takeOutStrings(json: string): { outline: string; strings: string[] } {
+  const strings: string[] = []
+  let sound = true
+  const outline = json.replace(STRING, (written) => {
+    try {
+      if (sound) return `"${strings.push(JSON.parse(written)) - 1}"`
+    } catch {
+      // The parser stops here too, unless it finds an earlier mistake.
+      sound = false
+    }
+    return written
+  })
+  return { outline, strings }
 }
 
-function toTree(value: unknown): Tree {
-  if (typeof value === 'string') return { kind: 'string', text: value.slice(1) }
+function toTree(value: unknown, strings: readonly string[]): Tree {
+  if (typeof value === 'string') return { kind: 'string', text: strings[Number(value)]! }
   if (value instanceof LosslessNumber) return { kind: 'number', text: value.value }
   if (typeof value !== 'object') return { kind: 'boolean', text: String(value) }
   if (value === null) return { kind: 'null', text: 'null' }
-  const entries: Branch['entries'] = []
-  for (const [name, child] of Object.entries(value)) {
-    const key = Array.isArray(value) ? name : name.slice(1)
-    if (child instanceof Repeated) for (const one of child.values) entries.push([key, toTree(one)])
-    else entries.push([key, toTree(child)])
-  }
-  return { kind: Array.isArray(value) ? 'array' : 'object', entries }
+
+  const isArray = Array.isArray(value)
+  const entries: Branch['entries'] = Object.entries(value).map(([key, child]) => [
+    isArray ? key : strings[Number(key)]!,
+    toTree(child, strings),
+  ])
+  return { kind: isArray ? 'array' : 'object', entries }
 }
