@@ -18,9 +18,10 @@ export type SqliteDriver = {
 /**
  * `FULL`, since a save that the user saw succeed must survive a power cut. Temporary storage holds
  * only each statement's own undo, which a large commit would otherwise write to a file many times over.
+ * The cache is 16 MB, since expo-sqlite's 2 MB spills in the middle of indexing a page of commits.
  */
 const DURABLE_PRAGMAS =
-  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY'
+  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -16000'
 
 /** The first statement on a file, so this is where a damaged one shows, and is closed again. */
 export function madeDurable(database: Database): Database {
