@@ -7,14 +7,33 @@ const WORKSPACE = join(__dirname, '..')
 const SOURCES = ['.', '../apps/mobile/src', '../packages'].map((path) => join(WORKSPACE, path))
 const GENERATED = new Set(['node_modules', 'dist', '.expo'])
 
-/** The tests have an export of their own, so they can run while the preview does. */
-export const exportFolder = (use: 'preview' | 'test'): string => join(WORKSPACE, 'dist', use)
+/** Each use has an export of its own, so tests can run while the preview does. */
+export const exportFolder = (use: 'preview' | 'test' | 'benchmark'): string =>
+  join(WORKSPACE, 'dist', use)
+
+type Options = {
+  signal?: AbortSignal
+  /** With names and source maps, for a profile. */
+  readable?: boolean
+}
 
 /** An export rather than `expo start`, which looks up a route to a public address. */
-export async function buildPreview(folder: string, signal?: AbortSignal): Promise<void> {
+export async function buildPreview(
+  folder: string,
+  { signal, readable }: Options = {},
+): Promise<void> {
+  const flags = readable ? ['--no-minify', '--source-maps'] : []
   await promisify(execFile)(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder],
+    [
+      require.resolve('expo/bin/cli'),
+      'export',
+      '--platform',
+      'web',
+      '--output-dir',
+      folder,
+      ...flags,
+    ],
     {
       cwd: WORKSPACE,
       signal,

@@ -6,7 +6,7 @@ async function startPreview(stopped: AbortSignal): Promise<void> {
   const folder = exportFolder('preview')
   const refresh = whenSourcesChange(() => {
     console.log('Building the preview…')
-    return buildPreview(folder, stopped)
+    return buildPreview(folder, { signal: stopped })
   })
   await refresh()
   const { DATABASE_URL, PORT, SERVER_PORT } = process.env
