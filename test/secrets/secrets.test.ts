@@ -69,6 +69,9 @@ test('rotates the value and the date in one commit', async () => {
 test('filters by name and note, never by value', async () => {
   const { phone, projectId } = await createShop('STRIPE_LIVE_KEY=1\nOTHER=stripe live')
   await phone.secrets.create(projectId, { name: 'LIVE_HOOK', value: '', note: 'From Stripe' })
-  const found = filterRows(phone.secrets.rows({ projectId, environment: null }), 'live stripe')
+  const found = filterRows(
+    phone.secrets.listing({ projectId, environment: null }).rows,
+    'live stripe',
+  )
   expect(found.map(({ secret }) => secret.values.name)).toEqual(['STRIPE_LIVE_KEY', 'LIVE_HOOK'])
 })

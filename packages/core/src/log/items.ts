@@ -17,6 +17,8 @@ export type Items = {
   list<E extends Entity>(entity: E, projectId: string | null): Item<E>[]
   /** The same for work that may wait: what was never listed is decrypted in slices. */
   listInSlices<E extends Entity>(entity: E, projectId: string, job: JobOptions): Promise<Item<E>[]>
+  /** As much of a project's list as there is without a wait. */
+  listStart<E extends Entity>(entity: E, projectId: string): { items: Item<E>[]; complete: boolean }
   /** Across the vault and with nothing decrypted, for work that goes in slices. */
   ids(entity: Entity): string[]
   /** Deleted ones too; unknown ids are left out. */
@@ -75,6 +77,7 @@ export function createItems(db: Database, key: VaultKey, values: Values, clock: 
       }
       return lists.all(entity, projectId) as Item<E>[]
     },
+    listStart: lists.start as Items['listStart'],
     ids: (entity) => liveIds(db, entity),
     many: (entity, ids) => rowsOf(entity, ids).map((row) => listed(row)),
     manyFull: (entity, ids) => rowsOf(entity, ids).map((row) => full(row)),

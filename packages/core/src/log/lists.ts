@@ -27,6 +27,8 @@ export function forgetLists(db: Database): void {
 
 type Lists = {
   all(entity: string, projectId: string): Item[]
+  /** Those that are decrypted already, and a few more. */
+  start(entity: string, projectId: string): { items: Item[]; complete: boolean }
   /** Decrypts a few more, so that `all` has less to do. False when there is no use in calling again. */
   readAhead(entity: string, projectId: string): boolean
   clear(): void
@@ -84,12 +86,15 @@ export function createLists(db: Database, toItem: (row: ShownRow) => Item): List
     return stuck ? read(entity, projectId, NO_LIMIT) : list
   }
 
+  function contents({ entries, complete }: Kept): ReturnType<Lists['start']> {
+    const items: Item[] = []
+    entries.forEach(({ item }) => items.push(item))
+    return { items, complete }
+  }
+
   return {
-    all(entity, projectId) {
-      const items: Item[] = []
-      read(entity, projectId, NO_LIMIT).entries.forEach(({ item }) => items.push(item))
-      return items
-    },
+    all: (entity, projectId) => contents(read(entity, projectId, NO_LIMIT)).items,
+    start: (entity, projectId) => contents(read(entity, projectId, AHEAD)),
     readAhead: (entity, projectId) => !read(entity, projectId, AHEAD).complete,
     clear: () => kept.clear(),
   }

@@ -9,7 +9,7 @@ import { titleOf, type FullItem, type Item } from '../log/item'
 import type { Receipt } from '../log/writer'
 import type { VaultContext } from '../vault/context'
 import { nameHint, rotationError, valueFacts, type NameHint, type ValueFacts } from './hints'
-import { secretRows, type SecretRow } from './rows'
+import { createListings, type Listings } from './listing'
 import { saveSummary } from './summary'
 import { transferSecrets, type Transfer, type TransferResult } from './transfer'
 
@@ -25,11 +25,9 @@ export type SecretReview = ValueFacts & {
   nameHint: NameHint | null
 }
 
-export type Secrets = {
+export type Secrets = Listings & {
   /** Without their values, which stay sealed. */
   list(projectId: string): Item<'secret'>[]
-  /** Those in effect in an environment or, without one, all of them. */
-  rows(scope: Scope): SecretRow[]
   /** The environments that a secret of the project can be in. */
   environmentNames(projectId: string): string[]
   get(id: string): Item<'secret'>
@@ -64,12 +62,9 @@ export function createSecrets(context: VaultContext): Secrets {
   }
 
   return {
-    list: (projectId) => log.items.list('secret', projectId),
+    ...createListings(context),
 
-    rows({ projectId, environment }) {
-      const all = log.items.list('secret', projectId)
-      return secretRows(all, environmentNames(log, projectId, all), environment)
-    },
+    list: (projectId) => log.items.list('secret', projectId),
 
     environmentNames: (projectId) =>
       environmentNames(log, projectId, log.items.list('secret', projectId)),

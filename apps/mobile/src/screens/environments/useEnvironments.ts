@@ -1,8 +1,6 @@
 import type { Vault } from '@mortise/core/app/vault'
 import { matchName } from '@mortise/core/environments/scope'
-import { useState } from 'react'
 import { useQuery } from '../../hooks/useQuery'
-import { useVault } from '../../hooks/useVault'
 
 export function useEnvironmentNames(projectId: string): string[] {
   return useQuery((vault) => vault.secrets.environmentNames(projectId), [projectId], {
@@ -12,25 +10,17 @@ export function useEnvironmentNames(projectId: string): string[] {
 }
 
 /** The environment that the Secrets tab shows, or null for all. It is sealed on the device, so a lock keeps it. */
-export function useChosenEnvironment(
-  projectId: string,
-  names: readonly string[],
-): [environment: string | null, choose: (environment: string | null) => void] {
-  const vault = useVault()
-  const [chosen, setChosen] = useState(() => chosenEnvironment(vault, projectId))
-  return [
-    names.find((name) => name === chosen) ?? null,
-    (environment) => {
-      setChosen(environment)
-      vault.drafts.put(`environment:${projectId}`, { environment })
-    },
-  ]
+export function lastChoice({ drafts }: Vault, projectId: string): string | null {
+  return drafts.get<{ environment: string | null }>(`environment:${projectId}`)?.environment ?? null
+}
+
+export function keepChoice({ drafts }: Vault, projectId: string, environment: string | null): void {
+  drafts.put(`environment:${projectId}`, { environment })
 }
 
 /** Where a new secret, an import and an export start. */
 export function chosenEnvironment(vault: Vault, projectId: string): string | null {
-  const chosen = vault.drafts.get<{ environment: string | null }>(`environment:${projectId}`)
-  const name = chosen?.environment
+  const name = lastChoice(vault, projectId)
   return name && vault.secrets.environmentNames(projectId).includes(name) ? name : null
 }
 

@@ -9,30 +9,20 @@ import { StyleSheet, View } from 'react-native'
 import { CardList } from '../../components/CardList'
 import { FilterField } from '../../components/FilterField'
 import { IconButton } from '../../components/IconButton'
-import { EmptyState } from '../../components/states'
+import { EmptyState, LoadingState } from '../../components/states'
 import { useKept } from '../../hooks/useKept'
 import { useNow } from '../../hooks/useNow'
-import { useQuery } from '../../hooks/useQuery'
 import { space } from '../../styles/tokens'
 import { EnvironmentChips } from '../environments/EnvironmentChips'
-import { useChosenEnvironment, useEnvironmentNames } from '../environments/useEnvironments'
 import { useTabBar } from '../project/useTabBar'
 import { RevealingRow, SelectingRow } from './secretRows'
 import { SelectionActions, SelectionCount } from './SelectionBars'
+import { useListing } from './useListing'
 import { useMarks } from './useMarks'
 
 export function SecretsTab({ projectId }: { projectId: string }): ReactNode {
   const { navigate } = useNavigation()
-  const names = useEnvironmentNames(projectId)
-  const [environment, chooseEnvironment] = useChosenEnvironment(projectId, names)
-  const rows = useQuery(
-    (vault) => vault.secrets.rows({ projectId, environment }),
-    [projectId, environment],
-    {
-      projectId,
-      entities: ['secret'],
-    },
-  )
+  const { rows, environments: names, environment, complete, choose } = useListing(projectId)
   const [typed, setTyped] = useKept(`filter:${projectId}`, '')
   const query = useDeferredValue(typed)
   const matching = useMemo(() => filterRows(rows, query), [rows, query])
@@ -71,14 +61,13 @@ export function SecretsTab({ projectId }: { projectId: string }): ReactNode {
               icon={ListChecks}
               tone="accent"
               label="Select secrets"
+              disabled={!complete}
               onPress={() => select([])}
             />
           )}
         </View>
       )}
-      {names.length > 0 && (
-        <EnvironmentChips names={names} value={environment} onChange={chooseEnvironment} />
-      )}
+      {names.length > 0 && <EnvironmentChips names={names} value={environment} onChange={choose} />}
     </>
   )
 
@@ -97,8 +86,9 @@ export function SecretsTab({ projectId }: { projectId: string }): ReactNode {
           <ListedRow {...row} today={today} on={ids.has(row.secret.id)} onToggle={toggle} />
         )}
         header={header}
+        footer={!complete && <LoadingState label="Reading secrets" />}
         empty={
-          rows.length > 0 ? (
+          !complete ? null : rows.length > 0 ? (
             <EmptyState
               pose="missing"
               title="No secrets match"
