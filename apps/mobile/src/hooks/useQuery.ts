@@ -1,7 +1,8 @@
 import type { Vault } from '@mortise/core/app/vault'
-import { useId, useLayoutEffect, useState } from 'react'
+import { NavigationContext } from '@react-navigation/native'
+import { use, useId, useLayoutEffect, useState } from 'react'
 import useSWR, { unstable_serialize, useSWRConfig } from 'swr'
-import { watchChanges, type Scope } from '../lib/watchChanges'
+import { watchChanges, whileShown, type Scope } from '../lib/watchChanges'
 import { useApp } from './useApp'
 import { useVault } from './useVault'
 
@@ -20,6 +21,8 @@ export function useQuery<Data>(
 ): Data {
   const vault = useVault()
   const { clock } = useApp().device
+  // The sidebar is in no screen, and is never covered.
+  const screen = use(NavigationContext)
   const { cache } = useSWRConfig()
   const key = unstable_serialize([useId(), inputs, scope])
 
@@ -30,15 +33,17 @@ export function useQuery<Data>(
   const { data = query.first, mutate } = useSWR<Outcome<Data>>(key, null)
 
   useLayoutEffect(() => {
-    const stop = watchChanges(vault, clock, query.scope, () => {
+    const refreshes = whileShown(screen, clock, () => {
       void mutate(outcomeOf(query, vault), { revalidate: false })
     })
+    const stop = watchChanges(vault, clock, query.scope, refreshes.request)
     return () => {
       stop()
+      refreshes.stop()
       // Nothing keeps it current from here on, and it may hold a revealed value.
       cache.delete(query.key)
     }
-  }, [vault, clock, cache, mutate, query])
+  }, [vault, clock, screen, cache, mutate, query])
 
   if ('error' in data) throw data.error
   return data.value

@@ -1,6 +1,6 @@
 import { createEmitter } from '@mortise/core/lib/emitter'
 import { createManualClock } from '@mortise/dev/standIns/clock'
-import { QUIET_MS, watchChanges } from './watchChanges'
+import { COVERED_MS, QUIET_MS, watchChanges, whileShown } from './watchChanges'
 
 const secret = { entity: 'secret', id: 's1', projectId: 'p1' }
 
@@ -44,4 +44,44 @@ test('nothing is read after it has stopped', () => {
   change(true)
   clock.advance(QUIET_MS)
   expect(refresh).toHaveBeenCalledTimes(1)
+})
+
+describe('a covered screen', () => {
+  function covered() {
+    const [focus, clock, refresh] = [createEmitter(), createManualClock(), jest.fn()]
+    let focused = false
+    const screen = { isFocused: () => focused, addListener: (_, run) => focus.subscribe(run) }
+    function show() {
+      focused = true
+      focus.emit()
+    }
+    return { clock, refresh, show, ...whileShown(screen, clock, refresh) }
+  }
+
+  test('is read once when it is shown again, and from then on at once', () => {
+    const { request, refresh, show, clock } = covered()
+    request()
+    request()
+    expect(refresh).not.toHaveBeenCalled()
+    show()
+    clock.advance(COVERED_MS)
+    expect(refresh).toHaveBeenCalledTimes(1)
+    request()
+    show()
+    expect(refresh).toHaveBeenCalledTimes(2)
+  })
+
+  test('is read once after a long sync, and not after it has closed', () => {
+    const { request, refresh, stop, clock } = covered()
+    for (let page = 0; page < 20; page++) {
+      request()
+      clock.advance(QUIET_MS)
+    }
+    expect(refresh).not.toHaveBeenCalled()
+    clock.advance(COVERED_MS)
+    request()
+    stop()
+    clock.advance(COVERED_MS)
+    expect(refresh).toHaveBeenCalledTimes(1)
+  })
 })

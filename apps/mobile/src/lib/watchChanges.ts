@@ -14,7 +14,13 @@ export type Scope = {
 
 type Source = { subscribe(listener: (change: LogChange) => void): () => void }
 
+type Screen = {
+  isFocused(): boolean
+  addListener(event: 'focus', listener: () => void): () => void
+}
+
 export const QUIET_MS = 400
+export const COVERED_MS = 1500
 
 /**
  * Calls `refresh` for changes within the scope. The user's own edit shows at once. So does the
@@ -51,6 +57,37 @@ export function watchChanges(
     unsubscribe()
     stopFollowing?.()
     endQuiet?.()
+  }
+}
+
+/**
+ * Holds refreshes back while another screen covers this one. It catches up when it is shown again,
+ * or once changes have stopped, since a swipe back shows it before it has the focus.
+ */
+export function whileShown(
+  screen: Screen | undefined,
+  clock: Clock,
+  refresh: () => void,
+): { request: () => void; stop: () => void } {
+  let cancelHeld: (() => void) | null = null
+
+  function catchUp(): void {
+    cancelHeld?.()
+    cancelHeld = null
+    refresh()
+  }
+
+  const stopListening = screen?.addListener('focus', () => cancelHeld && catchUp())
+  return {
+    request() {
+      if (!screen || screen.isFocused()) return catchUp()
+      cancelHeld?.()
+      cancelHeld = clock.after(COVERED_MS, catchUp)
+    },
+    stop() {
+      stopListening?.()
+      cancelHeld?.()
+    },
   }
 }
 
