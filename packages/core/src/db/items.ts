@@ -68,6 +68,26 @@ export function liveIds(db: Database, entity: string): string[] {
     .map((row) => row.id)
 }
 
+export type IdCursor = readonly [project: string, place: string, rowid: number]
+
+export function liveIdPage(
+  db: Database,
+  entity: string,
+  limit: number,
+  after: IdCursor = ['', '', 0],
+): { ids: string[]; next: IdCursor | null } {
+  const rows = db.all<Pick<ItemRow, 'id' | 'project' | 'place'> & { rowid: number }>(
+    `SELECT rowid, id, project, place FROM items WHERE deleted IS NULL AND entity = ?
+     AND (project, place, rowid) > (?, ?, ?) ORDER BY project, place, rowid LIMIT ?`,
+    [entity, ...after, limit],
+  )
+  const last = rows[limit - 1]
+  return {
+    ids: rows.map(({ id }) => id),
+    next: last ? [last.project, last.place, last.rowid] : null,
+  }
+}
+
 export function deletedRows(
   db: Database,
   below: readonly [stamp: string, id: string],

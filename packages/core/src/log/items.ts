@@ -1,5 +1,14 @@
 import type { VaultKey } from '../crypto/vaultKey'
-import { idsWithIdentity, liveIds, liveRows, shownRows, tallies, type ShownRow } from '../db/items'
+import {
+  idsWithIdentity,
+  liveIdPage,
+  liveIds,
+  liveRows,
+  shownRows,
+  tallies,
+  type IdCursor,
+  type ShownRow,
+} from '../db/items'
 import { type Entity, type FieldValues } from '../entities/entities'
 import { MortiseError } from '../lib/errors'
 import { checkpoint, type JobOptions } from '../lib/job'
@@ -21,6 +30,8 @@ export type Items = {
   listStart<E extends Entity>(entity: E, projectId: string): { items: Item<E>[]; complete: boolean }
   /** Across the vault and with nothing decrypted, for work that goes in slices. */
   ids(entity: Entity): string[]
+  /** The same in pages, for an entity that may have too many to list at once. */
+  idPage(entity: Entity, limit: number, after?: IdCursor): ReturnType<typeof liveIdPage>
   /** Deleted ones too; unknown ids are left out. */
   many<E extends Entity>(entity: E, ids: readonly string[]): Item<E>[]
   manyFull<E extends Entity>(entity: E, ids: readonly string[]): FullItem<E>[]
@@ -79,6 +90,7 @@ export function createItems(db: Database, key: VaultKey, values: Values, clock: 
     },
     listStart: lists.start as Items['listStart'],
     ids: (entity) => liveIds(db, entity),
+    idPage: (entity, limit, after) => liveIdPage(db, entity, limit, after),
     many: (entity, ids) => rowsOf(entity, ids).map((row) => listed(row)),
     manyFull: (entity, ids) => rowsOf(entity, ids).map((row) => full(row)),
     get: (_entity, id) => listed(requireRow(db, id)),

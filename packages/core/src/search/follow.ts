@@ -1,3 +1,4 @@
+import type { IdCursor } from '../db/items'
 import type { Entity } from '../entities/entities'
 import { createCell, type Observable } from '../lib/observable'
 import type { VaultContext } from '../vault/context'
@@ -32,6 +33,8 @@ export function followLog<E extends Entity>(
   const { clock } = platform
   const entities = Object.keys(slices) as E[]
   const waiting = new Map<string, Set<string>>()
+  /** How far the first pass over each entity has got. Null once it is through. */
+  const reached = new Map<E, IdCursor | null>()
   const revision = createCell(0)
   const report = (): void => revision.set(revision.get() + 1)
   let running: Promise<void> | null = null
@@ -39,11 +42,19 @@ export function followLog<E extends Entity>(
   let urgent = false
   let locked = false
 
-  const isBehind = (entity: E): boolean => waiting.get(entity)?.size !== 0
+  const backlog = (entity: E): number =>
+    reached.get(entity) === null ? waiting.get(entity)!.size : Infinity
+  const isBehind = (entity: E): boolean => backlog(entity) > 0
 
   function takeSlice(entity: E): void {
-    const ids = waiting.get(entity) ?? new Set(log.items.ids(entity))
+    const ids = waiting.get(entity) ?? new Set<string>()
     waiting.set(entity, ids)
+    const after = reached.get(entity)
+    if (after !== null && ids.size === 0) {
+      const page = log.items.idPage(entity, slices[entity], after)
+      for (const id of page.ids) ids.add(id)
+      reached.set(entity, page.next)
+    }
     const slice: string[] = []
     for (const id of ids) if (slice.push(id) === slices[entity]) break
     if (slice.length > 0) update(entity, slice)
@@ -92,8 +103,7 @@ export function followLog<E extends Entity>(
   return {
     revision,
     topUp() {
-      const isFew = (entity: E): boolean =>
-        (waiting.get(entity)?.size ?? Infinity) <= slices[entity]
+      const isFew = (entity: E): boolean => backlog(entity) <= slices[entity]
       if (locked || !entities.every(isFew)) return false
       entities.filter(isBehind).forEach(takeSlice)
       return true
