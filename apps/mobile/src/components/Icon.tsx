@@ -1,15 +1,19 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { ink, size as sizes, type Tone } from '../styles/tokens'
 
 type Props = { icon: LucideIcon; tone?: Tone; size?: number }
 
 /** Decoration only: the control or the text beside it carries the meaning. */
-export function Icon({ icon: Glyph, tone = 'secondary', size = sizes.icon }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  tone = 'secondary',
+  size = sizes.icon,
+}: Props): ReactNode {
   return (
     <View aria-hidden>
       <Glyph color={ink[tone]} size={size} />
     </View>
   )
-}
+})

@@ -38,9 +38,11 @@ export function useSlowQuery<Data>(
   useEffect(() => {
     const controller = new AbortController()
     const { signal } = controller
-    const startedAt = clock.now()
+    let drawnAt = clock.uptime()
     function onProgress(fraction: number): void {
-      if (!signal.aborted && clock.now() - startedAt > LONG_MS) setProgress({ request, fraction })
+      if (signal.aborted || clock.uptime() - drawnAt < LONG_MS) return
+      drawnAt = clock.uptime()
+      setProgress({ request, fraction })
     }
     request.read(vault, { signal, onProgress }).then(
       (data) => {

@@ -40,7 +40,8 @@ export function matcherFor(query: string): (text: string) => boolean {
 }
 
 /** By name and note. Values are never matched. */
-export function filterRows(rows: readonly SecretRow[], query: string): SecretRow[] {
+export function filterRows(rows: readonly SecretRow[], query: string): readonly SecretRow[] {
+  if (query === '') return rows
   const matches = matcherFor(query)
   return rows.filter(({ secret: { values } }) => matches(`${values.name} ${values.note}`))
 }

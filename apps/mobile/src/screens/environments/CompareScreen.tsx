@@ -6,7 +6,7 @@ import { matcherFor } from '@mortise/core/secrets/rows'
 import Columns3 from 'lucide-react-native/icons/columns-3'
 import { useCallback, type ReactNode } from 'react'
 import { CardList } from '../../components/CardList'
-import { FilterField } from '../../components/FilterField'
+import { ListFilter } from '../../components/ListFilter'
 import { Progress } from '../../components/Progress'
 import { Screen } from '../../components/Screen'
 import { EmptyState, ErrorState } from '../../components/states'
@@ -69,7 +69,7 @@ export function CompareScreen({
             {fraction !== undefined && <Progress label="Comparing" fraction={fraction} />}
             {rows.length > 0 && (
               <>
-                <FilterField label="Filter keys" value={query} onChangeText={setQuery} />
+                <ListFilter label="Filter keys" initial={query} onQuery={setQuery} />
                 <Text variant="caption" tone="secondary" centered>
                   Values stay hidden. The same letter in a row means the same value.
                 </Text>

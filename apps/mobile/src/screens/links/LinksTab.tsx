@@ -1,7 +1,7 @@
 import type { LinkRow } from '@mortise/core/links/links'
 import { useNavigation } from '@react-navigation/native'
 import Link from 'lucide-react-native/icons/link'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { CardList } from '../../components/CardList'
 import { ConcernPills } from '../../components/ConcernPills'
 import { EmptyState } from '../../components/states'
@@ -26,7 +26,7 @@ export function LinksTab({ projectId }: { projectId: string }): ReactNode {
       items={links}
       keyOf={(link) => link.id}
       sectionOf={(link) => LINK_SECTIONS[link.kind]}
-      renderRow={renderLink}
+      renderRow={(link) => <ListedLink link={link} />}
       empty={
         <EmptyState
           icon={Link}
@@ -39,7 +39,7 @@ export function LinksTab({ projectId }: { projectId: string }): ReactNode {
   )
 }
 
-function renderLink(link: LinkRow): ReactNode {
+const ListedLink = memo(function ListedLink({ link }: { link: LinkRow }): ReactNode {
   return (
     <SavedLinkRow
       linkId={link.id}
@@ -58,4 +58,4 @@ function renderLink(link: LinkRow): ReactNode {
       accessibilityHint={link.href ? 'Opens outside Mortise' : undefined}
     />
   )
-}
+})

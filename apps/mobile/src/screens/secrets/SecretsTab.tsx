@@ -4,11 +4,11 @@ import { startOfDay } from 'date-fns/startOfDay'
 import Columns3 from 'lucide-react-native/icons/columns-3'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import ListChecks from 'lucide-react-native/icons/list-checks'
-import { useDeferredValue, useMemo, type ReactNode } from 'react'
+import { useMemo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CardList } from '../../components/CardList'
-import { FilterField } from '../../components/FilterField'
 import { IconButton } from '../../components/IconButton'
+import { ListFilter } from '../../components/ListFilter'
 import { EmptyState, LoadingState } from '../../components/states'
 import { useKept } from '../../hooks/useKept'
 import { useNow } from '../../hooks/useNow'
@@ -23,8 +23,7 @@ import { useMarks } from './useMarks'
 export function SecretsTab({ projectId }: { projectId: string }): ReactNode {
   const { navigate } = useNavigation()
   const { rows, environments: names, environment, complete, choose } = useListing(projectId)
-  const [typed, setTyped] = useKept(`filter:${projectId}`, '')
-  const query = useDeferredValue(typed)
+  const [query, setQuery] = useKept(`filter:${projectId}`, '')
   const matching = useMemo(() => filterRows(rows, query), [rows, query])
   const today = startOfDay(useNow()).getTime()
 
@@ -46,7 +45,7 @@ export function SecretsTab({ projectId }: { projectId: string }): ReactNode {
       {rows.length > 0 && (
         <View style={styles.tools}>
           <View style={styles.filter}>
-            <FilterField label="Filter secrets" value={typed} onChangeText={setTyped} />
+            <ListFilter label="Filter secrets" initial={query} onQuery={setQuery} />
           </View>
           {!selecting && names.length > 1 && (
             <IconButton

@@ -1,9 +1,9 @@
 import { countOf } from '@mortise/core/lib/words'
 import Search from 'lucide-react-native/icons/search'
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react'
+import { useMemo, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CardList } from '../../components/CardList'
-import { FilterField } from '../../components/FilterField'
+import { ListFilter } from '../../components/ListFilter'
 import { EmptyState } from '../../components/states'
 import { Text } from '../../components/Text'
 import { space } from '../../styles/tokens'
@@ -23,7 +23,7 @@ const FITS_A_SCREEN = 8
 /** What a file lists: any number of things, which have no ids and may repeat. */
 export function FilteredList<Item>({ items, textOf, renderRow, ...props }: Props<Item>): ReactNode {
   const [typed, setTyped] = useState('')
-  const wanted = useDeferredValue(typed.trim().toLowerCase())
+  const wanted = typed.trim().toLowerCase()
   const places = useMemo(() => {
     const all = Array.from(items.keys())
     return wanted ? all.filter((at) => textOf(items[at]!).toLowerCase().includes(wanted)) : all
@@ -37,7 +37,7 @@ export function FilteredList<Item>({ items, textOf, renderRow, ...props }: Props
       header={
         <>
           {items.length > FITS_A_SCREEN && (
-            <FilterField label={props.filterLabel} value={typed} onChangeText={setTyped} />
+            <ListFilter label={props.filterLabel} initial={typed} onQuery={setTyped} />
           )}
           <View style={styles.line}>
             <Text variant="caption" tone="secondary" style={styles.summary}>
