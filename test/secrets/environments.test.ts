@@ -43,8 +43,8 @@ test('an import overrides a shared secret only where the value differs', async (
   expect(await phone.text({ environment: 'production' })).toBe('A=1\nB=2\n')
   const rows = (environment) =>
     phone.secrets
-      .rows({ projectId, environment })
-      .map(({ secret: { values }, override }) => [values.name, values.environment, override])
+      .listing({ projectId, environment })
+      .rows.map(({ secret: { values }, override }) => [values.name, values.environment, override])
   expect(rows('production')).toEqual([
     ['B', 'production', 'Overrides shared'],
     ['A', null, null],
