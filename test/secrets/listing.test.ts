@@ -44,6 +44,12 @@ test('an environment that is gone lists everything', async () => {
   expect(listing.rows).toHaveLength(460)
 })
 
+test('an editor gets the environments without waiting for a long list', async () => {
+  const { phone, projectId } = await longProject()
+  expect(phone.secrets.environmentsSoFar(projectId)).toEqual(['staging'])
+  expect(phone.log.items.listStart('secret', projectId).complete).toBe(false)
+})
+
 test('a lock ends the reading', async () => {
   const { phone, projectId } = await longProject()
   let lock

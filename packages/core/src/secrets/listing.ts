@@ -1,6 +1,7 @@
 import { environmentNames, ownedBy, type Scope } from '../environments/scope'
 import { hasCode } from '../lib/errors'
 import { createCell, type Observable } from '../lib/observable'
+import type { Item } from '../log/item'
 import type { VaultContext } from '../vault/context'
 import { secretRows, type SecretRow } from './rows'
 
@@ -16,7 +17,9 @@ export type SecretListing = {
 export type Listings = {
   /** The secrets in effect in an environment or, without one, all. A long list is finished in slices. */
   listing(scope: Scope): SecretListing
-  /** Ask again for an incomplete listing when this changes. */
+  /** The listing's `environments`. Only one that the project doesn't list can come late. */
+  environmentsSoFar(projectId: string): string[]
+  /** Ask again when this changes. */
   revision: Observable<number>
 }
 
@@ -44,11 +47,17 @@ export function createListings({ log, platform, onLock }: VaultContext): Listing
     if (!hasCode(error, 'cancelled')) platform.reportError(error)
   }
 
+  function start(projectId: string): { items: Item<'secret'>[]; complete: boolean } {
+    const list = log.items.listStart('secret', projectId)
+    if (!list.complete) readRest(projectId).catch(report)
+    return list
+  }
+
   return {
     revision,
+    environmentsSoFar: (projectId) => environmentNames(log, projectId, start(projectId).items),
     listing({ projectId, environment: wanted }) {
-      const { items, complete } = log.items.listStart('secret', projectId)
-      if (!complete) readRest(projectId).catch(report)
+      const { items, complete } = start(projectId)
       const environments = environmentNames(log, projectId, items)
       const environment = complete ? (environments.find((name) => name === wanted) ?? null) : wanted
       const settled = complete ? items : ownedBy(items, environment)

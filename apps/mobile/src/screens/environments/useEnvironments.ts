@@ -1,11 +1,13 @@
 import type { Vault } from '@mortise/core/app/vault'
 import { matchName } from '@mortise/core/environments/scope'
 import { useQuery } from '../../hooks/useQuery'
+import { useVault } from '../../hooks/useVault'
 
 export function useEnvironmentNames(projectId: string): string[] {
-  return useQuery((vault) => vault.secrets.environmentNames(projectId), [projectId], {
+  return useQuery((vault) => vault.secrets.environmentsSoFar(projectId), [projectId], {
     projectId,
     entities: ['project', 'secret'],
+    revision: useVault().secrets.revision,
   })
 }
 
