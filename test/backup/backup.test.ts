@@ -132,7 +132,7 @@ describe('restoring', () => {
     const otherWorld = createWorld()
     const other = await otherWorld.launch('Other', { crypto })
     expect((await restore(other, spoiled)).unopened.commits).toBe(1)
-    expect(() => other.vault.secrets.reveal(secret)).toThrow('unreadable')
+    expect(() => other.vault.secrets.open(secret)).toThrow('unreadable')
     await settle()
     expect((await restore(other, good)).healed).toBe(1)
     await settle()

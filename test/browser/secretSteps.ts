@@ -41,7 +41,7 @@ export function valuesOf(device: Device, projectId: string): Promise<Record<stri
   return device.withVault(
     ({ secrets }, project) =>
       Object.fromEntries(
-        secrets.list(project).map(({ id, values }) => [values.name, secrets.reveal(id).value]),
+        secrets.list(project).map(({ id, values }) => [values.name, secrets.open(id).values.value]),
       ),
     projectId,
   )

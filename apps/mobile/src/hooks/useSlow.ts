@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
 import { useApp } from './useApp'
 
-const NOTICEABLE_MS = 200
+export const NOTICEABLE_MS = 200
 
 /** True once work has gone on long enough to be worth a progress bar, so that quick work flashes none. */
 export function useSlow(working: boolean, afterMs: number = NOTICEABLE_MS): boolean {

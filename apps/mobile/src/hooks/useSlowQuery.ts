@@ -5,6 +5,7 @@ import { useEffect, useMemo, useState } from 'react'
 import { watchChanges } from '../lib/watchChanges'
 import { failureMessage } from '../lib/wording'
 import { useApp } from './useApp'
+import { NOTICEABLE_MS } from './useSlow'
 import { useVault } from './useVault'
 
 type SlowQuery<Data> = {
@@ -15,8 +16,6 @@ type SlowQuery<Data> = {
   /** Set only once a pending read has turned out to be long. */
   fraction?: number
 }
-
-const LONG_MS = 200
 
 /** `useQuery` for a read that works in slices. It starts again when `read` (from `useCallback`) or the project changes. */
 export function useSlowQuery<Data>(
@@ -40,7 +39,7 @@ export function useSlowQuery<Data>(
     const { signal } = controller
     let drawnAt = clock.uptime()
     function onProgress(fraction: number): void {
-      if (signal.aborted || clock.uptime() - drawnAt < LONG_MS) return
+      if (signal.aborted || clock.uptime() - drawnAt < NOTICEABLE_MS) return
       drawnAt = clock.uptime()
       setProgress({ request, fraction })
     }

@@ -31,9 +31,8 @@ export type Secrets = Listings & {
   /** The environments that a secret of the project can be in. */
   environmentNames(projectId: string): string[]
   get(id: string): Item<'secret'>
-  reveal(id: string): Revealed
   /** Null when it is unreadable, which a list can't know of a value that it hasn't opened. */
-  tryReveal(id: string): Revealed | null
+  reveal(id: string): Revealed | null
   open(id: string): FullItem<'secret'> & { base: Base }
   /** All that an editor shows beside its fields. `id` is that of the secret being edited. */
   review(at: { projectId: string; id?: string }, values: Partial<SecretValues>): SecretReview
@@ -71,11 +70,10 @@ export function createSecrets(context: VaultContext): Secrets {
 
     get: (id) => log.items.get('secret', id),
 
-    reveal: (id) => revealed(log.items.open('secret', id)),
-
-    tryReveal(id) {
+    reveal(id) {
       const [item] = log.items.manyFull('secret', [id])
-      return item && !item.unreadable ? revealed(item) : null
+      if (!item || item.unreadable) return null
+      return { value: item.values.value, ...valueFacts(item.values.value) }
     },
 
     open: (id) => log.items.open('secret', id),
@@ -135,8 +133,4 @@ export function createSecrets(context: VaultContext): Secrets {
 
     transfer: (transfer, job) => transferSecrets(context, transfer, job),
   }
-}
-
-function revealed({ values: { value } }: FullItem<'secret'>): Revealed {
-  return { value, ...valueFacts(value) }
 }

@@ -18,7 +18,7 @@ export function RevealedValue({
 }: {
   secret: Item<'secret'>
 }): ReactNode {
-  const revealed = useQuery((vault) => vault.secrets.tryReveal(id), [id], { itemId: id })
+  const revealed = useQuery((vault) => vault.secrets.reveal(id), [id], { itemId: id })
   const { navigate } = useNavigation()
   const { write } = useWrite()
 
