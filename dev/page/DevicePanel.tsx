@@ -26,6 +26,9 @@ export function DevicePanel({ device }: { device: SimulatedDevice }): ReactNode 
           />
         ))}
       </div>
+      {device.saved.conditions.keychainDelayed && (
+        <p className="hint">Keys that have arrived stay. Reset to see this device wait for one.</p>
+      )}
       <Section title="Clipboard" hint="Copies reach this computer’s clipboard too, and stay there.">
         <textarea
           aria-label="Clipboard text"

@@ -13,7 +13,8 @@ export function VaultActions({ simulator }: { simulator: Simulator }): ReactNode
   )
 
   async function reset(): Promise<void> {
-    if (confirm('Delete everything on both devices and in the cloud?')) await resetPreview()
+    if (confirm('Delete everything on both devices and in the cloud?'))
+      await resetPreview(simulator)
   }
 
   return (

@@ -1,4 +1,4 @@
-import { createStore, del, get, promisifyRequest } from 'idb-keyval'
+import { createStore, get, promisifyRequest, set } from 'idb-keyval'
 import { newSaved, type Saved } from '../simulator/saved'
 import { createSimulator, type Simulator } from '../simulator/simulator'
 
@@ -31,8 +31,12 @@ export async function resumeSimulator(): Promise<Simulator> {
   return simulator
 }
 
-export async function resetPreview(): Promise<void> {
+/** A delayed keychain stays delayed, since it shows only on a first run. */
+export async function resetPreview({ devices }: Simulator): Promise<void> {
   resetting = true
-  await del(KEY, withStore)
+  const fresh = createSimulator(newSaved())
+  for (const { id, saved } of Object.values(devices))
+    fresh.devices[id].set({ keychainDelayed: saved.conditions.keychainDelayed })
+  await set(KEY, fresh.saved, withStore)
   location.reload()
 }

@@ -76,6 +76,8 @@ export function createDevice(
       applyConditions(saved.conditions, device.installation())
       if (offline !== device.installation().cloud.offline)
         device.ports().network.setOnline(!offline)
+      // iOS tells a running app of a change of account at once.
+      if ('signedOut' in conditions) void device.process?.app.sync.now()
       if (system() !== systemBefore && device.launches > 0) device.launch()
       onChange()
     },

@@ -36,8 +36,14 @@ test('it starts empty, fits a laptop, keeps the sample across a reload, and rese
   for (const device of [phone, tablet])
     await expect(row(device, 'Added at the last moment')).toBeVisible()
 
+  await flip(page, 'Phone', 'Sign out of iCloud')
+  await expect(phone.getByText('Signed out').first()).toBeVisible()
+
+  await flip(page, 'Tablet', 'Delay the keychain')
   page.once('dialog', (dialog) => dialog.accept())
   await control(page, 'Reset').click()
+  await expect(heading(tablet, 'Waiting for your keychain to sync')).toBeVisible()
+  await flip(page, 'Tablet', 'Delay the keychain')
   for (const device of [phone, tablet])
     await expect(device.getByText('No projects yet')).toBeVisible()
 })
