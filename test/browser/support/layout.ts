@@ -14,6 +14,9 @@ export function findLayoutFaults(insets: Insets): string[] {
   const shown = (element: Element): boolean =>
     element.checkVisibility() && !element.closest('[aria-hidden=true], [role=status]')
 
+  const scrolls = (style: CSSStyleDeclaration): boolean =>
+    [style.overflowX, style.overflowY].includes('auto')
+
   function report(fault: string, element: Element): void {
     faults.push(`${fault}: ${(element.ariaLabel ?? element.textContent).slice(0, 50)}`)
   }
@@ -37,16 +40,19 @@ export function findLayoutFaults(insets: Insets): string[] {
   }
 
   function canBeScrolledTo(control: Element): boolean {
-    const scrollers = (['overflowX', 'overflowY'] as const)
-      .flatMap((axis) => around(control.parentElement, (style) => style[axis] === 'auto') ?? [])
-      .map((element) => ({ element, left: element.scrollLeft, top: element.scrollTop }))
-    if (scrollers.length === 0) return false
+    const parents: { element: Element; scrollLeft: number; scrollTop: number }[] = []
+    for (let element = control.parentElement; element; element = element.parentElement)
+      parents.push({ element, scrollLeft: element.scrollLeft, scrollTop: element.scrollTop })
+    const putBack = ({ element, ...offsets }: (typeof parents)[number]) =>
+      Object.assign(element, offsets)
+
     const reached = (['center', 'start'] as const).some((block) => {
       control.scrollIntoView({ block, inline: 'center' })
+      // A script can also scroll what a finger can't.
+      parents.filter(({ element }) => !scrolls(getComputedStyle(element))).forEach(putBack)
       return canBeTapped(control)
     })
-    for (const { element, left, top } of scrollers)
-      Object.assign(element, { scrollLeft: left, scrollTop: top })
+    parents.forEach(putBack)
     return reached
   }
 
@@ -63,7 +69,7 @@ export function findLayoutFaults(insets: Insets): string[] {
     .map((text) => ({
       text,
       box: text.getBoundingClientRect(),
-      layer: around(text, (style) => [style.overflowX, style.overflowY].includes('auto')),
+      layer: around(text, scrolls),
     }))
 
   for (const [index, { text, box, layer }] of texts.entries()) {

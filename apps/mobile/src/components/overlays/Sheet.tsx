@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, useRef, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { color, radius, space } from '../../styles/tokens'
@@ -27,6 +27,7 @@ const SLIDE = { duration: 220 }
 
 export function Sheet({ title, open, onClose, onGone, children }: Props): ReactNode {
   const sheet = useRef<BottomSheet>(null)
+  const [wasOpen] = useState(open)
   const { width } = useWindowDimensions()
   const { top, bottom, left, right } = useSafeAreaInsets()
 
@@ -40,6 +41,7 @@ export function Sheet({ title, open, onClose, onGone, children }: Props): ReactN
     return () => listener.remove()
   }, [open, onClose])
 
+  if (!wasOpen) return null
   return (
     <TopLayer modal={open}>
       <View aria-hidden={!open} style={[StyleSheet.absoluteFill, !open && styles.leaving]}>

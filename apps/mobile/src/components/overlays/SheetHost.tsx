@@ -1,5 +1,5 @@
 import { createContext, useCallback, useRef, useState, type ReactNode } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useProvided } from '../../hooks/useProvided'
 import { Sheet } from './Sheet'
 import type { CloseSheet } from './sheetBodies'
@@ -14,6 +14,7 @@ type Shown = { id: number; title: string; body: ReactNode; close: CloseSheet; op
 /** Shows one sheet at a time: a new one takes the place of the last, and of any toast. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [shown, setShown] = useState<Shown | null>(null)
+  const { height } = useWindowDimensions()
   const count = useRef(0)
   const toast = useProvided(ToastContext)
 
@@ -41,7 +42,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       </View>
       {shown && (
         <Sheet
-          key={shown.id}
+          // Rotated while it slides in, a sheet would stop where it was heading, with rows off the screen.
+          key={`${shown.id} ${height}`}
           title={shown.title}
           open={shown.open}
           onClose={() => shown.close()}

@@ -36,7 +36,7 @@ function LatestChanges({ project }: { project: ProjectSummary }): ReactNode {
   const [newest] = items
   if (!newest) return null
   return (
-    <Group title={`${dayTitle(newest.at, now)} in ${nameOf(project)}`}>
+    <Group title={`${dayTitle(newest.at, Math.max(now, newest.at))} in ${nameOf(project)}`}>
       {items
         .slice(0, SHOWN)
         .filter(({ at }) => isSameDay(at, newest.at))
