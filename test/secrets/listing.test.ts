@@ -60,3 +60,15 @@ test('a lock ends the reading', async () => {
   expect(revision.get()).toBe(0)
   expect(phone.log.items.listStart('secret', projectId).complete).toBe(false)
 })
+
+test('a failure in the background is reported, and doesn’t leave the screen waiting', async () => {
+  const { phone, projectId } = await longProject()
+  const reportError = jest.fn()
+  const platform = { ...phone.platform, reportError }
+  const { listing, revision } = createListings({ ...phone, platform })
+  listing({ projectId, environment: null })
+  phone.db.exec('DROP TABLE items')
+  await everythingSettled()
+  expect(reportError).toHaveBeenCalledTimes(1)
+  expect(revision.get()).toBe(1)
+})

@@ -39,8 +39,9 @@ export function createListings({ log, platform, onLock }: VaultContext): Listing
       if (!signal.aborted) await log.items.listInSlices('secret', projectId, { signal })
     } finally {
       reading.delete(projectId)
+      // After a failure too, so that the screen meets it instead of waiting.
+      if (!signal.aborted) revision.set(revision.get() + 1)
     }
-    if (!signal.aborted) revision.set(revision.get() + 1)
   }
 
   function report(error: unknown): void {
