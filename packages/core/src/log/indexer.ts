@@ -53,7 +53,9 @@ type Parts = {
 const SLICE = 500
 /** A backlog this short is indexed at once. */
 const FEW = 25
-const CHANGES = { fewest: 400, first: 1000, most: 4000 }
+/** Changes in one transaction. It starts small, so that a slow phone is measured before it is held up. */
+const CHANGES = { fewest: 100, first: 200, most: 4000 }
+const FAR_BEHIND = 1000
 
 /**
  * How long a transaction may take. Long ones rewrite each item and page less often, which halves the
@@ -91,7 +93,7 @@ export function createIndexer(parts: Parts): Indexer {
       takeBacklog(db, first, last) ? indexBatch(parts, batch, false) : null,
     )
     if (!items) return
-    const allowedMs = TRANSACTION_MS[backlogSize(db) > CHANGES.first ? 'farBehind' : 'usual']
+    const allowedMs = TRANSACTION_MS[backlogSize(db) > FAR_BEHIND ? 'farBehind' : 'usual']
     const fitting = (changes * allowedMs) / Math.max(1, clock.uptime() - start)
     changesAtOnce = Math.min(Math.max(CHANGES.fewest, fitting), CHANGES.most)
     parts.announce(items)
