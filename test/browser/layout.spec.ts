@@ -118,3 +118,13 @@ test('one banner shows at a time, and never over a sheet', async ({ phone }) => 
   await button(phone, 'Project actions').click()
   expect(await phone.getByRole('status').count()).toBe(0)
 })
+
+test('on a tablet, a banner stays above the buttons of a centred editor', async ({ tablet }) => {
+  await addProject(tablet, 'Harbour', { TOKEN: '1' })
+  await row(tablet, 'Harbour').click()
+  await projectAction(tablet, 'Copy as .env')
+  await button(tablet, 'Copy').click()
+  const copy = await button(tablet, 'Copy').boundingBox()
+  const banner = () => tablet.getByRole('status').boundingBox()
+  await expect.poll(() => banner().then(({ y, height }) => y + height)).toBeLessThan(copy.y)
+})

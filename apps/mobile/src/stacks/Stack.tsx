@@ -53,7 +53,7 @@ export function Stack({ routes, first, sidebar, watcher, ...container }: Props):
 
   return (
     <NavigationContainer {...container} theme={THEME} documentTitle={{ enabled: false }}>
-      <ToastHost left={split ? sidebarWidth : 0}>
+      <ToastHost sidebar={split ? sidebarWidth : 0}>
         <SheetHost>
           <Navigator
             initialRouteName={first}

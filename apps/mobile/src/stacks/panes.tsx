@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, type ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
   type EdgeInsets,
 } from 'react-native-safe-area-context'
+import { ToastFloorContext } from '../components/overlays/ToastHost'
+import { useProvided } from '../hooks/useProvided'
 import { useIsShort, useIsWide, useSidebarWidth } from '../styles/layout'
 import { color, floatingShadow, radius, space } from '../styles/tokens'
 import { ScreenBoundary } from './boundaries'
@@ -12,6 +15,7 @@ import type { Presentation } from './routeTypes'
 
 type Parent = { children: ReactNode }
 
+const SHEET_HEIGHT = 720
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 }
 
 export function SidePane({ covered, children }: Parent & { covered: boolean }): ReactNode {
@@ -43,10 +47,18 @@ export function ModalPane({ as, children }: Parent & { as: Presentation }): Reac
   const wide = useIsWide()
   const short = useIsShort()
   const centred = as !== 'fullModal' && wide && !short
+  const margin = insets.top + space.xl
+  const floor = Math.max(margin, (useWindowDimensions().height - SHEET_HEIGHT) / 2)
+  const setToastFloor = useProvided(ToastFloorContext)
+  useFocusEffect(
+    useCallback(() => {
+      if (!centred || as === 'smallModal') return
+      setToastFloor(floor)
+      return () => setToastFloor(null)
+    }, [as, centred, floor, setToastFloor]),
+  )
   return (
-    <View
-      style={[styles.page, centred && [styles.scrim, { paddingVertical: insets.top + space.xl }]]}
-    >
+    <View style={[styles.page, centred && [styles.scrim, { paddingVertical: margin }]]}>
       <View style={[styles.page, centred && [styles.sheet, as === 'smallModal' && styles.small]]}>
         <Inside insets={centred ? NO_INSETS : insets}>{children}</Inside>
       </View>
@@ -77,7 +89,7 @@ const styles = StyleSheet.create({
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: color.scrim },
   sheet: {
     width: 620,
-    maxHeight: 720,
+    maxHeight: SHEET_HEIGHT,
     overflow: 'hidden',
     borderRadius: radius.sheet,
     borderWidth: 1,

@@ -14,20 +14,25 @@ export type ShowToast = (toast: Toast | null) => void
 
 export const ToastContext = createContext<ShowToast | null>(null)
 
+/** A centred editor says how far it is from the bottom of the window, so that toasts show inside it. */
+export const ToastFloorContext = createContext<((floor: number | null) => void) | null>(null)
+
 const GLANCE_MS = 3000
 const DECIDE_MS = 8000
 /** The library's strip takes touches across its whole width, so it is no wider than it must be. */
 const MAX_WIDTH = 480
 
-/** Toasts are centred on what lies right of `left`, as the tab bar under them is. */
+/** Toasts are centred on what lies right of the `sidebar`, as the tab bar under them is. */
 export function ToastHost({
-  left = 0,
+  sidebar = 0,
   children,
 }: {
-  left?: number
+  sidebar?: number
   children: ReactNode
 }): ReactNode {
   const insets = useSafeAreaInsets()
+  const [floor, setFloor] = useState<number | null>(null)
+  const left = floor === null ? sidebar : 0
   const spare = useWindowDimensions().width - left - insets.left - insets.right - MAX_WIDTH
   const margin = Math.max(0, spare / 2)
   const [{ toast, count }, setLatest] = useState({ toast: null as Toast | null, count: 0 })
@@ -38,12 +43,12 @@ export function ToastHost({
 
   return (
     <ToastContext value={show}>
-      {children}
+      <ToastFloorContext value={setFloor}>{children}</ToastFloorContext>
       <TopLayer modal={false}>
         <View
           style={[styles.area, { left: left + insets.left + margin, right: insets.right + margin }]}
         >
-          {toast && <OneToast key={count} toast={toast} />}
+          {toast && <OneToast key={count} toast={toast} floor={floor ?? 0} />}
         </View>
       </TopLayer>
     </ToastContext>
@@ -51,7 +56,7 @@ export function ToastHost({
 }
 
 /** Each has a container of its own, since the library loses one of two changes made in the same frame. */
-function OneToast({ toast }: { toast: Toast }): ReactNode {
+function OneToast({ toast, floor }: { toast: Toast; floor: number }): ReactNode {
   const container = useRef<Toasts>(null)
   useEffect(() => {
     const duration = toast.action || toast.tone === 'danger' ? DECIDE_MS : GLANCE_MS
@@ -61,7 +66,7 @@ function OneToast({ toast }: { toast: Toast }): ReactNode {
   return (
     <Toasts
       ref={container}
-      offsetBottom={Math.max(useBarOffset() + size.bar, useUnavoidedKeyboard()) + space.md}
+      offsetBottom={Math.max(floor + useBarOffset() + size.bar, useUnavoidedKeyboard()) + space.md}
       animationDuration={useReducedMotion() ? 0 : 180}
       // On iOS the swipe takes over at the first point of movement, which would swallow taps on Undo.
       swipeEnabled={false}
