@@ -13,6 +13,12 @@ export function createPreviewPlatform(databases: Databases): Platform {
   const ports = hardware.ports()
   const installation = hardware.installation()
   const { conditions } = hardware.saved
+
+  function noteOpened(url: string): void {
+    hardware.openedUrls.push(url)
+    simulator.noteChange()
+  }
+
   return {
     device,
     databases,
@@ -33,10 +39,7 @@ export function createPreviewPlatform(databases: Databases): Platform {
     preferences: bridge(ports.preferences),
     pickers: createBrowserPickers(files),
     sharing: createBrowserSharing(files, {
-      noteOpened(url) {
-        hardware.openedUrls.push(url)
-        simulator.noteChange()
-      },
+      noteOpened,
       noteSent: (name) => hardware.sentFileNames.push(name),
       takeShared: () => hardware.sharedFiles.splice(0),
     }),
@@ -44,6 +47,7 @@ export function createPreviewPlatform(databases: Databases): Platform {
     camera: { request: async () => !conditions.cameraDenied, scanPages: null },
     reminders: {
       request: async () => !conditions.remindersDenied,
+      openSettings: async () => noteOpened('app-settings:'),
       async replaceAll(reminders) {
         installation.reminders = reminders
         simulator.noteChange()

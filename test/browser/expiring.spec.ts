@@ -26,9 +26,12 @@ test('Expiring lists every project’s dates, and reminds without naming anythin
   await expect(reminders).not.toBeChecked()
   expect(await phone.reminders()).toEqual([])
   expect(await phone.accessibilityViolations()).toEqual([])
+  await row(phone, 'Open system settings').click()
+  await expect.poll(phone.openedUrls).toEqual(['app-settings:'])
 
   await phone.set({ remindersDenied: false })
   await reminders.click()
+  await expect(row(phone, 'Open system settings')).toBeHidden()
   await expect.poll(phone.reminders).not.toEqual([])
   for (const { title, body } of await phone.reminders())
     expect(`${title}: ${body}`).toMatch(

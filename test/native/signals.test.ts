@@ -104,7 +104,7 @@ describe('reminders', () => {
       await settle()
       pending.push(...reminders.map(({ at }) => at))
     }
-    return { pending, ...createReminders({ replaceAll }, createManualClock(10)) }
+    return { pending, ...createReminders({ replaceAll }, {}, createManualClock(10)) }
   }
 
   test('are the nearest 64 that are still to come', async () => {

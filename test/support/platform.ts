@@ -17,7 +17,11 @@ export function createTestPlatform(name: string, standIns: StandIns, clock: Cloc
     sharing: { shareFile: async () => true, openUrl: async () => {}, takeIncoming: async () => [] },
     images: { toJpeg: async (file) => file },
     camera: { request: async () => false, scanPages: null },
-    reminders: { request: async () => true, replaceAll: async () => {} },
+    reminders: {
+      request: async () => true,
+      openSettings: async () => {},
+      replaceAll: async () => {},
+    },
     reportError(error) {
       throw error
     },

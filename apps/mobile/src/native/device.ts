@@ -76,7 +76,7 @@ export function createNativePlatform(): { platform: Platform; views: DeviceViews
     sharing: createSharing({ share: Share, incoming, linking: Linking }, receive, presence),
     images: createImages(ImageManipulator, receive),
     camera: createCamera(Camera, pageScanner, receive),
-    reminders: createReminders(reminders, clock),
+    reminders: createReminders(reminders, Linking, clock),
   }
   liftCoverOnReturn(privacyCover, platform)
   return { platform, views: createViews(system, receive) }

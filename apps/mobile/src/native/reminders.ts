@@ -1,14 +1,20 @@
 import type { Clock } from '@mortise/core/ports/clock'
 import type { Reminders } from '@mortise/core/ports/device'
+import type { Linking } from 'react-native'
 import type { RemindersModule } from '../../modules/reminders'
 
 /** iOS keeps this many pending, and doesn't promise which. */
 const MAX_PENDING = 64
 
-export function createReminders(local: RemindersModule, clock: Clock): Reminders {
+export function createReminders(
+  local: RemindersModule,
+  linking: Pick<Linking, 'openSettings'>,
+  clock: Clock,
+): Reminders {
   let previous: Promise<void> = Promise.resolve()
   return {
     request: () => local.requestPermission(),
+    openSettings: () => linking.openSettings(),
     replaceAll(reminders) {
       const nearest = reminders
         .filter(({ at }) => at > clock.now())

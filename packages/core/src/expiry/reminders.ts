@@ -7,6 +7,8 @@ import { planReminders } from './plan'
 export type ExpiryReminders = {
   /** Turning them on asks the system first, and throws `notAllowed` when it says no. */
   turn(on: boolean): Promise<void>
+  /** The system's, where notifications are allowed. */
+  openSettings(): Promise<void>
 }
 
 /** Keeps the system's reminders in step with the vault and the setting until it locks. They then stay set. */
@@ -41,6 +43,7 @@ export function keepReminders(
   )
 
   return {
+    openSettings: () => reminders.openSettings(),
     async turn(on) {
       if (on && !(await reminders.request())) {
         throw new MortiseError<'notAllowed'>(

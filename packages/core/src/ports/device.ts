@@ -55,5 +55,7 @@ export type Reminder = { at: number; title: string; body: string }
 export interface Reminders {
   /** Prompts the first time. */
   request(): Promise<boolean>
+  /** The system's settings for the app, where a refusal is taken back. */
+  openSettings(): Promise<void>
   replaceAll(reminders: readonly Reminder[]): Promise<void>
 }

@@ -1,9 +1,10 @@
 import { hasCode } from '@mortise/core/lib/errors'
 import Bell from 'lucide-react-native/icons/bell'
 import BellOff from 'lucide-react-native/icons/bell-off'
+import ExternalLink from 'lucide-react-native/icons/external-link'
 import { useState, type ReactNode } from 'react'
 import { Group } from '../../components/Group'
-import { SwitchRow } from '../../components/rows'
+import { ActionRow, SwitchRow } from '../../components/rows'
 import { Text } from '../../components/Text'
 import { useAction } from '../../hooks/useAction'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
@@ -46,6 +47,13 @@ export function RemindersGroup({ title }: { title?: string }): ReactNode {
         checked={reminders}
         onChange={(on) => run(() => turn(on))}
       />
+      {refusal !== undefined && (
+        <ActionRow
+          icon={ExternalLink}
+          label="Open system settings"
+          onPress={() => run(vault.reminders.openSettings)}
+        />
+      )}
     </Group>
   )
 }
