@@ -24,6 +24,9 @@ export type PdfViewProps = FileViewProps & {
   onLocked?: () => void
 }
 
+/** Of each date only the local calendar day counts. */
+export type DayPickerProps = { value: Date; onChange: (picked: Date) => void; onClose: () => void }
+
 export type CameraHandle = { capture(): Promise<OutsideFile> }
 
 /** The views that only a device can draw, handed in beside the platform. */
@@ -39,4 +42,6 @@ export type DeviceViews = {
   Camera: ComponentType<{ ref: Ref<CameraHandle> }>
   /** A viewfinder that reports each QR code it reads. */
   CodeScanner: ComponentType<{ onCode: (text: string) => void }>
+  /** The system's calendar, open while mounted: in place, or as a dialog that calls `onClose`. */
+  DayPicker: ComponentType<DayPickerProps>
 }

@@ -1,4 +1,5 @@
 import type { DeviceViews } from '@mortise/mobile/src/deviceViews'
+import { DayPicker } from './DayPicker'
 import { Html } from './Html'
 import { Audio, Image, Video } from './media'
 import { Pdf } from './Pdf'
@@ -12,5 +13,6 @@ export const views: DeviceViews = {
   Audio,
   Camera,
   CodeScanner,
+  DayPicker,
   Document: null,
 }

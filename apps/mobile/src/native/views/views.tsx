@@ -38,5 +38,10 @@ export function createViews(system: DeviceInfo['system'], receive: Receive): Dev
         ? (await import('./AppleCodeScanner')).AppleCodeScanner
         : (await import('./AndroidCodeScanner')).AndroidCodeScanner,
     ),
+    DayPicker: onFirstUse(async () =>
+      system === 'ios'
+        ? (await import('./AppleDayPicker')).AppleDayPicker
+        : (await import('./AndroidDayPicker')).AndroidDayPicker,
+    ),
   }
 }
