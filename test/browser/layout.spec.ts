@@ -59,14 +59,17 @@ test('the main screens fit 320 points and landscape, with long and right-to-left
   expect(await phone.frame().content()).not.toContain('sk_live')
 })
 
-test('the first screen keeps its title in sight, and the check sees a planted fault', async ({
+test('the first screen keeps its title and button in sight, and the check sees a planted fault', async ({
   launch,
 }) => {
   const phone = await launch('phone', { signedOut: true })
   const title = heading(phone, 'Welcome to Mortise')
   await fitsEverySize(phone, title)
-  await phone.rotate()
-  await expect(title).toBeInViewport({ ratio: 1 })
+  for (const size of SIZES) {
+    await phone.resize(size)
+    await expect(title).toBeInViewport({ ratio: 1 })
+    await expect(button(phone, 'Use a local-only vault')).toBeInViewport({ ratio: 1 })
+  }
 
   const restyle = (element, style) => Object.assign(element.style, style) && null
   await row(phone, 'Restore a backup').evaluate(restyle, { position: 'fixed', top: '-60px' })

@@ -13,12 +13,8 @@ export function Welcome({ canRetry, reason }: { canRetry: boolean; reason: strin
       picture={<Shield />}
       title="Welcome to Mortise"
       message="Your projects’ keys, .env files and certificates, encrypted, with every change kept."
-      actions={
-        <>
-          <SetupButton step="startLocalOnly" label="Use a local-only vault" />
-          {canRetry && <SetupButton step="retry" label="Try iCloud again" kind="plain" />}
-        </>
-      }
+      pinned={<SetupButton step="startLocalOnly" label="Use a local-only vault" />}
+      actions={canRetry && <SetupButton step="retry" label="Try iCloud again" kind="plain" />}
     >
       <OtherWays />
       <Notice
