@@ -3,6 +3,7 @@ import Shredder from 'lucide-react-native/icons/shredder'
 import type { ReactNode } from 'react'
 import { CardList } from '../../components/CardList'
 import { IconButton } from '../../components/IconButton'
+import { Notice } from '../../components/Notice'
 import { Row } from '../../components/Row'
 import { Screen } from '../../components/Screen'
 import { EmptyState } from '../../components/states'
@@ -21,10 +22,20 @@ export function DeletedFilesScreen({ route, navigation }: ScreenProps<'DeletedFi
     { projectId },
   )
   const removeContents = useRemoveContents()
+  const stored = project.deleted ? files.filter(({ values }) => !values.removed) : []
   return (
     <Screen title="Deleted files" subtitle={nameOf(project)}>
       <CardList
-        items={project.deleted ? files.filter(({ values }) => !values.removed) : []}
+        items={stored}
+        header={
+          stored.length > 0 && (
+            <Notice
+              icon={Shredder}
+              title="Remove files permanently"
+              message="A file that you remove here can’t be opened again, even if you restore the project."
+            />
+          )
+        }
         keyOf={({ id }) => id}
         renderRow={(file) => (
           <Row
