@@ -57,14 +57,15 @@ export function createRun(parts: RunParts): Run {
     text: () => `${MARK}${++typed}`,
     mergesOn: (device) => (heads) => {
       const before = heads.map(({ save }) => save.order)
-      if (!merges.has(before.join())) {
+      const name = [heads[0]!.thing.id, ...before].join()
+      if (!merges.has(name)) {
         const versions = { item: heads[0]!.thing, field: 'text', before, after: before[0] }
         const text = String(device.vault.history.texts(versions as FieldDiff).before)
         mustMergeFairly(heads, text)
-        merges.set(before.join(), text)
+        merges.set(name, text)
         count(parts.tally.conflicts, hasMarkers(text) ? 'note with a conflict' : 'note merged')
       }
-      return merges.get(before.join())!
+      return merges.get(name)!
     },
   }
 }
