@@ -8,7 +8,7 @@ import { createMemoryDatabases } from '@mortise/node/databases'
 import { inspectEnv } from './inspectEnv'
 import { inspectFile } from './inspectFile'
 
-type Report = { type: string; facts: object; error?: string; message?: string }
+type Report = { type: string; facts?: object; error?: string; message?: string }
 
 const USAGE = 'Usage: npm run -s inspect -- FILE [--password PASSWORD]'
 
@@ -21,10 +21,10 @@ async function inspect(bytes: Buffer, name: string, password?: string): Promise<
     mime === KNOWN.text.mime && !/^\s*-----BEGIN /.test(bytes.toString('utf8', 0, 99))
   if (report.type !== 'other' || !(namedEnv || unclaimed)) return report
   try {
-    return { type: 'env', facts: inspectEnv(bytes) }
+    return { type: 'env', ...inspectEnv(bytes) }
   } catch (error) {
     if (!(error instanceof TextError)) throw error
-    return namedEnv ? { type: 'env', facts: {}, error: error.code, message: error.message } : report
+    return namedEnv ? { type: 'env', error: error.code, message: error.message } : report
   }
 }
 

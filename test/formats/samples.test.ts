@@ -45,7 +45,7 @@ describe('npm run inspect', () => {
   test('reads unclaimed text as .env, but not PEM', () => {
     expect(inspect('keys.txt', 'A=1')).toMatchObject({
       type: 'env',
-      facts: { entries: { A: '1' } },
+      entries: { A: '1' },
     })
     const { name, bytes, expected } = sample('signing-request.pem')
     expect(inspect(name, bytes)).toEqual({ status: 0, ...expected })
