@@ -28,10 +28,11 @@ export type EnvContents = {
 }
 
 const MAX_SIZE = 5 * 1024 * 1024
+/** Far above any key. A pattern run over megabytes of one character can overflow the engine's stack. */
+const MAX_HEAD = 100_000
 const LINES_PER_STEP = 1000
 const INVISIBLE = /[\uFEFF\u200B-\u200D\u2060]/g
-const EMPTY = /^[ \t\u00A0]*$/
-const COMMENT = /^[ \t\u00A0]*#/
+const NOT_BLANK = /[^ \t\u00A0]/
 const KEY = /^[ \t\u00A0]*(?:export[ \t\u00A0]+)?([\w.-]+)[ \t\u00A0]*$/
 const KEY_AND_COLON = /^[ \t\u00A0]*[\w.-]+:(?!\/\/)/
 
@@ -84,14 +85,16 @@ function readLine(text: string, start: number, end: number): Entry | SkipReason 
   const line = text.slice(start, end)
   const equals = line.indexOf('=')
   const head = (equals < 0 ? line : line.slice(0, equals)).replace(INVISIBLE, '')
+  const first = NOT_BLANK.exec(head)?.[0]
+  if (first === '#') return null
+  if (first === undefined) return equals < 0 ? null : 'noKey'
+  const malformed = equals < 0 ? 'noEquals' : 'badKey'
+  if (head.length > MAX_HEAD) return malformed
   const key = equals < 0 ? undefined : KEY.exec(head)?.[1]
   if (key !== undefined) {
     const from = start + equals + 1
     const read = readValue(text, from, end)
     return typeof read === 'string' ? read : { key, value: read.value, from, to: read.end }
   }
-  if (COMMENT.test(head)) return null
-  if (EMPTY.test(head)) return equals < 0 ? null : 'noKey'
-  if (KEY_AND_COLON.test(head)) return 'colon'
-  return equals < 0 ? 'noEquals' : 'badKey'
+  return KEY_AND_COLON.test(head) ? 'colon' : malformed
 }

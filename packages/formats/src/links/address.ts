@@ -14,6 +14,8 @@ const HIDDEN = /[^ -~\u00a0-\uffff]|[\u200b\u200e\u200f\u2028-\u202e\u2066-\u206
 
 /** React Native's `URL` is incomplete. Null for anything whose host two parsers might disagree on. */
 export function splitAddress(text: string): Address | null {
+  // A pattern run over megabytes can overflow the engine's stack.
+  if (text.length > 100_000) return null
   if (HIDDEN.test(text)) return null
   const [, scheme = '', authority = '', path = ''] = PARTS.exec(text)!
   const at = authority.lastIndexOf('@')
